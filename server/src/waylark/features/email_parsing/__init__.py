@@ -1,0 +1,1 @@
+"""Turns a forwarded booking email into plans. No database, network or clock is used."""
