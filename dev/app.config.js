@@ -1,0 +1,16 @@
+const { name, slug, version, scheme, orientation, userInterfaceStyle } =
+  require("../app.json").expo;
+
+// This project only serves JavaScript. The development build for a phone is made from the root
+// project, so no native setting or plugin is repeated here.
+module.exports = {
+  name,
+  slug,
+  version,
+  scheme,
+  orientation,
+  userInterfaceStyle,
+  platforms: ["ios", "android", "web"],
+  web: { output: "single" },
+  plugins: ["expo-router"],
+};
