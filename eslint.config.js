@@ -66,7 +66,7 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+  { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   // jest.mock factories cannot use imports.
   { files: TEST_FILES, rules: { "@typescript-eslint/no-require-imports": "off" } },
   // The `use` callback of a Playwright fixture is not React's hook.

@@ -13,4 +13,5 @@ module.exports = {
   platforms: ["ios", "android", "web"],
   web: { output: "single" },
   plugins: ["expo-router"],
+  extra: { hasGoogleMapsKey: Boolean(process.env.GOOGLE_MAPS_API_KEY) },
 };
