@@ -1,0 +1,513 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+import sqlmodel.sql.sqltypes
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("display_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("password_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("email_verified_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("forwarding_alias", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("sender_emails", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "tier",
+            sa.Enum("free", "pro", name="tier", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("pro_expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("subscription_product_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("calendar_token", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("muted_push_categories", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("calendar_token", name=op.f("uq_users_calendar_token")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("forwarding_alias", name=op.f("uq_users_forwarding_alias")),
+    )
+    op.create_index(op.f("ix_users_pro_expires_at"), "users", ["pro_expires_at"], unique=False)
+    op.create_table(
+        "applied_mutations",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("applied_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_applied_mutations_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_applied_mutations")),
+    )
+    op.create_index(
+        op.f("ix_applied_mutations_applied_at"), "applied_mutations", ["applied_at"], unique=False
+    )
+    op.create_table(
+        "flight_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("read_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_flight_events_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_flight_events")),
+    )
+    op.create_index(op.f("ix_flight_events_user_id"), "flight_events", ["user_id"], unique=False)
+    op.create_table(
+        "flight_statuses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_flight_statuses_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_flight_statuses")),
+    )
+    op.create_index(
+        op.f("ix_flight_statuses_user_id"), "flight_statuses", ["user_id"], unique=False
+    )
+    op.create_table(
+        "inbound_emails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("from_address", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("subject", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("received_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "parse_status",
+            sa.Enum(
+                "queued",
+                "parsed",
+                "partial",
+                "failed",
+                name="parsestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("plan_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_inbound_emails_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inbound_emails")),
+    )
+    op.create_index(op.f("ix_inbound_emails_user_id"), "inbound_emails", ["user_id"], unique=False)
+    op.create_table(
+        "invite_offers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("invite_id", sa.Uuid(), nullable=False),
+        sa.Column("trip_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("inviter_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_invite_offers_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invite_offers")),
+    )
+    op.create_index(
+        op.f("ix_invite_offers_invite_id"), "invite_offers", ["invite_id"], unique=False
+    )
+    op.create_index(op.f("ix_invite_offers_user_id"), "invite_offers", ["user_id"], unique=False)
+    op.create_table(
+        "notices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "unlisted_sender",
+                "unverified_sender",
+                "forwarding_setup",
+                "import_failed",
+                "imported_to_shared_trip",
+                "move_suggestion",
+                "invite",
+                "membership_changed",
+                "cancellation_reminder",
+                "credit_expiry",
+                "double_booking",
+                name="noticekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("body", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("trip_id", sa.Uuid(), nullable=True),
+        sa.Column("plan_id", sa.Uuid(), nullable=True),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("sender_email", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("group_key", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("occurrence_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("read_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notices_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
+    )
+    op.create_index(op.f("ix_notices_user_id"), "notices", ["user_id"], unique=False)
+    op.create_table(
+        "price_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("recoverable", sa.Numeric(), nullable=False),
+        sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_price_alerts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_price_alerts")),
+    )
+    op.create_index(op.f("ix_price_alerts_user_id"), "price_alerts", ["user_id"], unique=False)
+    op.create_table(
+        "price_watches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_price_watches_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_price_watches")),
+    )
+    op.create_index(op.f("ix_price_watches_user_id"), "price_watches", ["user_id"], unique=False)
+    op.create_table(
+        "travel_credits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_travel_credits_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_travel_credits")),
+    )
+    op.create_index(op.f("ix_travel_credits_user_id"), "travel_credits", ["user_id"], unique=False)
+    op.create_table(
+        "trips",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("field_edits", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column(
+            "source",
+            sa.Enum("email", "manual", "assistant", name="source", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("merged_into_trip_id", sa.Uuid(), nullable=True),
+        sa.Column("purged_version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_trips_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_trips")),
+    )
+    op.create_index(op.f("ix_trips_owner_id"), "trips", ["owner_id"], unique=False)
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("last_used_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "user_versions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("purged_version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_versions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_user_versions")),
+    )
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("trip_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "declined",
+                "revoked",
+                name="invitestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["trip_id"], ["trips.id"], name=op.f("fk_invites_trip_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+    )
+    op.create_index(op.f("ix_invites_email"), "invites", ["email"], unique=False)
+    op.create_index(op.f("ix_invites_trip_id"), "invites", ["trip_id"], unique=False)
+    op.create_table(
+        "plans",
+        sa.Column("operator_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("train_number", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("dep_station", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("arr_station", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("coach_number", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("company", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("car_class", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("pickup_location", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("dropoff_location", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("property_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("room_type", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("rate_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("carrier_code", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("flight_number", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("dep_airport", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("arr_airport", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("fare_class", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("confirmation_code", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("provider", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("price_paid", sa.Numeric(), nullable=True),
+        sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("refundable", sa.Boolean(), nullable=True),
+        sa.Column("free_cancel_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("booked_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("traveler_count", sa.Integer(), nullable=True),
+        sa.Column("seat", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("address", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("phone_number", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("notes", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("latitude", sa.Float(), nullable=True),
+        sa.Column("longitude", sa.Float(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("field_edits", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("trip_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column(
+            "source",
+            sa.Enum("email", "manual", "assistant", name="source", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "flight",
+                "hotel",
+                "car",
+                "train",
+                "restaurant",
+                "activity",
+                name="plantype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("confirmed", "cancelled", name="planstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("review_fields", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("start_time", sa.Time(), nullable=True),
+        sa.Column("timezone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("end_time", sa.Time(), nullable=True),
+        sa.Column("end_timezone", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("starts_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("ends_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_plans_created_by"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["trip_id"], ["trips.id"], name=op.f("fk_plans_trip_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plans")),
+    )
+    op.create_index(op.f("ix_plans_booking_id"), "plans", ["booking_id"], unique=False)
+    op.create_index(op.f("ix_plans_created_by"), "plans", ["created_by"], unique=False)
+    op.create_index(op.f("ix_plans_trip_id_version"), "plans", ["trip_id", "version"], unique=False)
+    op.create_table(
+        "tombstones",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("trip_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "collection",
+            sa.Enum(
+                "trips",
+                "plans",
+                "attachments",
+                "notices",
+                "inboundEmails",
+                "invites",
+                "priceWatches",
+                "priceAlerts",
+                "travelCredits",
+                "flightStatuses",
+                "flightEvents",
+                name="collection",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["trip_id"], ["trips.id"], name=op.f("fk_tombstones_trip_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tombstones")),
+    )
+    op.create_index(op.f("ix_tombstones_created_at"), "tombstones", ["created_at"], unique=False)
+    op.create_index(op.f("ix_tombstones_trip_id"), "tombstones", ["trip_id"], unique=False)
+    op.create_table(
+        "trip_members",
+        sa.Column("trip_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("joined_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["trip_id"], ["trips.id"], name=op.f("fk_trip_members_trip_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_trip_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("trip_id", "user_id", name=op.f("pk_trip_members")),
+    )
+    op.create_index(op.f("ix_trip_members_user_id"), "trip_members", ["user_id"], unique=False)
+    op.create_table(
+        "attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("field_edits", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("trip_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "boarding_pass",
+                "ticket",
+                "visa",
+                "other",
+                name="attachmentkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_private", sa.Boolean(), nullable=False),
+        sa.Column("file_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("mime_type", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_attachments_owner_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["plans.id"], name=op.f("fk_attachments_plan_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["trip_id"], ["trips.id"], name=op.f("fk_attachments_trip_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
+    )
+    op.create_index(op.f("ix_attachments_owner_id"), "attachments", ["owner_id"], unique=False)
+    op.create_index(op.f("ix_attachments_plan_id"), "attachments", ["plan_id"], unique=False)
+    op.create_index(op.f("ix_attachments_trip_id"), "attachments", ["trip_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_attachments_trip_id"), table_name="attachments")
+    op.drop_index(op.f("ix_attachments_plan_id"), table_name="attachments")
+    op.drop_index(op.f("ix_attachments_owner_id"), table_name="attachments")
+    op.drop_table("attachments")
+    op.drop_index(op.f("ix_trip_members_user_id"), table_name="trip_members")
+    op.drop_table("trip_members")
+    op.drop_index(op.f("ix_tombstones_trip_id"), table_name="tombstones")
+    op.drop_index(op.f("ix_tombstones_created_at"), table_name="tombstones")
+    op.drop_table("tombstones")
+    op.drop_index(op.f("ix_plans_trip_id_version"), table_name="plans")
+    op.drop_index(op.f("ix_plans_created_by"), table_name="plans")
+    op.drop_index(op.f("ix_plans_booking_id"), table_name="plans")
+    op.drop_table("plans")
+    op.drop_index(op.f("ix_invites_trip_id"), table_name="invites")
+    op.drop_index(op.f("ix_invites_email"), table_name="invites")
+    op.drop_table("invites")
+    op.drop_table("user_versions")
+    op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
+    op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_trips_owner_id"), table_name="trips")
+    op.drop_table("trips")
+    op.drop_index(op.f("ix_travel_credits_user_id"), table_name="travel_credits")
+    op.drop_table("travel_credits")
+    op.drop_index(op.f("ix_price_watches_user_id"), table_name="price_watches")
+    op.drop_table("price_watches")
+    op.drop_index(op.f("ix_price_alerts_user_id"), table_name="price_alerts")
+    op.drop_table("price_alerts")
+    op.drop_index(op.f("ix_notices_user_id"), table_name="notices")
+    op.drop_table("notices")
+    op.drop_index(op.f("ix_invite_offers_user_id"), table_name="invite_offers")
+    op.drop_index(op.f("ix_invite_offers_invite_id"), table_name="invite_offers")
+    op.drop_table("invite_offers")
+    op.drop_index(op.f("ix_inbound_emails_user_id"), table_name="inbound_emails")
+    op.drop_table("inbound_emails")
+    op.drop_index(op.f("ix_flight_statuses_user_id"), table_name="flight_statuses")
+    op.drop_table("flight_statuses")
+    op.drop_index(op.f("ix_flight_events_user_id"), table_name="flight_events")
+    op.drop_table("flight_events")
+    op.drop_index(op.f("ix_applied_mutations_applied_at"), table_name="applied_mutations")
+    op.drop_table("applied_mutations")
+    op.drop_index(op.f("ix_users_pro_expires_at"), table_name="users")
+    op.drop_table("users")
