@@ -69,6 +69,6 @@ module.exports = defineConfig([
   { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   // jest.mock factories cannot use imports.
   { files: TEST_FILES, rules: { "@typescript-eslint/no-require-imports": "off" } },
-  // The `use` callback of a Playwright fixture is not React's hook.
-  { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
+  // A Playwright fixture must destructure its first parameter, and its `use` is not React's hook.
+  { files: ["e2e/**"], rules: { "no-empty-pattern": "off", "react-hooks/rules-of-hooks": "off" } },
 ]);

@@ -1,0 +1,41 @@
+import { test as baseTest, expect, type BrowserContext, type Page } from "@playwright/test";
+
+import { createAccount, type TestAccount } from "./accounts";
+import { getAddresses } from "./addresses";
+import { ConsoleGuard } from "./console-guard";
+
+interface Fixtures {
+  /** A new free account without trips. */
+  account: TestAccount;
+  /** Fails the test when a page logs an error or a warning that the test has not allowed. */
+  consoleGuard: ConsoleGuard;
+  /** A page with its own storage and network state: another phone. */
+  secondPage: Page;
+}
+
+async function prepareContext(context: BrowserContext, consoleGuard: ConsoleGuard): Promise<void> {
+  consoleGuard.watchContext(context);
+  await context.addInitScript((apiUrl) => {
+    Object.assign(globalThis, { WAYLARK_API_URL: apiUrl });
+  }, getAddresses().apiUrl);
+}
+
+export const test = baseTest.extend<Fixtures>({
+  baseURL: ({}, use) => use(getAddresses().webUrl),
+  account: async ({}, use) => use(await createAccount()),
+  consoleGuard: async ({}, use) => {
+    const consoleGuard = new ConsoleGuard();
+    await use(consoleGuard);
+    expect(consoleGuard.listUnexpectedMessages(), "console errors and warnings").toEqual([]);
+  },
+  context: async ({ context, consoleGuard }, use) => {
+    await prepareContext(context, consoleGuard);
+    await use(context);
+  },
+  secondPage: async ({ browser, consoleGuard }, use) => {
+    const context = await browser.newContext();
+    await prepareContext(context, consoleGuard);
+    await use(await context.newPage());
+    await context.close();
+  },
+});

@@ -1,0 +1,12 @@
+export { expect } from "@playwright/test";
+
+export * from "./accounts";
+export * from "./addresses";
+export * from "./api";
+export * from "./capture-screen";
+export * from "./dates";
+export * from "./fixtures";
+export * from "./mail";
+export * from "./network";
+export * from "./open-app";
+export * from "./records";
