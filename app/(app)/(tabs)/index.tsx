@@ -1,0 +1,5 @@
+import { TabScreen } from "@/components/ui/screen";
+
+export default function TripsRoute() {
+  return <TabScreen title="Trips">{null}</TabScreen>;
+}

@@ -1,0 +1,108 @@
+import { Children, type ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+
+import { createStylesHook } from "@/hooks/use-theme";
+import { RADII, SPACING } from "@/libs/theme";
+
+import { Text } from "./text";
+
+export const FIELD_HEIGHT = 45;
+export const FIELD_PADDING = 13;
+const STACKED_FONT_SCALE = 1.3;
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  /** Replaces `hint`. */
+  error?: string;
+  /** Overrides `label` for screen readers, when `label` is ambiguous alone. */
+  accessibilityLabel?: string;
+}
+
+interface FieldFrameProps extends FieldProps {
+  isFocused?: boolean;
+  children: ReactNode;
+}
+
+/** The label, input box and message that all fields share. */
+export function FieldFrame({ label, hint, error, isFocused, children }: FieldFrameProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.field}>
+      <Text variant="label" color="secondary" numberOfLines={1}>
+        {label}
+      </Text>
+      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+        {children}
+      </View>
+      {error || hint ? (
+        <Text
+          role={error ? "alert" : undefined}
+          variant="detail"
+          color={error ? "danger" : "secondary"}
+          style={styles.message}
+        >
+          {error || hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+interface FieldValueProps {
+  text: string;
+  placeholder: string;
+  trailing?: ReactNode;
+}
+
+/** The content of a field whose value comes from a picker. */
+export function FieldValue({ text, placeholder, trailing }: FieldValueProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.value}>
+      <Text color={text ? "text" : "secondary"} numberOfLines={1} style={styles.column}>
+        {text || placeholder}
+      </Text>
+      {trailing}
+    </View>
+  );
+}
+
+/** Places fields side by side in equal columns, or stacks them at large text sizes. */
+export function FieldRow({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const isStacked = useWindowDimensions().fontScale > STACKED_FONT_SCALE;
+  return (
+    <View style={isStacked ? styles.stack : styles.row}>
+      {Children.map(children, (child) =>
+        child ? <View style={!isStacked && styles.column}>{child}</View> : null,
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  field: { gap: 6, paddingTop: 2 },
+  box: {
+    flexDirection: "row",
+    alignItems: "center",
+    borderRadius: RADII.input,
+    borderWidth: 1.5,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.action },
+  invalid: { borderColor: colors.danger },
+  message: { paddingHorizontal: 2 },
+  value: {
+    minHeight: FIELD_HEIGHT,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.xs,
+    paddingLeft: FIELD_PADDING,
+    paddingRight: SPACING.sm,
+  },
+  row: { flexDirection: "row", gap: SPACING.md },
+  stack: { gap: SPACING.md },
+  column: { flex: 1 },
+}));

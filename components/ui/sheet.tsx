@@ -1,0 +1,133 @@
+import type { ComponentProps, ReactNode } from "react";
+import { ActivityIndicator, Platform, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createStylesHook, useTheme } from "@/hooks/use-theme";
+import { goBack } from "@/libs/navigation";
+import { MIN_TOUCH_SIZE, SHEET_THEMES, SPACING } from "@/libs/theme";
+import { ThemeContext } from "@/libs/theme/context";
+
+import { ScreenBody } from "./screen";
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+
+interface SheetAction {
+  label: string;
+  onPress: () => void;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+}
+
+export interface SheetProps extends Omit<ComponentProps<typeof ScreenBody>, "floatingButton"> {
+  title: string;
+  closeLabel?: string;
+  onClose?: () => void;
+  action?: SheetAction;
+}
+
+/** The header and body of a modal route. For a form, use `FormSheet`. */
+export function Sheet({
+  title,
+  closeLabel = "Close",
+  onClose = goBack,
+  action,
+  ...bodyProps
+}: SheetProps) {
+  const { scheme } = useTheme();
+  return (
+    <ThemeContext value={SHEET_THEMES[scheme]}>
+      <SheetSurface>
+        <SheetHeader
+          title={title}
+          close={{ label: closeLabel, onPress: onClose }}
+          action={action}
+        />
+        <ScreenBody {...bodyProps} />
+      </SheetSurface>
+    </ThemeContext>
+  );
+}
+
+function SheetSurface({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  // An iOS sheet starts below the status bar; elsewhere it covers the screen.
+  const topPadding = { paddingTop: SPACING.md + (Platform.OS === "ios" ? 0 : top) };
+  return (
+    <View collapsable={false} style={[styles.sheet, topPadding]}>
+      {children}
+    </View>
+  );
+}
+
+interface SheetHeaderProps {
+  title: string;
+  close: SheetAction;
+  action?: SheetAction;
+}
+
+function SheetHeader({ title, close, action }: SheetHeaderProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <View style={styles.leading}>
+        <HeaderButton {...close} weight="regular" />
+      </View>
+      <Text role="heading" variant="headline" numberOfLines={1} style={styles.title}>
+        {title}
+      </Text>
+      <View style={styles.trailing}>
+        {action && <HeaderButton {...action} weight="semibold" />}
+      </View>
+    </View>
+  );
+}
+
+function HeaderButton({
+  label,
+  onPress,
+  isLoading = false,
+  isDisabled = false,
+  weight,
+}: SheetAction & { weight: "regular" | "semibold" }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={onPress}
+      style={styles.button}
+    >
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors.action} />
+      ) : (
+        <Text variant="headline" weight={weight} color="action" maxFontSizeMultiplier={1.4}>
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  sheet: { flex: 1, backgroundColor: colors.page },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.xs,
+  },
+  leading: { flexGrow: 1, minWidth: 64, alignItems: "flex-start" },
+  trailing: { flexGrow: 1, minWidth: 64, alignItems: "flex-end" },
+  title: { flexShrink: 1 },
+  button: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: SPACING.xs,
+  },
+}));

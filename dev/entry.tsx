@@ -1,0 +1,24 @@
+import { Platform } from "react-native";
+
+import { registerApp } from "@/components/register-app";
+
+import { fakeBilling } from "./stand-ins/billing";
+
+declare global {
+  /** Set by end-to-end tests, so that one web export serves any stack. */
+  var WAYLARK_API_URL: string | undefined;
+}
+
+/* eslint-disable @typescript-eslint/no-require-imports -- each module throws on the other platform */
+const platformServices =
+  Platform.OS === "web"
+    ? (require("./stand-ins") as typeof import("./stand-ins")).browserServices
+    : (require("@/libs/native") as typeof import("@/libs/native")).nativeServices;
+/* eslint-enable @typescript-eslint/no-require-imports */
+
+registerApp({
+  ...platformServices,
+  apiUrl: globalThis.WAYLARK_API_URL ?? process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:8000",
+  billing: fakeBilling,
+  crashReporter: { reportError: console.error },
+});

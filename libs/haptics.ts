@@ -1,0 +1,13 @@
+import * as Haptics from "expo-haptics";
+
+const HAPTICS = {
+  selection: () => Haptics.selectionAsync(),
+  tap: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  lift: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+};
+
+export function playHaptic(kind: keyof typeof HAPTICS): void {
+  void HAPTICS[kind]();
+}

@@ -1,0 +1,15 @@
+import Constants from "expo-constants";
+
+import type { CrashReporter } from "@/libs/services/crash-reporter";
+
+/** Returns Crashlytics, or a console reporter in a build without Firebase files. */
+export function createCrashReporter(): CrashReporter {
+  if (!Constants.expoConfig?.extra?.hasFirebase) return { reportError: console.error };
+
+  const { getCrashlytics, recordError } =
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- the import throws when Firebase is not linked
+    require("@react-native-firebase/crashlytics") as typeof import("@react-native-firebase/crashlytics");
+  // Creating the instance installs the handler for uncaught JavaScript errors.
+  const crashlytics = getCrashlytics();
+  return { reportError: (error) => recordError(crashlytics, error) };
+}

@@ -1,0 +1,16 @@
+import { Host, Switch } from "@expo/ui";
+import { use } from "react";
+
+import type { SwitchProps } from "@/libs/services/controls";
+import { ThemeContext } from "@/libs/theme/context";
+
+function ignoreValueChange() {}
+
+export function NativeSwitch({ isOn }: SwitchProps) {
+  const { scheme, colors } = use(ThemeContext);
+  return (
+    <Host matchContents colorScheme={scheme} seedColor={colors.actionFill}>
+      <Switch value={isOn} onValueChange={ignoreValueChange} />
+    </Host>
+  );
+}

@@ -1,0 +1,16 @@
+export type FileSource = "document" | "photoLibrary" | "camera";
+
+export interface PickedFile {
+  uri: string;
+  fileName: string;
+  mimeType: string;
+  sizeBytes: number;
+}
+
+export type PickResult =
+  { status: "picked"; file: PickedFile } | { status: "cancelled" } | { status: "denied" };
+
+export interface FilePicker {
+  /** Lets the user choose one PDF or image. */
+  pickFile(source: FileSource): Promise<PickResult>;
+}

@@ -1,0 +1,5 @@
+import { createContext } from "react";
+
+import { THEMES } from "./index";
+
+export const ThemeContext = createContext(THEMES.light);
