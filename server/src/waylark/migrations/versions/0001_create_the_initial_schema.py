@@ -288,6 +288,33 @@ def upgrade() -> None:
     op.create_index(op.f("ix_invites_email"), "invites", ["email"], unique=False)
     op.create_index(op.f("ix_invites_trip_id"), "invites", ["trip_id"], unique=False)
     op.create_table(
+        "pending_pushes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("push_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("body", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("data", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_pending_pushes_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_pushes")),
+    )
+    op.create_index(
+        op.f("ix_pending_pushes_next_attempt_at"),
+        "pending_pushes",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_pending_pushes_session_id"), "pending_pushes", ["session_id"], unique=False
+    )
+    op.create_table(
         "plans",
         sa.Column("operator_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("train_number", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
@@ -376,6 +403,29 @@ def upgrade() -> None:
     op.create_index(op.f("ix_plans_booking_id"), "plans", ["booking_id"], unique=False)
     op.create_index(op.f("ix_plans_created_by"), "plans", ["created_by"], unique=False)
     op.create_index(op.f("ix_plans_trip_id_version"), "plans", ["trip_id", "version"], unique=False)
+    op.create_table(
+        "push_registrations",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("push_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_push_registrations_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_push_registrations_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_push_registrations")),
+        sa.UniqueConstraint("push_id", name=op.f("uq_push_registrations_push_id")),
+    )
+    op.create_index(
+        op.f("ix_push_registrations_user_id"), "push_registrations", ["user_id"], unique=False
+    )
     op.create_table(
         "tombstones",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -478,10 +528,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tombstones_trip_id"), table_name="tombstones")
     op.drop_index(op.f("ix_tombstones_created_at"), table_name="tombstones")
     op.drop_table("tombstones")
+    op.drop_index(op.f("ix_push_registrations_user_id"), table_name="push_registrations")
+    op.drop_table("push_registrations")
     op.drop_index(op.f("ix_plans_trip_id_version"), table_name="plans")
     op.drop_index(op.f("ix_plans_created_by"), table_name="plans")
     op.drop_index(op.f("ix_plans_booking_id"), table_name="plans")
     op.drop_table("plans")
+    op.drop_index(op.f("ix_pending_pushes_session_id"), table_name="pending_pushes")
+    op.drop_index(op.f("ix_pending_pushes_next_attempt_at"), table_name="pending_pushes")
+    op.drop_table("pending_pushes")
     op.drop_index(op.f("ix_invites_trip_id"), table_name="invites")
     op.drop_index(op.f("ix_invites_email"), table_name="invites")
     op.drop_table("invites")
