@@ -1,0 +1,6 @@
+from dev.fakes.store import FakeStore
+
+
+class FakeMailSender:
+    def __init__(self, store: FakeStore) -> None:
+        self._store = store

@@ -1,0 +1,3 @@
+from waylark.features.common.tasks import TaskDefinition
+
+TASKS: list[TaskDefinition] = []

@@ -1,0 +1,146 @@
+from uuid import UUID
+
+from sqlmodel import col, select, update
+
+from waylark.core.errors import ConflictError, PermissionDeniedError
+from waylark.features.common.runtime import Transaction
+from waylark.features.common.validation import (
+    get_changed_fields,
+    refuse_cleared_fields,
+    require_fields,
+)
+from waylark.features.plans.bookings import move_price_to_first_leg
+from waylark.features.plans.queries import create_plan_not_found_error
+from waylark.features.plans.rules import derive_instants, validate_plan
+from waylark.features.plans.schemas import PlanChanges
+from waylark.features.sync.conflicts import Edit, apply_winning_fields
+from waylark.features.trips.access import lock_trip, lock_trips, resolve_merged_trip_id
+from waylark.features.trips.limits import check_trip_limits
+from waylark.models.attachments import Attachment
+from waylark.models.plans import Plan
+from waylark.models.sync import Collection, Tombstone
+from waylark.models.trips import Source, Trip
+
+REQUIRED_FIELDS = ("trip_id", "type", "title", "date", "timezone")
+NON_NULL_FIELDS = (*REQUIRED_FIELDS, "status", "booking_id", "review_fields", "sort_index")
+FIELD_GROUPS = {
+    "schedule": (
+        "date",
+        "start_time",
+        "timezone",
+        "end_date",
+        "end_time",
+        "end_timezone",
+        "sort_index",
+    ),
+    "price": ("price_paid", "currency"),
+}
+# Changing one of these can exceed a trip's limits or change which leg holds the price.
+STRUCTURAL_FIELDS = frozenset(
+    {"trip_id", "status", "booking_id", "deleted_at", "price_paid", *FIELD_GROUPS["schedule"]}
+)
+
+
+def create_plan(
+    transaction: Transaction, edit: Edit, plan_id: UUID, changes: PlanChanges, source: Source
+) -> Plan:
+    fields = {
+        name: value for name, value in get_changed_fields(changes).items() if value is not None
+    }
+    require_fields(fields, REQUIRED_FIELDS)
+    fields["trip_id"] = resolve_merged_trip_id(transaction, fields["trip_id"])
+    fields.setdefault("booking_id", plan_id)
+    trip = lock_trip(transaction, fields["trip_id"], edit.user_id)
+    if transaction.session.get(Plan, plan_id):
+        raise ConflictError(f"plan id {plan_id} is already in use")
+
+    plan = Plan(
+        id=plan_id,
+        created_by=edit.user_id,
+        source=source,
+        created_at=transaction.now,
+        updated_at=edit.edited_at,
+        **fields,
+    )
+    save_plan(transaction, trip, plan)
+    check_trip_limits(transaction, trip)
+    move_price_to_first_leg(transaction, trip, plan)
+    return plan
+
+
+def update_plan(transaction: Transaction, edit: Edit, plan_id: UUID, changes: PlanChanges) -> Plan:
+    """Edit, move, delete or restore a plan. An edit to a deleted plan leaves it deleted."""
+    fields = get_changed_fields(changes)
+    refuse_cleared_fields(fields, NON_NULL_FIELDS)
+    if changes.deleted_at:
+        # Retention counts from the deletion, so it must not depend on the device's clock.
+        fields["deleted_at"] = transaction.now
+    if changes.trip_id:
+        fields["trip_id"] = resolve_merged_trip_id(transaction, changes.trip_id)
+
+    plan, trips = lock_plan(transaction, plan_id, edit.user_id, fields.get("trip_id"))
+    previous_trip = trips[plan.trip_id]
+    if len(trips) > 1 and edit.user_id not in (plan.created_by, previous_trip.owner_id):
+        raise PermissionDeniedError(
+            "only the plan's creator or the trip's owner can move it", code="move_not_allowed"
+        )
+
+    apply_winning_fields(plan, fields, edit, FIELD_GROUPS)
+    trip = trips[plan.trip_id]
+    save_plan(transaction, trip, plan)
+    if "trip_id" in fields or "deleted_at" in fields:
+        sync_plan_location(transaction, plan, previous_trip, trip)
+    if not STRUCTURAL_FIELDS.isdisjoint(fields):
+        check_trip_limits(transaction, trip)
+        move_price_to_first_leg(transaction, trip, plan)
+    return plan
+
+
+def lock_plan(
+    transaction: Transaction, plan_id: UUID, user_id: UUID, target_trip_id: UUID | None = None
+) -> tuple[Plan, dict[UUID, Trip]]:
+    """Lock the plan's trip and the trip that it moves to, then read the plan, deleted or not."""
+    session = transaction.session
+    trip_id = session.exec(select(Plan.trip_id).where(Plan.id == plan_id)).one_or_none()
+    if trip_id is None:
+        raise create_plan_not_found_error(plan_id)
+    trips = lock_trips(transaction, [trip_id, target_trip_id or trip_id], user_id)
+    plan = session.get_one(Plan, plan_id, populate_existing=True)
+    if plan.trip_id != trip_id:
+        # Another transaction moved the plan while this one waited for the lock.
+        return lock_plan(transaction, plan_id, user_id, target_trip_id)
+    return plan, trips
+
+
+def save_plan(transaction: Transaction, trip: Trip, plan: Plan) -> None:
+    plan.starts_at, plan.ends_at = derive_instants(plan)
+    validate_plan(plan)
+    plan.version = trip.version
+    transaction.session.add(plan)
+    transaction.mark_plans_changed([plan])
+
+
+def sync_plan_location(
+    transaction: Transaction, plan: Plan, previous_trip: Trip, trip: Trip
+) -> None:
+    """Make the plan's attachments follow it, and leave tombstones in a trip that it left."""
+    attachment_ids = transaction.session.scalars(
+        update(Attachment)
+        .where(col(Attachment.plan_id) == plan.id)
+        .values(trip_id=trip.id, version=trip.version)
+        .returning(col(Attachment.id))
+    ).all()
+    if previous_trip is trip:
+        return
+    moved_records = [(Collection.PLANS, plan.id)]
+    moved_records += [(Collection.ATTACHMENTS, attachment_id) for attachment_id in attachment_ids]
+    transaction.session.add_all(
+        Tombstone(
+            trip_id=previous_trip.id,
+            collection=collection,
+            record_id=record_id,
+            version=previous_trip.version,
+            created_at=transaction.now,
+        )
+        for collection, record_id in moved_records
+    )

@@ -1,0 +1,13 @@
+from datetime import date, datetime
+from uuid import UUID
+
+from waylark.core.schemas import SyncRecord
+
+
+class InviteRecord(SyncRecord):
+    invite_id: UUID
+    trip_name: str
+    start_date: date
+    end_date: date | None = None
+    inviter_name: str
+    created_at: datetime

@@ -1,0 +1,143 @@
+"""The versioned pull. Its query count does not depend on the number of trips or plans."""
+
+from collections import defaultdict
+from dataclasses import dataclass, field
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, or_
+from sqlmodel import col, select
+
+from waylark.core.errors import AuthenticationError
+from waylark.features.accounts.service import build_account, get_user
+from waylark.features.common.runtime import Transaction
+from waylark.features.plans.schemas import PlanRecord
+from waylark.features.sync.schemas import PullRequest, PullResponse, RemovedRecord
+from waylark.features.sync.user_collections import USER_COLLECTION_TABLES
+from waylark.features.trips.access import select_visible_trips
+from waylark.features.trips.records import build_trip_records
+from waylark.models.attachments import Attachment
+from waylark.models.plans import Plan
+from waylark.models.sync import Collection, Tombstone, UserVersion
+
+# The version that stands for "send everything".
+SNAPSHOT = 0
+
+PLAN_COLUMN_NAMES = [*PlanRecord.model_fields, "deleted_at"]
+PLAN_QUERY = select(*(getattr(Plan, name) for name in PLAN_COLUMN_NAMES))
+
+
+@dataclass
+class ChangeSet:
+    upserts: dict[Collection, list[Any]] = field(default_factory=lambda: defaultdict(list))
+    removals: list[RemovedRecord] = field(default_factory=list)
+
+    def add_removal(self, collection: Collection, record_id: UUID) -> None:
+        self.removals.append(RemovedRecord(collection=collection, id=record_id))
+
+
+def pull_changes(transaction: Transaction, user_id: UUID, request: PullRequest) -> PullResponse:
+    # All queries see one snapshot, so that a plan that moves is never in both trips or in none.
+    transaction.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    changes = ChangeSet()
+
+    visible_trips = transaction.session.exec(select_visible_trips(user_id)).all()
+    known_versions = request.trip_versions
+    changed_trips = [trip for trip in visible_trips if trip.version != known_versions.get(trip.id)]
+    base_versions = {
+        trip.id: choose_base_version(known_versions.get(trip.id), trip.version, trip.purged_version)
+        for trip in changed_trips
+    }
+    if changed_trips:
+        changes.upserts[Collection.TRIPS] = build_trip_records(transaction, changed_trips)
+        collect_plans(transaction, base_versions, changes)
+        collect_attachments(transaction, user_id, base_versions, changes)
+        collect_tombstones(transaction, base_versions, changes)
+
+    user_version = transaction.session.get(UserVersion, user_id)
+    if user_version is None:
+        raise AuthenticationError(f"user {user_id} no longer exists")
+    user_base_version = choose_base_version(
+        request.user_version, user_version.version, user_version.purged_version
+    )
+    account = None
+    if user_base_version != user_version.version:
+        account = build_account(transaction, get_user(transaction, user_id))
+        collect_user_records(transaction, user_id, user_base_version, changes)
+
+    return PullResponse(
+        user_version=user_version.version,
+        is_user_snapshot=user_base_version == SNAPSHOT,
+        snapshot_trip_ids=[key for key, version in base_versions.items() if version == SNAPSHOT],
+        removed_trip_ids=list(known_versions.keys() - {trip.id for trip in visible_trips}),
+        removed_records=changes.removals,
+        account=account,
+        **{collection.value: changes.upserts[collection] for collection in Collection},
+    )
+
+
+def choose_base_version(known_version: int | None, version: int, purged_version: int) -> int:
+    """Return the version to send changes from. One ahead of `version` follows a restored backup."""
+    if known_version is None or not purged_version <= known_version <= version:
+        return SNAPSHOT
+    return known_version
+
+
+def match_changed_rows(
+    table: type[Plan | Attachment | Tombstone], base_versions: dict[UUID, int]
+) -> ColumnElement[bool]:
+    return or_(
+        *(
+            and_(col(table.trip_id) == trip_id, col(table.version) > base_version)
+            for trip_id, base_version in base_versions.items()
+        )
+    )
+
+
+def collect_plans(
+    transaction: Transaction, base_versions: dict[UUID, int], changes: ChangeSet
+) -> None:
+    # Plain rows, because building ORM objects is most of the cost of a large trip.
+    query = PLAN_QUERY.where(match_changed_rows(Plan, base_versions))
+    for row in transaction.session.connection().execute(query).all():
+        plan = dict(zip(PLAN_COLUMN_NAMES, row, strict=True))
+        if plan["deleted_at"] is None:
+            changes.upserts[Collection.PLANS].append(plan)
+        elif base_versions[plan["trip_id"]] != SNAPSHOT:
+            changes.add_removal(Collection.PLANS, plan["id"])
+
+
+def collect_attachments(
+    transaction: Transaction, user_id: UUID, base_versions: dict[UUID, int], changes: ChangeSet
+) -> None:
+    query = (
+        select(Attachment, Plan.deleted_at)
+        .join(Plan, col(Plan.id) == Attachment.plan_id)
+        .where(match_changed_rows(Attachment, base_versions))
+    )
+    for attachment, plan_deleted_at in transaction.session.exec(query):
+        if plan_deleted_at is None and attachment.is_visible_to(user_id):
+            changes.upserts[Collection.ATTACHMENTS].append(attachment)
+        elif base_versions[attachment.trip_id] != SNAPSHOT:
+            changes.add_removal(Collection.ATTACHMENTS, attachment.id)
+
+
+def collect_tombstones(
+    transaction: Transaction, base_versions: dict[UUID, int], changes: ChangeSet
+) -> None:
+    query = select(Tombstone).where(match_changed_rows(Tombstone, base_versions))
+    for tombstone in transaction.session.exec(query):
+        if base_versions[tombstone.trip_id] != SNAPSHOT:
+            changes.add_removal(tombstone.collection, tombstone.record_id)
+
+
+def collect_user_records(
+    transaction: Transaction, user_id: UUID, base_version: int, changes: ChangeSet
+) -> None:
+    for collection, table in USER_COLLECTION_TABLES.items():
+        query = select(table).where(table.user_id == user_id, table.version > base_version)
+        for record in transaction.session.exec(query):
+            if record.deleted_at is None:
+                changes.upserts[collection].append(record)
+            elif base_version != SNAPSHOT:
+                changes.add_removal(collection, record.id)
