@@ -10,3 +10,21 @@ jest.mock("react-native-keyboard-controller", () =>
 jest.mock("../node_modules/@expo/ui/src/jetpack-compose/ExpoUIModule", () => ({
   ExpoUIModule: { getMaterialColors: () => ({}) },
 }));
+
+// A socket that never connects. renderApp emits the server's events on it.
+jest.mock("socket.io-client", () => ({
+  io: jest.fn(() => {
+    const socket = new (require("node:events").EventEmitter)();
+    return Object.assign(socket, { connect: () => socket, disconnect: () => socket });
+  }),
+}));
+
+jest.mock("expo-crypto", () => ({
+  ...jest.requireActual("expo-crypto"),
+  randomUUID: () => require("node:crypto").randomUUID(),
+}));
+
+jest.mock("expo-localization", () => ({
+  getCalendars: () => [{ uses24hourClock: false }],
+  getLocales: () => [{ languageTag: "en-US", currencyCode: "USD", measurementSystem: "us" }],
+}));

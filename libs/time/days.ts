@@ -1,0 +1,55 @@
+// A day is a "YYYY-MM-DD" string and a time is "HH:MM". Arithmetic runs in UTC, so neither the
+// phone's zone nor a clock change can shift a day.
+import { format } from "date-fns/format";
+
+const DAY_MS = 86_400_000;
+const DAY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
+
+/** Returns the epoch milliseconds at which a UTC clock reads `day` and `time`. */
+export function toUtcTimestamp(day: string, time = "00:00"): number {
+  return Date.parse(`${day}T${time}:00Z`);
+}
+
+export function isValidDay(day: string): boolean {
+  // Date.parse rolls February 31 over into March, which the round trip detects.
+  return DAY_PATTERN.test(day) && !Number.isNaN(toUtcTimestamp(day)) && addDays(day, 0) === day;
+}
+
+export function isValidTime(time: string): boolean {
+  return TIME_PATTERN.test(time);
+}
+
+export function addDays(day: string, dayCount: number): string {
+  return new Date(toUtcTimestamp(day) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Negative when `endDay` precedes `startDay`. */
+export function countDaysBetween(startDay: string, endDay: string): number {
+  return (toUtcTimestamp(endDay) - toUtcTimestamp(startDay)) / DAY_MS;
+}
+
+/** Includes both `startDay` and `endDay`. */
+export function listDays(startDay: string, endDay: string): string[] {
+  const length = Math.max(0, countDaysBetween(startDay, endDay) + 1);
+  return Array.from({ length }, (_, index) => addDays(startDay, index));
+}
+
+/** Returns the day of `date` in the phone's zone. */
+export function toDay(date: Date): string {
+  return format(date, "yyyy-MM-dd");
+}
+
+/** Returns the time of `date` in the phone's zone. */
+export function toTime(date: Date): string {
+  return format(date, "HH:mm");
+}
+
+export function getToday(now = new Date()): string {
+  return toDay(now);
+}
+
+/** Returns the Date that a native picker, which works in the phone's zone, shows as `day` and `time`. */
+export function toPickerDate(day: string, time = "12:00"): Date {
+  return new Date(`${day}T${time}:00`);
+}
