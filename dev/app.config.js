@@ -11,7 +11,7 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: ["ios", "android", "web"],
-  web: { output: "single" },
+  web: { output: "single", favicon: "../assets/images/icon.png" },
   plugins: ["expo-router"],
   extra: { hasGoogleMapsKey: Boolean(process.env.GOOGLE_MAPS_API_KEY) },
 };

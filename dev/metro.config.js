@@ -7,7 +7,7 @@ config.watchFolders = [path.resolve(__dirname, "..")];
 // Without this, Metro crawls and watches the server's virtual environment.
 config.resolver.blockList.push(/[/\\]\.venv[/\\]/);
 config.resolver.sourceExts.push("sql");
-// expo-sqlite runs as WebAssembly in the browser preview.
-config.resolver.assetExts.push("wasm");
+// The browser preview loads expo-sqlite as WebAssembly, and a web font.
+config.resolver.assetExts.push("wasm", "woff2");
 
 module.exports = config;

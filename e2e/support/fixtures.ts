@@ -2,6 +2,7 @@ import { test as baseTest, expect, type BrowserContext, type Page } from "@playw
 
 import { createAccount, type TestAccount } from "./accounts";
 import { getAddresses } from "./addresses";
+import { callApi } from "./api";
 import { ConsoleGuard } from "./console-guard";
 
 interface Fixtures {
@@ -11,6 +12,8 @@ interface Fixtures {
   consoleGuard: ConsoleGuard;
   /** A page with its own storage and network state: another phone. */
   secondPage: Page;
+  /** Resets the server's clock and rate limits before each test. */
+  serverReset: void;
 }
 
 async function prepareContext(context: BrowserContext, consoleGuard: ConsoleGuard): Promise<void> {
@@ -22,6 +25,14 @@ async function prepareContext(context: BrowserContext, consoleGuard: ConsoleGuar
 
 export const test = baseTest.extend<Fixtures>({
   baseURL: ({}, use) => use(getAddresses().webUrl),
+  serverReset: [
+    async ({}, use) => {
+      await callApi("POST /dev/clock/reset");
+      await callApi("POST /dev/rate-limits/reset");
+      await use();
+    },
+    { auto: true },
+  ],
   account: async ({}, use) => use(await createAccount()),
   consoleGuard: async ({}, use) => {
     const consoleGuard = new ConsoleGuard();

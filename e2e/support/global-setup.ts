@@ -7,12 +7,14 @@ import { startStack } from "../../scripts/start-stack";
 import { saveAddresses } from "./addresses";
 import { prepareWebExport } from "./web-export";
 
-/** Starts a temporary stack and serves the app. If this throws, the stack exits with its parent. */
+/** Starts a temporary stack and serves the app. Returns the function that stops both. */
 export default async function setUpRun(): Promise<() => Promise<void>> {
-  const [stack, exportDirectory] = await Promise.all([
-    startStack(["--temporary"]),
-    prepareWebExport(),
-  ]);
+  const stackPromise = startStack(["--temporary"]);
+  const exportDirectory = await prepareWebExport().catch(async (error) => {
+    await (await stackPromise)?.stop();
+    throw error;
+  });
+  const stack = await stackPromise;
   if (!stack) throw new Error("The server stack did not start; the cause is printed above.");
 
   const webServer = createServer(sirv(exportDirectory, { single: true })).listen(0, "127.0.0.1");

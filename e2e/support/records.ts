@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import type { PlanRecord, PullChangesResponse, TripRecord } from "@/libs/api/generated";
+import type { PlanRecord, PullResponse, TripRecord } from "@/libs/api/generated";
 
 import type { TestAccount } from "./accounts";
 import { callApi } from "./api";
@@ -66,6 +66,6 @@ export function createPlan(
 }
 
 /** Returns everything that the server holds for the account, as a first sync would. */
-export function pullRecords(account: TestAccount): Promise<PullChangesResponse> {
+export function pullRecords(account: TestAccount): Promise<PullResponse> {
   return callApi("POST /sync/pull", { account, body: { tripVersions: {}, userVersion: 0 } });
 }

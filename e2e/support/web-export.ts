@@ -6,7 +6,8 @@ import { promisify } from "node:util";
 
 import { EXPO_PATH, ROOT_DIRECTORY } from "../../scripts/start-stack";
 
-const EXPORTS_DIRECTORY = path.join(ROOT_DIRECTORY, "dev/.expo/web-exports");
+const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, "dev");
+const EXPORTS_DIRECTORY = path.join(DEV_DIRECTORY, ".expo/web-exports");
 const SOURCE_DIRECTORIES = ["app", "assets", "components", "db", "dev", "hooks", "libs"];
 const EXCLUDED_NAMES = ["__tests__", "node_modules", ".expo"];
 const RETENTION_MS = 60 * 60 * 1000;
@@ -51,8 +52,8 @@ async function buildExport(outputDirectory: string): Promise<void> {
   const stagingDirectory = `${outputDirectory}-${process.pid}`;
   await promisify(execFile)(
     EXPO_PATH,
-    ["export", "dev", "--platform", "web", "--output-dir", stagingDirectory],
-    { cwd: ROOT_DIRECTORY, env: { ...process.env, EXPO_OFFLINE: "1" } },
+    ["export", "--platform", "web", "--output-dir", stagingDirectory],
+    { cwd: DEV_DIRECTORY, env: { ...process.env, EXPO_OFFLINE: "1" } },
   );
   if (fs.existsSync(outputDirectory)) {
     fs.rmSync(stagingDirectory, { recursive: true });

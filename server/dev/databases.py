@@ -67,8 +67,7 @@ def check_redis() -> None:
 
 def delete_redis_keys(key_prefix: str) -> None:
     with _connect_to_redis() as client:
-        # kombu puts its own prefix before the queue name in a binding's key.
-        for key in client.scan_iter(f"*{key_prefix}*", count=1000):
+        for key in client.scan_iter(f"{key_prefix}:*", count=1000):
             client.delete(key)
 
 

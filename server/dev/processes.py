@@ -6,6 +6,7 @@ Settings come from the environment. Each function imports only what its process 
 import os
 import re
 import sys
+import warnings
 from contextlib import suppress
 from urllib.parse import urlsplit
 
@@ -53,6 +54,8 @@ def run_smtp(runtime: Runtime) -> None:
 def run_worker(runtime: Runtime) -> None:
     from waylark.entrypoints.worker import create_worker
 
+    # CI containers run as root.
+    warnings.filterwarnings("ignore", "You're running the worker with superuser privileges")
     concurrency = os.environ.get("WORKER_CONCURRENCY", DEFAULT_WORKER_CONCURRENCY)
     create_worker(runtime).start(
         [
