@@ -2,6 +2,7 @@ import { Platform } from "react-native";
 
 import { registerApp } from "@/components/register-app";
 
+import { withPresetSession } from "./preset-session";
 import { fakeBilling } from "./stand-ins/billing";
 
 declare global {
@@ -16,9 +17,12 @@ const platformServices =
     : (require("@/libs/native") as typeof import("@/libs/native")).nativeServices;
 /* eslint-enable @typescript-eslint/no-require-imports */
 
-registerApp({
-  ...platformServices,
-  apiUrl: globalThis.WAYLARK_API_URL ?? process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:8000",
-  billing: fakeBilling,
-  crashReporter: { reportError: console.error },
-});
+registerApp(
+  withPresetSession({
+    ...platformServices,
+    apiUrl:
+      globalThis.WAYLARK_API_URL ?? process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:8000",
+    billing: fakeBilling,
+    crashReporter: { reportError: console.error },
+  }),
+);
