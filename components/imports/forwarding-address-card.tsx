@@ -1,0 +1,48 @@
+import { router } from "expo-router";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { useAccount } from "@/hooks/use-account";
+import { useCopyToClipboard } from "@/hooks/use-copy-to-clipboard";
+import { MIN_TOUCH_SIZE, SPACING } from "@/libs/theme";
+
+export function ForwardingAddressCard() {
+  const account = useAccount();
+  const copyToClipboard = useCopyToClipboard();
+  if (!account) return null;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.address}>
+        <Text variant="label" color="secondary">
+          Your forwarding address
+        </Text>
+        <Text variant="rowTitle" selectable>
+          {account.forwardingAddress}
+        </Text>
+      </View>
+      <Button
+        label="Copy address"
+        icon="copy"
+        onPress={() => copyToClipboard(account.forwardingAddress, "Address copied")}
+      />
+      <Touchable role="link" onPress={() => router.push("/settings/senders")} style={styles.link}>
+        <Text variant="detail" color="secondary" align="center">
+          Send it from {account.email} ·{" "}
+          <Text variant="detail" color="action" weight="semibold">
+            Add another
+          </Text>
+        </Text>
+      </Touchable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: SPACING.xs },
+  address: { gap: SPACING.xs, marginBottom: SPACING.md },
+  link: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center", paddingVertical: SPACING.xs },
+});
