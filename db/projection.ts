@@ -29,7 +29,7 @@ function mergeTrips(recordMap: RecordMap, sourceId: string, targetId: string): v
   const trips = [sourceId, targetId].map((id) => getRecord(recordMap, "trips", id));
   const days = trips.flatMap((trip) => [trip?.startDate, trip?.endDate]).filter(Boolean);
   days.sort();
-  const endDate = trips.some((trip) => trip?.endDate) ? days.at(-1) : null;
+  const endDate = trips.every((trip) => trip?.endDate) ? days.at(-1) : null;
   patchRecord(recordMap, "trips", targetId, { startDate: days[0], endDate });
   recordMap.delete(getRecordKey("trips", sourceId));
 }

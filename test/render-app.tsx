@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { io } from "socket.io-client";
 
 import { applyPull } from "@/db/apply-pull";
+import type { RecordEditor } from "@/db/editor";
 import { listOutboxEntries } from "@/db/outbox";
 import { ServicesContext } from "@/hooks/use-services";
 import type { Account, Capabilities, PullResponse } from "@/libs/api/generated";
@@ -21,6 +22,8 @@ interface RenderAppOptions {
   account?: Account | null;
   /** What the phone has already pulled. Null starts before the first sync. */
   records?: Partial<PullResponse> | null;
+  /** Makes edits that are still unsent when the app starts. */
+  queueEdits?: (editor: RecordEditor) => Promise<unknown>;
   capabilities?: Partial<Capabilities>;
   services?: Partial<Services>;
   api?: MockHandlers;
@@ -53,6 +56,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     await device.database.runTransaction((transaction) => applyPull(transaction, response));
   }
   device.stopSync();
+  await options.queueEdits?.(device.editor);
   api.requests.length = 0;
   api.isOnline = isOnline;
 
