@@ -1,7 +1,6 @@
-import { Platform } from "react-native";
-
 import { registerApp } from "@/components/register-app";
 
+import { platformServices } from "./platform-services";
 import { withPresetSession } from "./preset-session";
 import { fakeBilling } from "./stand-ins/billing";
 
@@ -9,13 +8,6 @@ declare global {
   /** Set by end-to-end tests, so that one web export serves any stack. */
   var WAYLARK_API_URL: string | undefined;
 }
-
-/* eslint-disable @typescript-eslint/no-require-imports -- each module throws on the other platform */
-const platformServices =
-  Platform.OS === "web"
-    ? (require("./stand-ins") as typeof import("./stand-ins")).browserServices
-    : (require("@/libs/native") as typeof import("@/libs/native")).nativeServices;
-/* eslint-enable @typescript-eslint/no-require-imports */
 
 registerApp(
   withPresetSession({

@@ -1,0 +1,1 @@
+export { nativeServices as platformServices } from "@/libs/native";
