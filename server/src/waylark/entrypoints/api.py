@@ -62,7 +62,7 @@ def create_api() -> FastAPI:
 def create_app(runtime: Runtime) -> FastAPI:
     app = create_api()
     app.state.runtime = runtime
-    app.mount("/socket.io", socketio.ASGIApp(create_socket_server(runtime), socketio_path=None))
+    app.mount("/socket.io", socketio.ASGIApp(create_socket_server(runtime)))
     return app
 
 

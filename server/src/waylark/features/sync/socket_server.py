@@ -23,8 +23,9 @@ def create_socket_server(runtime: Runtime) -> socketio.AsyncServer:
         cors_allowed_origins="*",
     )
 
-    @server.event
-    async def connect(socket_id: str, _environment: dict[str, Any], auth: Any = None) -> bool:
+    async def join_user_room(
+        socket_id: str, _environment: dict[str, Any], auth: Any = None
+    ) -> bool:
         token = auth.get("token") if isinstance(auth, dict) else None
         try:
             user_session = await run_in_threadpool(authenticate_session, runtime, str(token))
@@ -33,4 +34,5 @@ def create_socket_server(runtime: Runtime) -> socketio.AsyncServer:
         await server.enter_room(socket_id, str(user_session.user_id))
         return True
 
+    server.on("connect", join_user_room)
     return server
