@@ -23,7 +23,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: "en-US",
     timezoneId: TIMEZONE,
-    permissions: ["clipboard-read", "clipboard-write"],
+    // A page that was reloaded offline needs local-network-access to reach the API afterwards.
+    permissions: ["clipboard-read", "clipboard-write", "local-network-access"],
     actionTimeout: 15_000,
     screenshot: "only-on-failure",
     launchOptions: { executablePath: findChromium() },

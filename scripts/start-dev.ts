@@ -42,6 +42,8 @@ async function runDevelopment(): Promise<number> {
       stdio: "inherit",
       env: {
         ...process.env,
+        // The project uses no Expo account, and online mode fails without a connection.
+        EXPO_OFFLINE: "1",
         EXPO_PUBLIC_API_URL: stack.addresses.apiUrl,
         REACT_NATIVE_PACKAGER_HOSTNAME: host,
       },

@@ -42,11 +42,13 @@ export const test = baseTest.extend<Fixtures>({
   context: async ({ context, consoleGuard }, use) => {
     await prepareContext(context, consoleGuard);
     await use(context);
+    await context.unrouteAll({ behavior: "ignoreErrors" });
   },
   secondPage: async ({ browser, consoleGuard }, use) => {
     const context = await browser.newContext();
     await prepareContext(context, consoleGuard);
     await use(await context.newPage());
+    await context.unrouteAll({ behavior: "ignoreErrors" });
     await context.close();
   },
 });
