@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useServices } from "@/hooks/use-services";
 import { formatDay, formatTime } from "@/libs/format/dates";
@@ -7,6 +7,9 @@ import { getToday } from "@/libs/time/days";
 
 import { FieldFrame, FieldValue, type FieldProps } from "./field";
 import { IconButton } from "./icon-button";
+
+// Below this window width, a half-width field has no room for the weekday.
+const MIN_WEEKDAY_WIDTH = 375;
 
 interface DateTimeFieldProps extends FieldProps {
   /** "YYYY-MM-DD" or "HH:MM"; "" when unset. */
@@ -55,8 +58,10 @@ function PickerField({
 }
 
 export function DateField(props: DateTimeFieldProps) {
+  const currentYearStyle = useWindowDimensions().width < MIN_WEEKDAY_WIDTH ? "short" : "weekday";
   const isCurrentYear = props.value.slice(0, 4) === getToday().slice(0, 4);
-  const displayValue = props.value && formatDay(props.value, isCurrentYear ? "weekday" : "year");
+  const displayValue =
+    props.value && formatDay(props.value, isCurrentYear ? currentYearStyle : "year");
   return <PickerField mode="date" displayValue={displayValue} {...props} />;
 }
 
