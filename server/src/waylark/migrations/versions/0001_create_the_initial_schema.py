@@ -11,6 +11,17 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "file_deletions",
+        sa.Column("path", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.PrimaryKeyConstraint("path", name=op.f("pk_file_deletions")),
+    )
+    op.create_table(
+        "sign_in_nonces",
+        sa.Column("nonce", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("nonce", name=op.f("pk_sign_in_nonces")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -47,6 +58,28 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_applied_mutations_applied_at"), "applied_mutations", ["applied_at"], unique=False
+    )
+    op.create_table(
+        "email_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "email_verification",
+                "password_reset",
+                name="codepurpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_email_codes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "purpose", name=op.f("pk_email_codes")),
     )
     op.create_table(
         "flight_events",
@@ -171,6 +204,30 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notices_user_id"), "notices", ["user_id"], unique=False)
     op.create_table(
+        "outbound_emails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("subject", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("body", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_outbound_emails_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbound_emails")),
+    )
+    op.create_index(
+        op.f("ix_outbound_emails_next_attempt_at"),
+        "outbound_emails",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_outbound_emails_user_id"), "outbound_emails", ["user_id"], unique=False
+    )
+    op.create_table(
         "price_alerts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -239,6 +296,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_trips")),
     )
     op.create_index(op.f("ix_trips_owner_id"), "trips", ["owner_id"], unique=False)
+    op.create_table(
+        "user_identities",
+        sa.Column("provider", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("subject", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_identities_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("provider", "subject", name=op.f("pk_user_identities")),
+    )
+    op.create_index(
+        op.f("ix_user_identities_user_id"), "user_identities", ["user_id"], unique=False
+    )
     op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -543,6 +614,8 @@ def downgrade() -> None:
     op.drop_table("user_versions")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_user_identities_user_id"), table_name="user_identities")
+    op.drop_table("user_identities")
     op.drop_index(op.f("ix_trips_owner_id"), table_name="trips")
     op.drop_table("trips")
     op.drop_index(op.f("ix_travel_credits_user_id"), table_name="travel_credits")
@@ -551,6 +624,9 @@ def downgrade() -> None:
     op.drop_table("price_watches")
     op.drop_index(op.f("ix_price_alerts_user_id"), table_name="price_alerts")
     op.drop_table("price_alerts")
+    op.drop_index(op.f("ix_outbound_emails_user_id"), table_name="outbound_emails")
+    op.drop_index(op.f("ix_outbound_emails_next_attempt_at"), table_name="outbound_emails")
+    op.drop_table("outbound_emails")
     op.drop_index(op.f("ix_notices_user_id"), table_name="notices")
     op.drop_table("notices")
     op.drop_index(op.f("ix_invite_offers_user_id"), table_name="invite_offers")
@@ -562,7 +638,10 @@ def downgrade() -> None:
     op.drop_table("flight_statuses")
     op.drop_index(op.f("ix_flight_events_user_id"), table_name="flight_events")
     op.drop_table("flight_events")
+    op.drop_table("email_codes")
     op.drop_index(op.f("ix_applied_mutations_applied_at"), table_name="applied_mutations")
     op.drop_table("applied_mutations")
     op.drop_index(op.f("ix_users_pro_expires_at"), table_name="users")
     op.drop_table("users")
+    op.drop_table("sign_in_nonces")
+    op.drop_table("file_deletions")
