@@ -43,3 +43,14 @@ class UserSession(SQLModel, table=True):
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
     created_at: datetime
     last_used_at: datetime
+
+
+class UserIdentity(SQLModel, table=True):
+    """An Apple or Google account that signs in as a user. Its email can change, `subject` not."""
+
+    __tablename__ = "user_identities"
+
+    provider: str = Field(primary_key=True)
+    subject: str = Field(primary_key=True)
+    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
+    created_at: datetime

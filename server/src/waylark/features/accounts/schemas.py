@@ -1,8 +1,14 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
-from waylark.core.schemas import ApiModel
+from pydantic import Field
+
+from waylark.core.field_types import Name
+from waylark.core.schemas import ApiInput, ApiModel
 from waylark.models.users import Tier
+
+Password = Annotated[str, Field(max_length=256)]
 
 
 class Account(ApiModel):
@@ -18,3 +24,13 @@ class Account(ApiModel):
     subscription_product_id: str | None = None
     calendar_url: str
     muted_push_categories: list[str]
+
+
+class AccountChanges(ApiInput):
+    display_name: Name
+
+
+class AccountDeletionRequest(ApiInput):
+    """`password` is required when the account has one."""
+
+    password: Password | None = None

@@ -31,10 +31,13 @@ def sign_in(runtime: Runtime, request: SignInRequest, client_address: str) -> Se
     with runtime.begin_transaction() as transaction:
         user = find_user_by_email(transaction, request.email)
     is_password_correct = verify_password(request.password, user.password_hash if user else None)
-    if user is None or not is_password_correct:
-        raise PermissionDeniedError("email or password is wrong", code="invalid_credentials")
-    with runtime.begin_transaction() as transaction:
-        return start_session(transaction, user)
+    if user and is_password_correct:
+        with runtime.begin_transaction() as transaction:
+            # A password change during the verification must not leave this session behind.
+            locked_user = transaction.session.get(User, user.id, with_for_update={"read": True})
+            if locked_user and locked_user.password_hash == user.password_hash:
+                return start_session(transaction, locked_user)
+    raise PermissionDeniedError("email or password is wrong", code="invalid_credentials")
 
 
 def start_session(transaction: Transaction, user: User) -> SessionResponse:

@@ -49,3 +49,13 @@ def authenticate_session(runtime: Runtime, token: str) -> UserSession:
 
 def revoke_session(transaction: Transaction, session_id: UUID) -> None:
     transaction.session.exec(delete(UserSession).where(col(UserSession.id) == session_id))
+
+
+def revoke_user_sessions(
+    transaction: Transaction, user_id: UUID, *, kept_session_id: UUID | None
+) -> None:
+    transaction.session.exec(
+        delete(UserSession).where(
+            col(UserSession.user_id) == user_id, col(UserSession.id) != kept_session_id
+        )
+    )

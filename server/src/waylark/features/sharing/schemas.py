@@ -1,7 +1,8 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from waylark.core.schemas import SyncRecord
+from waylark.core.field_types import EmailAddress
+from waylark.core.schemas import ApiInput, ApiModel, SyncRecord
 
 
 class InviteRecord(SyncRecord):
@@ -11,3 +12,11 @@ class InviteRecord(SyncRecord):
     end_date: date | None = None
     inviter_name: str
     created_at: datetime
+
+
+class InviteRequest(ApiInput):
+    email: EmailAddress
+
+
+class AcceptedInvite(ApiModel):
+    trip_id: UUID

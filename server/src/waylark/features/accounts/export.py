@@ -1,0 +1,39 @@
+from typing import Any
+from uuid import UUID
+
+from sqlmodel import select
+
+from waylark.features.accounts.service import build_account, get_user
+from waylark.features.common.runtime import Transaction
+from waylark.features.sync.pull import SNAPSHOT, pull_changes
+from waylark.features.sync.schemas import PullRequest
+from waylark.models.sync import Collection
+from waylark.models.users import UserIdentity, UserSession
+
+EXPORT_LIMIT_PER_USER = "10/hour"
+
+
+def build_export(transaction: Transaction, user_id: UUID) -> dict[str, Any]:
+    """Return the user's data. It starts from a full pull, so it holds only what they may see."""
+    request = PullRequest(trip_versions={}, user_version=SNAPSHOT)
+    records = pull_changes(transaction, user_id, request).model_dump(
+        mode="json", by_alias=True, exclude_none=True
+    )
+    session = transaction.session
+    user = get_user(transaction, user_id)
+    # The calendar URL is a credential.
+    account = build_account(transaction, user).model_dump(
+        mode="json", by_alias=True, exclude_none=True, exclude={"calendar_url"}
+    )
+    identities = session.exec(select(UserIdentity).where(UserIdentity.user_id == user_id)).all()
+    user_sessions = session.exec(select(UserSession).where(UserSession.user_id == user_id)).all()
+    return {
+        "exportedAt": transaction.now,
+        "account": account | {"createdAt": user.created_at},
+        "signInProviders": [identity.provider for identity in identities],
+        "sessions": [
+            {"createdAt": user_session.created_at, "lastUsedAt": user_session.last_used_at}
+            for user_session in user_sessions
+        ],
+        **{collection.value: records[collection.value] for collection in Collection},
+    }
