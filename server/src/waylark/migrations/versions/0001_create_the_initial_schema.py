@@ -22,6 +22,58 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("nonce", name=op.f("pk_sign_in_nonces")),
     )
     op.create_table(
+        "tracked_flights",
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scheduled",
+                "delayed",
+                "boarding",
+                "departed",
+                "landed",
+                "cancelled",
+                "diverted",
+                name="flightphase",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("sched_dep", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("est_dep", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("sched_arr", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("est_arr", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("terminal", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("gate", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("previous_gate", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("arr_terminal", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("arr_gate", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("arr_airport", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("is_diverted", sa.Boolean(), nullable=False),
+        sa.Column("checked_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("carrier_code", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("flight_number", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("dep_airport", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("announced_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("polled_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("next_poll_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("started_poll_index", sa.Integer(), nullable=False),
+        sa.Column("applied_poll_index", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tracked_flights")),
+        sa.UniqueConstraint(
+            "carrier_code",
+            "flight_number",
+            "date",
+            "dep_airport",
+            name=op.f("uq_tracked_flights_carrier_code_flight_number_date_dep_airport"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_tracked_flights_next_poll_at"), "tracked_flights", ["next_poll_at"], unique=False
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -87,26 +139,101 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("flight_id", sa.Uuid(), nullable=False),
         sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "delay",
+                "gate_change",
+                "cancellation",
+                "schedule_change",
+                "diversion",
+                name="flighteventkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("old_value", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("new_value", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("body", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("local_time", sa.Time(), nullable=True),
+        sa.Column("is_recovery", sa.Boolean(), nullable=False),
         sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("read_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["flight_id"], ["tracked_flights.id"], name=op.f("fk_flight_events_flight_id")
+        ),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_flight_events_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_flight_events")),
     )
+    op.create_index(op.f("ix_flight_events_plan_id"), "flight_events", ["plan_id"], unique=False)
     op.create_index(op.f("ix_flight_events_user_id"), "flight_events", ["user_id"], unique=False)
     op.create_table(
         "flight_statuses",
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scheduled",
+                "delayed",
+                "boarding",
+                "departed",
+                "landed",
+                "cancelled",
+                "diverted",
+                name="flightphase",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("sched_dep", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("est_dep", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("sched_arr", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("est_arr", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("terminal", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("gate", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("previous_gate", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("arr_terminal", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("arr_gate", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("arr_airport", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("is_diverted", sa.Boolean(), nullable=False),
+        sa.Column("checked_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("flight_id", sa.Uuid(), nullable=False),
         sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("stale_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("delay_risk_pct", sa.Integer(), nullable=True),
+        sa.Column("delay_risk_reason", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("connection_plan_id", sa.Uuid(), nullable=True),
+        sa.Column("affected_plans", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("refund_notices", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("live_activity", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("live_activity_ends_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("notified_values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["flight_id"], ["tracked_flights.id"], name=op.f("fk_flight_statuses_flight_id")
+        ),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_flight_statuses_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_flight_statuses")),
+        sa.UniqueConstraint(
+            "flight_id",
+            "plan_id",
+            "user_id",
+            name=op.f("uq_flight_statuses_flight_id_plan_id_user_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_flight_statuses_plan_id"), "flight_statuses", ["plan_id"], unique=False
     )
     op.create_index(
         op.f("ix_flight_statuses_user_id"), "flight_statuses", ["user_id"], unique=False
@@ -117,7 +244,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
-        sa.Column("from_address", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("from_address", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("subject", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("received_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column(
@@ -133,11 +260,45 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "added",
+                "updated",
+                "cancelled",
+                "unchanged",
+                "unmatched_cancellation",
+                name="importoutcome",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "failure",
+            sa.Enum(
+                "not_a_booking",
+                "too_large",
+                "too_many_parts",
+                "nested_too_deep",
+                "unreadable",
+                "timed_out",
+                "trip_limit",
+                name="importfailure",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
         sa.Column("plan_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("skipped_file_names", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_inbound_emails_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_inbound_emails")),
+    )
+    op.create_index(
+        op.f("ix_inbound_emails_received_at"), "inbound_emails", ["received_at"], unique=False
     )
     op.create_index(op.f("ix_inbound_emails_user_id"), "inbound_emails", ["user_id"], unique=False)
     op.create_table(
@@ -258,6 +419,33 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_price_watches_user_id"), "price_watches", ["user_id"], unique=False)
     op.create_table(
+        "provider_cancellations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("plan_fields", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("sent_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("received_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_provider_cancellations_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_provider_cancellations")),
+    )
+    op.create_index(
+        op.f("ix_provider_cancellations_received_at"),
+        "provider_cancellations",
+        ["received_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_provider_cancellations_user_id"),
+        "provider_cancellations",
+        ["user_id"],
+        unique=False,
+    )
+    op.create_table(
         "travel_credits",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -358,6 +546,46 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_invites_email"), "invites", ["email"], unique=False)
     op.create_index(op.f("ix_invites_trip_id"), "invites", ["trip_id"], unique=False)
+    op.create_table(
+        "live_activity_devices",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("start_token", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("activity_token", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("content", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("started_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("is_started_after_boarding", sa.Boolean(), nullable=False),
+        sa.Column("start_due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("next_check_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_live_activity_devices_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_live_activity_devices_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_live_activity_devices")),
+    )
+    op.create_index(
+        op.f("ix_live_activity_devices_next_check_at"),
+        "live_activity_devices",
+        ["next_check_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_live_activity_devices_start_token"),
+        "live_activity_devices",
+        ["start_token"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_live_activity_devices_user_id"), "live_activity_devices", ["user_id"], unique=False
+    )
     op.create_table(
         "pending_pushes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -473,6 +701,7 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_plans_booking_id"), "plans", ["booking_id"], unique=False)
     op.create_index(op.f("ix_plans_created_by"), "plans", ["created_by"], unique=False)
+    op.create_index("ix_plans_flight_number_date", "plans", ["flight_number", "date"], unique=False)
     op.create_index(op.f("ix_plans_trip_id_version"), "plans", ["trip_id", "version"], unique=False)
     op.create_table(
         "push_registrations",
@@ -496,6 +725,33 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_push_registrations_user_id"), "push_registrations", ["user_id"], unique=False
+    )
+    op.create_table(
+        "stored_messages",
+        sa.Column("email_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("digest", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("content", sa.LargeBinary(), nullable=True),
+        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["email_id"],
+            ["inbound_emails.id"],
+            name=op.f("fk_stored_messages_email_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_stored_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("email_id", name=op.f("pk_stored_messages")),
+        sa.UniqueConstraint("user_id", "digest", name=op.f("uq_stored_messages_user_id_digest")),
+    )
+    op.create_index(
+        op.f("ix_stored_messages_next_attempt_at"),
+        "stored_messages",
+        ["next_attempt_at"],
+        unique=False,
     )
     op.create_table(
         "tombstones",
@@ -587,9 +843,41 @@ def upgrade() -> None:
     op.create_index(op.f("ix_attachments_owner_id"), "attachments", ["owner_id"], unique=False)
     op.create_index(op.f("ix_attachments_plan_id"), "attachments", ["plan_id"], unique=False)
     op.create_index(op.f("ix_attachments_trip_id"), "attachments", ["trip_id"], unique=False)
+    op.create_table(
+        "provider_states",
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("plan_fields", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("stated_totals", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "message_kind",
+            sa.Enum(
+                "confirmation",
+                "change",
+                "cancellation",
+                name="messagekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("sent_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["plans.id"], name=op.f("fk_provider_states_plan_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_provider_states_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("plan_id", name=op.f("pk_provider_states")),
+    )
+    op.create_index(
+        op.f("ix_provider_states_user_id"), "provider_states", ["user_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_provider_states_user_id"), table_name="provider_states")
+    op.drop_table("provider_states")
     op.drop_index(op.f("ix_attachments_trip_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_plan_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_owner_id"), table_name="attachments")
@@ -599,15 +887,24 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tombstones_trip_id"), table_name="tombstones")
     op.drop_index(op.f("ix_tombstones_created_at"), table_name="tombstones")
     op.drop_table("tombstones")
+    op.drop_index(op.f("ix_stored_messages_next_attempt_at"), table_name="stored_messages")
+    op.drop_table("stored_messages")
     op.drop_index(op.f("ix_push_registrations_user_id"), table_name="push_registrations")
     op.drop_table("push_registrations")
     op.drop_index(op.f("ix_plans_trip_id_version"), table_name="plans")
+    op.drop_index("ix_plans_flight_number_date", table_name="plans")
     op.drop_index(op.f("ix_plans_created_by"), table_name="plans")
     op.drop_index(op.f("ix_plans_booking_id"), table_name="plans")
     op.drop_table("plans")
     op.drop_index(op.f("ix_pending_pushes_session_id"), table_name="pending_pushes")
     op.drop_index(op.f("ix_pending_pushes_next_attempt_at"), table_name="pending_pushes")
     op.drop_table("pending_pushes")
+    op.drop_index(op.f("ix_live_activity_devices_user_id"), table_name="live_activity_devices")
+    op.drop_index(op.f("ix_live_activity_devices_start_token"), table_name="live_activity_devices")
+    op.drop_index(
+        op.f("ix_live_activity_devices_next_check_at"), table_name="live_activity_devices"
+    )
+    op.drop_table("live_activity_devices")
     op.drop_index(op.f("ix_invites_trip_id"), table_name="invites")
     op.drop_index(op.f("ix_invites_email"), table_name="invites")
     op.drop_table("invites")
@@ -620,6 +917,11 @@ def downgrade() -> None:
     op.drop_table("trips")
     op.drop_index(op.f("ix_travel_credits_user_id"), table_name="travel_credits")
     op.drop_table("travel_credits")
+    op.drop_index(op.f("ix_provider_cancellations_user_id"), table_name="provider_cancellations")
+    op.drop_index(
+        op.f("ix_provider_cancellations_received_at"), table_name="provider_cancellations"
+    )
+    op.drop_table("provider_cancellations")
     op.drop_index(op.f("ix_price_watches_user_id"), table_name="price_watches")
     op.drop_table("price_watches")
     op.drop_index(op.f("ix_price_alerts_user_id"), table_name="price_alerts")
@@ -633,15 +935,20 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_invite_offers_invite_id"), table_name="invite_offers")
     op.drop_table("invite_offers")
     op.drop_index(op.f("ix_inbound_emails_user_id"), table_name="inbound_emails")
+    op.drop_index(op.f("ix_inbound_emails_received_at"), table_name="inbound_emails")
     op.drop_table("inbound_emails")
     op.drop_index(op.f("ix_flight_statuses_user_id"), table_name="flight_statuses")
+    op.drop_index(op.f("ix_flight_statuses_plan_id"), table_name="flight_statuses")
     op.drop_table("flight_statuses")
     op.drop_index(op.f("ix_flight_events_user_id"), table_name="flight_events")
+    op.drop_index(op.f("ix_flight_events_plan_id"), table_name="flight_events")
     op.drop_table("flight_events")
     op.drop_table("email_codes")
     op.drop_index(op.f("ix_applied_mutations_applied_at"), table_name="applied_mutations")
     op.drop_table("applied_mutations")
     op.drop_index(op.f("ix_users_pro_expires_at"), table_name="users")
     op.drop_table("users")
+    op.drop_index(op.f("ix_tracked_flights_next_poll_at"), table_name="tracked_flights")
+    op.drop_table("tracked_flights")
     op.drop_table("sign_in_nonces")
     op.drop_table("file_deletions")
