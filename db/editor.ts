@@ -1,4 +1,4 @@
-import type { AttachmentRecord } from "@/libs/api/generated";
+import type { AttachmentRecord, Mutation } from "@/libs/api/generated";
 
 import { getChangedFields } from "./changed-fields";
 import {
@@ -16,14 +16,17 @@ import { rebaseRecords } from "./rebase";
 import { findRecord } from "./records";
 import type { NewOutboxEntry } from "./schema";
 
-/** null clears a field and undefined leaves it. */
-export type RecordChanges<C extends Collection> = {
-  [Field in keyof RecordTypes[C]]?: RecordTypes[C][Field] | null;
-} & (C extends "trips" ? { mergedIntoTripId?: string } : unknown);
+type Change = Mutation["change"];
+type EditableCollection = Change["collection"];
+
+/** The fields that the server accepts. null clears a field and undefined leaves it. */
+export type RecordChanges<C extends Collection> = Extract<Change, { collection: C }>["fields"];
+
+type NewRecordFields<C extends Collection> = RecordChanges<C> & { id?: string };
 
 export type RecordEdit = {
-  [C in Collection]:
-    | { operation: "create"; collection: C; fields: RecordChanges<C> }
+  [C in EditableCollection]:
+    | { operation: "create"; collection: C; fields: NewRecordFields<C> }
     | {
         operation: "update";
         collection: C;
@@ -31,7 +34,7 @@ export type RecordEdit = {
         changes: RecordChanges<C>;
         initialRecord?: RecordTypes[C];
       };
-}[Collection];
+}[EditableCollection];
 
 type UploadFields = Pick<
   AttachmentRecord,
@@ -136,7 +139,7 @@ export function createRecordEditor({ database, createId, getNow, onEdit }: Edito
     createId,
 
     /** Generates the id unless `fields` has one. */
-    async createRecord<C extends Collection>(collection: C, fields: RecordChanges<C>) {
+    async createRecord<C extends EditableCollection>(collection: C, fields: NewRecordFields<C>) {
       const record = await commitEdit((transaction) =>
         enqueueCreate(transaction, collection, fields),
       );
@@ -147,7 +150,7 @@ export function createRecordEditor({ database, createId, getNow, onEdit }: Edito
      * Sends the `changes` that differ from `initialRecord`, which defaults to the current record.
      * A form must pass the record that it opened with, or it reverts what a companion changed since.
      */
-    updateRecord<C extends Collection>(
+    updateRecord<C extends EditableCollection>(
       collection: C,
       id: string,
       changes: RecordChanges<C>,
@@ -172,7 +175,7 @@ export function createRecordEditor({ database, createId, getNow, onEdit }: Edito
       });
     },
 
-    deleteRecord(collection: Collection, id: string): Promise<void> {
+    deleteRecord(collection: EditableCollection, id: string): Promise<void> {
       return commitEdit(async (transaction) => {
         const record = await findRecord(transaction.sql, collection, id);
         if (!record) return;
@@ -182,7 +185,7 @@ export function createRecordEditor({ database, createId, getNow, onEdit }: Edito
     },
 
     /** Undoes a `deleteRecord` call made since the app started. */
-    async restoreRecord(collection: Collection, id: string): Promise<void> {
+    async restoreRecord(collection: EditableCollection, id: string): Promise<void> {
       const baseRecord = deletedRecords.get(getRecordKey(collection, id));
       if (!baseRecord) throw new Error(`${collection} has no deleted record with id ${id}`);
       await commitEdit((transaction) =>

@@ -18,7 +18,7 @@ export const records = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.collection, table.id] }),
-    index("records_by_trip").on(table.visibleTripId, table.collection),
+    index("records_by_trip").on(table.visibleTripId, table.collection, table.id),
     index("records_by_is_edited").on(table.isEdited),
   ],
 );

@@ -7,12 +7,13 @@ import { formatCount } from "@/libs/format/text";
 import { describeRejection } from "./rejection-text";
 
 function ConnectionBanner() {
-  const { isOnline, isRetrying, pendingCount, syncNow } = useSyncStatus();
+  const { firstSync, isOnline, isRetrying, pendingCount, syncNow } = useSyncStatus();
   const retry = useMutation({ mutationFn: syncNow });
   const pendingText = `${formatCount(pendingCount, "edit")} waiting to sync`;
 
   if (!isOnline) {
-    const message = pendingCount > 0 ? pendingText : "Your trips are saved on this phone";
+    const savedText = firstSync === "done" ? "Your trips are saved on this phone" : undefined;
+    const message = pendingCount > 0 ? pendingText : savedText;
     return <Banner tone="warning" icon="offline" title="Offline" message={message} />;
   }
   // An edit that goes through at the first attempt shows nothing, so the list does not jump.

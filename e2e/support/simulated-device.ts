@@ -61,6 +61,8 @@ export async function startSimulatedDevice({ email, password }: TestAccount) {
     adapter: createFaultyAdapter(network),
     getNow: () => new Date(Date.now() + clock.offsetMs),
   });
-  await device.session.startSession(await callApi("POST /auth/sign-in", { body: { email, password } }));
+  await device.session.startSession(
+    await callApi("POST /auth/sign-in", { body: { email, password } }),
+  );
   return { ...device, network, clock };
 }

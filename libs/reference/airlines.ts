@@ -6,7 +6,7 @@ export interface Airline {
 }
 
 const loadAirlines = memoize(() => {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- keeps the data off the startup path
+  // Required here to keep the data off the startup path.
   const rows = require("./data/airlines.json") as [string, string][];
   return new Map(rows.map(([code, name]): [string, Airline] => [code, { code, name }]));
 });

@@ -17,7 +17,7 @@ type AirportRow = [string, string, string, string, string, number, number];
 
 /** In order of size, largest first. */
 const loadAirports = memoize(() => {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- keeps the data off the startup path
+  // Required here to keep the data off the startup path.
   const rows = require("./data/airports.json") as AirportRow[];
   return new Map(
     rows.map(([code, name, city, country, timezone, latitude, longitude]): [string, Airport] => [

@@ -11,7 +11,7 @@ export interface Currency {
 }
 
 const loadCurrencies = memoize(() => {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- keeps the data off the startup path
+  // Required here to keep the data off the startup path.
   const rows = require("./data/currencies.json") as [string, string, number][];
   return new Map(
     rows.map(([code, name, decimalCount]): [string, Currency] => [

@@ -31,5 +31,5 @@ CREATE TABLE `records` (
 	PRIMARY KEY(`collection`, `id`)
 );
 --> statement-breakpoint
-CREATE INDEX `records_by_trip` ON `records` (`visible_trip_id`,`collection`);--> statement-breakpoint
+CREATE INDEX `records_by_trip` ON `records` (`visible_trip_id`,`collection`,`id`);--> statement-breakpoint
 CREATE INDEX `records_by_is_edited` ON `records` (`is_edited`);
