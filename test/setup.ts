@@ -28,3 +28,9 @@ jest.mock("expo-localization", () => ({
   getCalendars: () => [{ uses24hourClock: false }],
   getLocales: () => [{ languageTag: "en-US", currencyCode: "USD", measurementSystem: "us" }],
 }));
+
+// expo-router's testing library installs this mock, which lacks a hook that toasts and skeletons call.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  useReducedMotion: () => false,
+}));
