@@ -112,6 +112,28 @@ def upgrade() -> None:
         op.f("ix_applied_mutations_applied_at"), "applied_mutations", ["applied_at"], unique=False
     )
     op.create_table(
+        "cancellation_reminders",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("free_cancel_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("remind_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_cancellation_reminders_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "user_id", "booking_id", "free_cancel_until", name=op.f("pk_cancellation_reminders")
+        ),
+    )
+    op.create_index(
+        op.f("ix_cancellation_reminders_remind_at"),
+        "cancellation_reminders",
+        ["remind_at"],
+        unique=False,
+    )
+    op.create_table(
         "email_codes",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -389,22 +411,6 @@ def upgrade() -> None:
         op.f("ix_outbound_emails_user_id"), "outbound_emails", ["user_id"], unique=False
     )
     op.create_table(
-        "price_alerts",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("version", sa.Integer(), nullable=False),
-        sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
-        sa.Column("plan_id", sa.Uuid(), nullable=False),
-        sa.Column("recoverable", sa.Numeric(), nullable=False),
-        sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_price_alerts_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_price_alerts")),
-    )
-    op.create_index(op.f("ix_price_alerts_user_id"), "price_alerts", ["user_id"], unique=False)
-    op.create_table(
         "price_watches",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -412,11 +418,37 @@ def upgrade() -> None:
         sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("booking_id", sa.Uuid(), nullable=False),
         sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "off",
+                "watching",
+                "paused",
+                "ended",
+                name="watchstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("fingerprint", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("free_cancel_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("next_check_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("checked_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("current_price", sa.Numeric(), nullable=True),
+        sa.Column("baseline_price", sa.Numeric(), nullable=True),
+        sa.Column("no_claim_reason", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("history", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("latest_alert_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_price_watches_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_price_watches")),
     )
+    op.create_index(
+        op.f("ix_price_watches_next_check_at"), "price_watches", ["next_check_at"], unique=False
+    )
+    op.create_index(op.f("ix_price_watches_plan_id"), "price_watches", ["plan_id"], unique=False)
     op.create_index(op.f("ix_price_watches_user_id"), "price_watches", ["user_id"], unique=False)
     op.create_table(
         "provider_cancellations",
@@ -448,15 +480,28 @@ def upgrade() -> None:
     op.create_table(
         "travel_credits",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("field_edits", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("airline_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.Column("used_amount", sa.Numeric(), nullable=False),
         sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("code", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("expires_on", sa.Date(), nullable=True),
+        sa.Column("timezone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("alert_id", sa.Uuid(), nullable=True),
+        sa.Column("remind_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_travel_credits_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_travel_credits")),
+    )
+    op.create_index(
+        op.f("ix_travel_credits_remind_at"), "travel_credits", ["remind_at"], unique=False
     )
     op.create_index(op.f("ix_travel_credits_user_id"), "travel_credits", ["user_id"], unique=False)
     op.create_table(
@@ -587,6 +632,21 @@ def upgrade() -> None:
         op.f("ix_live_activity_devices_user_id"), "live_activity_devices", ["user_id"], unique=False
     )
     op.create_table(
+        "local_reminders",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("free_cancel_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_local_reminders_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "session_id", "booking_id", "free_cancel_until", name=op.f("pk_local_reminders")
+        ),
+    )
+    op.create_table(
         "pending_pushes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -703,6 +763,90 @@ def upgrade() -> None:
     op.create_index(op.f("ix_plans_created_by"), "plans", ["created_by"], unique=False)
     op.create_index("ix_plans_flight_number_date", "plans", ["flight_number", "date"], unique=False)
     op.create_index(op.f("ix_plans_trip_id_version"), "plans", ["trip_id", "version"], unique=False)
+    op.create_table(
+        "price_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("field_edits", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("watch_id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("trip_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("timezone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("price_paid", sa.Numeric(), nullable=False),
+        sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("original_price", sa.Numeric(), nullable=False),
+        sa.Column("new_price", sa.Numeric(), nullable=False),
+        sa.Column("notified_price", sa.Numeric(), nullable=False),
+        sa.Column("checked_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("fee", sa.Numeric(), nullable=True),
+        sa.Column("recoverable", sa.Numeric(), nullable=False),
+        sa.Column("is_estimate", sa.Boolean(), nullable=False),
+        sa.Column(
+            "route",
+            sa.Enum("refund", "credit", "rebook", name="claimroute", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("steps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("note", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("provider_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("provider_url", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("credit_validity_months", sa.Integer(), nullable=True),
+        sa.Column("rules_reviewed_on", sa.Date(), nullable=True),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "new",
+                "viewed",
+                "claimed",
+                "dismissed",
+                "declined",
+                "expired",
+                name="alertstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("was_viewed", sa.Boolean(), nullable=False),
+        sa.Column("replaced_by_id", sa.Uuid(), nullable=True),
+        sa.Column("claimed_amount", sa.Numeric(), nullable=True),
+        sa.Column("resolved_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_price_alerts_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["watch_id"],
+            ["price_watches.id"],
+            name=op.f("fk_price_alerts_watch_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_price_alerts")),
+    )
+    op.create_index(op.f("ix_price_alerts_user_id"), "price_alerts", ["user_id"], unique=False)
+    op.create_index(op.f("ix_price_alerts_watch_id"), "price_alerts", ["watch_id"], unique=False)
+    op.create_table(
+        "price_checks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("watch_id", sa.Uuid(), nullable=False),
+        sa.Column("checked_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("price", sa.Numeric(), nullable=False),
+        sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("matched_exactly", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["watch_id"],
+            ["price_watches.id"],
+            name=op.f("fk_price_checks_watch_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_price_checks")),
+    )
+    op.create_index(op.f("ix_price_checks_watch_id"), "price_checks", ["watch_id"], unique=False)
     op.create_table(
         "push_registrations",
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -844,6 +988,31 @@ def upgrade() -> None:
     op.create_index(op.f("ix_attachments_plan_id"), "attachments", ["plan_id"], unique=False)
     op.create_index(op.f("ix_attachments_trip_id"), "attachments", ["trip_id"], unique=False)
     op.create_table(
+        "double_bookings",
+        sa.Column("first_plan_id", sa.Uuid(), nullable=False),
+        sa.Column("second_plan_id", sa.Uuid(), nullable=False),
+        sa.Column("notice_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["first_plan_id"],
+            ["plans.id"],
+            name=op.f("fk_double_bookings_first_plan_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["second_plan_id"],
+            ["plans.id"],
+            name=op.f("fk_double_bookings_second_plan_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("first_plan_id", "second_plan_id", name=op.f("pk_double_bookings")),
+    )
+    op.create_index(
+        op.f("ix_double_bookings_second_plan_id"),
+        "double_bookings",
+        ["second_plan_id"],
+        unique=False,
+    )
+    op.create_table(
         "provider_states",
         sa.Column("plan_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -878,6 +1047,8 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_provider_states_user_id"), table_name="provider_states")
     op.drop_table("provider_states")
+    op.drop_index(op.f("ix_double_bookings_second_plan_id"), table_name="double_bookings")
+    op.drop_table("double_bookings")
     op.drop_index(op.f("ix_attachments_trip_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_plan_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_owner_id"), table_name="attachments")
@@ -891,6 +1062,11 @@ def downgrade() -> None:
     op.drop_table("stored_messages")
     op.drop_index(op.f("ix_push_registrations_user_id"), table_name="push_registrations")
     op.drop_table("push_registrations")
+    op.drop_index(op.f("ix_price_checks_watch_id"), table_name="price_checks")
+    op.drop_table("price_checks")
+    op.drop_index(op.f("ix_price_alerts_watch_id"), table_name="price_alerts")
+    op.drop_index(op.f("ix_price_alerts_user_id"), table_name="price_alerts")
+    op.drop_table("price_alerts")
     op.drop_index(op.f("ix_plans_trip_id_version"), table_name="plans")
     op.drop_index("ix_plans_flight_number_date", table_name="plans")
     op.drop_index(op.f("ix_plans_created_by"), table_name="plans")
@@ -899,6 +1075,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_pending_pushes_session_id"), table_name="pending_pushes")
     op.drop_index(op.f("ix_pending_pushes_next_attempt_at"), table_name="pending_pushes")
     op.drop_table("pending_pushes")
+    op.drop_table("local_reminders")
     op.drop_index(op.f("ix_live_activity_devices_user_id"), table_name="live_activity_devices")
     op.drop_index(op.f("ix_live_activity_devices_start_token"), table_name="live_activity_devices")
     op.drop_index(
@@ -916,6 +1093,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_trips_owner_id"), table_name="trips")
     op.drop_table("trips")
     op.drop_index(op.f("ix_travel_credits_user_id"), table_name="travel_credits")
+    op.drop_index(op.f("ix_travel_credits_remind_at"), table_name="travel_credits")
     op.drop_table("travel_credits")
     op.drop_index(op.f("ix_provider_cancellations_user_id"), table_name="provider_cancellations")
     op.drop_index(
@@ -923,9 +1101,9 @@ def downgrade() -> None:
     )
     op.drop_table("provider_cancellations")
     op.drop_index(op.f("ix_price_watches_user_id"), table_name="price_watches")
+    op.drop_index(op.f("ix_price_watches_plan_id"), table_name="price_watches")
+    op.drop_index(op.f("ix_price_watches_next_check_at"), table_name="price_watches")
     op.drop_table("price_watches")
-    op.drop_index(op.f("ix_price_alerts_user_id"), table_name="price_alerts")
-    op.drop_table("price_alerts")
     op.drop_index(op.f("ix_outbound_emails_user_id"), table_name="outbound_emails")
     op.drop_index(op.f("ix_outbound_emails_next_attempt_at"), table_name="outbound_emails")
     op.drop_table("outbound_emails")
@@ -944,6 +1122,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_flight_events_plan_id"), table_name="flight_events")
     op.drop_table("flight_events")
     op.drop_table("email_codes")
+    op.drop_index(op.f("ix_cancellation_reminders_remind_at"), table_name="cancellation_reminders")
+    op.drop_table("cancellation_reminders")
     op.drop_index(op.f("ix_applied_mutations_applied_at"), table_name="applied_mutations")
     op.drop_table("applied_mutations")
     op.drop_index(op.f("ix_users_pro_expires_at"), table_name="users")
