@@ -18,7 +18,7 @@ def create_fake_integrations(settings: Settings) -> Integrations:
     return Integrations(
         dns_resolver=FakeDnsResolver(store),
         mail_sender=FakeMailSender(store),
-        identity_providers=create_fake_identity_providers(settings, store),
+        identity_providers=create_fake_identity_providers(),
         price_feed=FakePriceFeed(store),
         flight_status_feed=FakeFlightStatusFeed(store),
         push_sender=FakePushSender(store),

@@ -41,7 +41,7 @@ def create_id_token(provider_name: str, now: datetime, **claims: Any) -> str:
     return jwt.encode({"alg": "RS256", "kid": key.kid}, default_claims | claims, key)
 
 
-def create_fake_identity_providers(*_arguments: object) -> dict[str, IdentityProvider]:
+def create_fake_identity_providers() -> dict[str, IdentityProvider]:
     return {
         name: IdentityProvider([get_issuer(name)], [CLIENT_ID], FakeKeySource())
         for name in ("apple", "google")

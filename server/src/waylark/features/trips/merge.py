@@ -5,6 +5,7 @@ from sqlmodel import col, update
 from waylark.core.errors import InvalidFieldError
 from waylark.features.common.runtime import Transaction
 from waylark.features.plans.queries import list_trip_plans
+from waylark.features.sharing.offers import refresh_trip_offers
 from waylark.features.sync.conflicts import Edit
 from waylark.features.trips.access import list_member_ids, lock_trips, require_owner
 from waylark.features.trips.limits import check_member_count, check_trip_limits
@@ -41,6 +42,7 @@ def merge_trips(transaction: Transaction, edit: Edit, source_id: UUID, target_id
     source.merged_into_trip_id = target.id
     check_trip_limits(transaction, target)
     transaction.mark_plans_changed(list_trip_plans(transaction, target.id))
+    refresh_trip_offers(transaction, target)
     return target
 
 

@@ -8,6 +8,7 @@ from waylark.features.common.validation import (
     require_fields,
 )
 from waylark.features.plans.queries import list_trip_plans
+from waylark.features.sharing.offers import refresh_trip_offers
 from waylark.features.sync.conflicts import Edit, apply_winning_fields
 from waylark.features.trips.access import create_trip_not_found_error, lock_trip, require_owner
 from waylark.features.trips.limits import check_trip_limits
@@ -60,6 +61,7 @@ def update_trip(transaction: Transaction, edit: Edit, trip_id: UUID, changes: Tr
         transaction.mark_plans_changed(list_trip_plans(transaction, trip.id))
     apply_winning_fields(trip, fields, edit, FIELD_GROUPS)
     validate_trip(transaction, trip)
+    refresh_trip_offers(transaction, trip)
     return trip
 
 
