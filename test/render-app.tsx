@@ -2,6 +2,7 @@ import NetInfo from "@react-native-community/netinfo";
 import { act, renderRouter } from "expo-router/testing-library";
 import type { ReactNode } from "react";
 import { io } from "socket.io-client";
+import { toast } from "sonner-native";
 
 import { applyPull } from "@/db/apply-pull";
 import type { RecordEditor } from "@/db/editor";
@@ -40,6 +41,8 @@ export async function flushUpdates(): Promise<void> {
 /** Renders the real routes over SQLite, with fake services and a mock API. */
 export async function renderApp(options: RenderAppOptions = {}) {
   const { url = "/", account = buildAccount(), records = {}, isOnline = true } = options;
+  // The toast store is module state, which outlives a test.
+  act(() => void toast.dismiss());
   const services = createFakeServices(options.services);
   const api = createMockApi({
     "GET /capabilities": () => ({ body: buildCapabilities(options.capabilities) }),
