@@ -1,11 +1,100 @@
-from datetime import datetime
+"""The parser's entry points: pure functions that never raise."""
 
-from waylark.features.email_parsing.result import FailureReason, ParsedEmail, ParseStatus
+import logging
+from collections.abc import Callable, Iterator
+from datetime import datetime
+from email.utils import parseaddr
+
+from waylark.features.email_parsing.extraction import Extraction, extract_booking
+from waylark.features.email_parsing.limits import LimitExceededError
+from waylark.features.email_parsing.message.mime import MailMessage, read_message
+from waylark.features.email_parsing.message.sources import iterate_sources
+from waylark.features.email_parsing.result import (
+    FailureReason,
+    ParsedDocument,
+    ParsedEmail,
+    ParsedPlan,
+    ParseStatus,
+)
+
+logger = logging.getLogger(__name__)
 
 
 def parse_email(raw_message: bytes, received_at: datetime) -> ParsedEmail:
-    return ParsedEmail(parse_status=ParseStatus.FAILED, failure_reason=FailureReason.NOT_A_BOOKING)
+    """Parse a MIME message. `received_at` must be aware; it dates a message that has no date."""
+    return _parse_safely(lambda: read_message(raw_message), received_at)
 
 
 def parse_pasted_text(text: str, received_at: datetime) -> ParsedEmail:
-    return ParsedEmail(parse_status=ParseStatus.FAILED, failure_reason=FailureReason.NOT_A_BOOKING)
+    """Parse the text of a confirmation, with or without its headers."""
+    return _parse_safely(lambda: MailMessage(plain_text=text), received_at)
+
+
+def _parse_safely(load_message: Callable[[], MailMessage], received_at: datetime) -> ParsedEmail:
+    try:
+        return _parse_message(load_message(), received_at)
+    except LimitExceededError as error:
+        return ParsedEmail(parse_status=ParseStatus.FAILED, failure_reason=error.reason)
+    except Exception:
+        # The input is untrusted and goes through several third-party parsers. A message that
+        # breaks one must reach the traveler as a failed import, not be retried by the worker.
+        logger.exception("The email parser raised an unexpected error")
+        return ParsedEmail(parse_status=ParseStatus.FAILED, failure_reason=FailureReason.UNREADABLE)
+
+
+def _parse_message(message: MailMessage, received_at: datetime) -> ParsedEmail:
+    extractions = _extract_bookings(message, received_at)
+    source = extractions[0].source
+    plans = _drop_repeated_plans([plan for extraction in extractions for plan in extraction.plans])
+    cancelled_codes = [code for extraction in extractions for code in extraction.cancelled_codes]
+    if not plans and not cancelled_codes:
+        parse_status = ParseStatus.FAILED
+    elif any(plan.review_fields for plan in plans):
+        parse_status = ParseStatus.PARTIAL
+    else:
+        parse_status = ParseStatus.PARSED
+    return ParsedEmail(
+        parse_status=parse_status,
+        failure_reason=FailureReason.NOT_A_BOOKING if parse_status is ParseStatus.FAILED else None,
+        plans=plans,
+        cancelled_codes=cancelled_codes,
+        is_change=any(extraction.is_change for extraction in extractions),
+        sent_at=source.sent_at,
+        sender=parseaddr(source.sender.replace("[mailto:", "<").replace("]", ">"))[1] or None,
+        subject=source.subject,
+        text=source.body.replace("\v", "\n").replace("\t", "  "),
+        documents=list(_iterate_documents(message)),
+    )
+
+
+def _extract_bookings(message: MailMessage, received_at: datetime) -> list[Extraction]:
+    """Return the bookings of the attached messages, else of `message`, else one empty result."""
+    forwarded_at = message.sent_at or received_at
+    attached = [
+        extraction
+        for attached_message in message.attached_messages
+        for extraction in _extract_bookings(attached_message, forwarded_at)
+    ]
+    if bookings := [extraction for extraction in attached if extraction.is_booking]:
+        return bookings
+    failures = []
+    for source in iterate_sources(message, received_at):
+        extraction = extract_booking(source)
+        if extraction.is_booking:
+            return [extraction]
+        failures.append(extraction)
+    return [*attached, *failures][:1]
+
+
+def _drop_repeated_plans(plans: list[ParsedPlan]) -> list[ParsedPlan]:
+    distinct_plans: dict[object, ParsedPlan] = {}
+    for plan in plans:
+        key = (plan.type, plan.status, plan.date, plan.start_time, plan.title, plan.confirmation_code)
+        distinct_plans.setdefault(key, plan)
+    return list(distinct_plans.values())
+
+
+def _iterate_documents(message: MailMessage) -> Iterator[ParsedDocument]:
+    yield from message.documents
+    for attached_message in message.attached_messages:
+        yield from _iterate_documents(attached_message)

@@ -1,0 +1,37 @@
+"""One body or attachment, with the entities that every layout needs."""
+
+from functools import cached_property
+
+from waylark.features.email_parsing.entities.dates import DateReference, DateToken, find_dates
+from waylark.features.email_parsing.entities.prices import find_prices
+from waylark.features.email_parsing.entities.times import TimeToken, find_times
+from waylark.features.email_parsing.text.columns import serialize_columns
+from waylark.features.email_parsing.text.grid import TextGrid
+from waylark.features.email_parsing.text.spans import Span
+from waylark.features.email_parsing.vocabulary.tables import detect_language
+
+
+class Document:
+    """The text starts with the sender and the subject, which often hold a name, year or code."""
+
+    def __init__(self, sender: str, subject: str, body: str, reference: DateReference) -> None:
+        sender_line, subject_line = (" ".join(line.split()) or "-" for line in (sender, subject))
+        grid = TextGrid(f"{sender_line}\n{subject_line}\n{body}")
+        serialized_text = serialize_columns(grid)
+        self.grid = grid if serialized_text == grid.text.rstrip() else TextGrid(serialized_text)
+        self.sender, self.subject = self.grid.segments[:2]
+        self.body = Span(self.subject.end + 1, len(self.grid.text))
+        self.reference = reference
+        self.language = detect_language(self.grid.words)
+        self.prices = find_prices(self.grid.text)
+        self.dates = find_dates(self.grid, reference, self.language)
+        self.times = find_times(self.grid, self.dates, self.prices, self.language)
+
+    @cached_property
+    def schedule_dates(self) -> list[DateToken]:
+        """The dates in the body, without deadlines, purchase dates and the like."""
+        return [date for date in self.dates if date.start >= self.body.start and not date.is_unrelated]
+
+    @cached_property
+    def schedule_times(self) -> list[TimeToken]:
+        return [time for time in self.times if time.start >= self.body.start and not time.is_unrelated]

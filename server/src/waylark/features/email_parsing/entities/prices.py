@@ -1,0 +1,81 @@
+"""Finds amounts of money."""
+
+import re
+from dataclasses import dataclass
+from decimal import Decimal
+
+from waylark.features.email_parsing.text.spans import Span
+
+# Codes that are also words or airports (ALL, TOP, MAD) are left out unless they are common.
+CURRENCY_CODES = (
+    "USD|EUR|GBP|CHF|SEK|NOK|DKK|ISK|CAD|AUD|NZD|JPY|CNY|HKD|SGD|TWD|KRW|INR|THB|MYR|IDR|PHP|VND"
+    "|AED|SAR|QAR|KWD|BHD|OMR|JOD|ILS|TRY|EGP|MAD|TND|ZAR|KES|NGN|MUR|BRL|MXN|ARS|CLP|COP|PEN|UYU"
+    "|CRC|DOP|PLN|CZK|HUF|RON|BGN|RSD|HRK|UAH|RUB|GEL|KZT|LKR|PKR|NPR|FJD|XPF|XOF"
+)
+CURRENCIES_BY_SYMBOL = {
+    **{"€": "EUR", "£": "GBP", "₹": "INR", "₩": "KRW", "฿": "THB", "₪": "ILS", "₺": "TRY"},
+    **{"₱": "PHP", "₫": "VND", "zł": "PLN", "Kč": "CZK", "Ft": "HUF", "RM": "MYR", "Rp": "IDR"},
+    **{"US$": "USD", "US $": "USD", "R$": "BRL", "AU$": "AUD", "A$": "AUD", "CA$": "CAD"},
+    **{"C$": "CAD", "CA $": "CAD", "NZ$": "NZD", "HK$": "HKD", "S$": "SGD", "MX$": "MXN"},
+    **{"NT$": "TWD", "RMB": "CNY", "CN¥": "CNY", "JP¥": "JPY", "円": "JPY", "元": "CNY"},
+    **{"Euro": "EUR", "Euros": "EUR", "euro": "EUR", "euros": "EUR", "Rs.": "INR", "Fr.": "CHF"},
+}
+SHARED_SYMBOLS = ("$", "¥", "kr", "Kr")
+SYMBOLS = sorted([*CURRENCIES_BY_SYMBOL, *SHARED_SYMBOLS], key=len, reverse=True)
+CURRENCY_PATTERN = re.compile(
+    rf"(?<![A-Za-z])(?:{CURRENCY_CODES}|{'|'.join(map(re.escape, SYMBOLS))})(?![A-Za-z])"
+)
+AMOUNT = r"(?P<amount>\d{1,3}(?:[ .,'’]\d{3}|,\d\d(?=,\d{3})){1,4}(?:[.,]\d\d?)?|\d{1,9}(?:[.,]\d\d?)?)"
+AMOUNT_AFTER_PATTERN = re.compile(
+    rf"\)?[.:]?\s?[$€£¥]?\s?{AMOUNT}(?![\d:]|[.,/]\d)(?: ?(?P<code>{CURRENCY_CODES})\b(?! ?\d))?"
+)
+AMOUNT_BEFORE_PATTERN = re.compile(rf"(?<![\w.,:/]){AMOUNT}(?:[,.:]-)?\s?\Z")
+THREE_DECIMAL_CURRENCIES = frozenset({"KWD", "BHD", "OMR", "JOD", "TND"})
+
+
+@dataclass(frozen=True, slots=True)
+class PriceToken(Span):
+    amount: Decimal
+    currency: str
+    """An ISO 4217 code, or one of SHARED_SYMBOLS in lowercase."""
+
+
+def find_prices(text: str) -> list[PriceToken]:
+    tokens: list[PriceToken] = []
+    for symbol in CURRENCY_PATTERN.finditer(text):
+        previous_end = tokens[-1].end if tokens else 0
+        if symbol.start() < previous_end:
+            continue
+        search_start = max(previous_end, symbol.start() - 24)
+        before = AMOUNT_BEFORE_PATTERN.search(text, search_start, symbol.start())
+        after = AMOUNT_AFTER_PATTERN.match(text, symbol.end())
+        match = _choose_amount(before, after)
+        # `Fr. 14.05.` is a Friday in German.
+        if match is None or (symbol[0] == "Fr." and text[match.end() :][:1] in (".", " ")):
+            continue
+        printed = match.groupdict().get("code") or symbol[0]
+        currency = CURRENCIES_BY_SYMBOL.get(printed, printed.replace("Kr", "kr"))
+        start, end = min(match.start(), symbol.start()), max(match.end(), symbol.end())
+        tokens.append(PriceToken(start, end, parse_amount(match["amount"], currency), currency))
+    return tokens
+
+
+def parse_amount(printed: str, currency: str) -> Decimal:
+    """Parse digits with any group separators; the last separator may be the decimal mark."""
+    groups = re.split(r"\D", printed)
+    decimal_places = 3 if currency in THREE_DECIMAL_CURRENCIES else 2
+    if len(groups) > 1 and len(groups[-1]) <= decimal_places:
+        return Decimal(f"{''.join(groups[:-1])}.{groups[-1]}")
+    return Decimal("".join(groups))
+
+
+def _choose_amount(
+    before: re.Match[str] | None, after: re.Match[str] | None
+) -> re.Match[str] | None:
+    """Prefer the amount in the symbol's own cell, then the one with decimals, then the latter."""
+
+    def rank_amount(match: re.Match[str]) -> tuple[bool, bool, bool]:
+        is_same_cell = not any(separator in match[0] for separator in "\n\t\v")
+        return is_same_cell, not match["amount"].isdigit(), match is after
+
+    return max(filter(None, (before, after)), key=rank_amount, default=None)

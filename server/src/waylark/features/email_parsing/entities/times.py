@@ -1,0 +1,154 @@
+"""Finds times of day, and tells them apart from durations, prices and other numbers."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from datetime import time, timedelta
+
+from waylark.features.email_parsing.entities.dates import SCHEDULE_LABELS, UNRELATED_DATE_LABELS
+from waylark.features.email_parsing.text.grid import Term, TextGrid
+from waylark.features.email_parsing.text.labels import find_label
+from waylark.features.email_parsing.text.spans import Span, mask_spans
+from waylark.features.email_parsing.vocabulary.concepts import Concept
+
+UNRELATED_TIME_LABELS = UNRELATED_DATE_LABELS | {Concept.OTHER_TIME}
+DATE_MASK = "\x01"
+PRICE_MASK = "\x02"
+TIME_PATTERN = re.compile(
+    r"(?<![\d+#/])(?<!\d[:.,])(?<![a-su-z])(?<!gmt-)(?<!utc-)(?:"
+    r"(?P<hour>\d\d?)(?:(?P<separator>[:.]| ?h ?|u)(?P<minute>\d\d)(?::\d\d)?|(?P<compact>\d\d))?"
+    r"(?!\d|[.,/]\d)(?:(?:\s?(?P<meridiem>[ap])\.? ?m\b\.?|(?P<letter>[ap])\b)"
+    r"| ?(?P<unit>uhr|uur|hrs|hs|h|noon|midnight)\b)?"
+    r"|(?<![a-z])(?P<word>noon|midday|midnight|midi|mediodia|mezzogiorno)\b)"
+)
+TIME_PREFIX_PATTERN = re.compile(r"\b(?:kl|klockan|om|ore|alle|um|las|as|a partir de)\.? \Z")
+OTHER_UNIT_PATTERN = re.compile(r" ?(?:m|min|mins|minutes|mn|kg|km|%|miles|std|hours?)\b| ?%")
+ADJACENT_DATE_PATTERN = re.compile(rf"{DATE_MASK}[ \t,-]{{1,3}}(?:at )?\Z")
+RANGE_PATTERN = re.compile(r" ?(?:-|to|until|till|and|bis|a|as|tot|alle|→)(?: kl\.?)? ?")
+DAY_OFFSET_PATTERN = re.compile(r"\s?\(?(?:[jd] ?)?(?:\+ ?([12])|(-1) ?d)(?![\d:.]| \d{3}| ?\(\d)")
+UTC_OFFSET_PATTERN = re.compile(r"(?:GMT|UTC| )([+-])(\d\d?):?(\d\d)?\b")
+ZONE_NAME_PATTERN = re.compile(r"\b[A-Z]{3,4}\b")
+UTC_OFFSET_HOURS = {
+    **{"UTC": 0, "GMT": 0, "WET": 0, "BST": 1, "WEST": 1, "CET": 1, "MEZ": 1, "CEST": 2, "MESZ": 2},
+    **{"EET": 2, "EEST": 3, "OESZ": 3, "JST": 9, "AEST": 10, "AEDT": 11, "EDT": -4, "EST": -5},
+    **{"CDT": -5, "CST": -6, "MDT": -6, "MST": -7, "PDT": -7, "PST": -8, "HST": -10, "BRT": -3},
+}
+MAX_OFFSET_HOURS = 14
+
+
+@dataclass(frozen=True, slots=True)
+class TimeToken(Span):
+    value: time
+    labels: frozenset[Concept]
+    day_offset: int | None
+    """The 1 of `06:00 +1`."""
+    is_range_end: bool
+    """True for the second time of `15:00 - 23:00`."""
+
+    @property
+    def is_unrelated(self) -> bool:
+        return bool(self.labels & UNRELATED_TIME_LABELS)
+
+
+def find_times(
+    grid: TextGrid, dates: Sequence[Span], prices: Sequence[Span], language: str
+) -> list[TimeToken]:
+    text = mask_spans(mask_spans(grid.folded, dates, DATE_MASK), prices, PRICE_MASK)
+    matches = list(TIME_PATTERN.finditer(text))
+    has_colon_times = sum(match["separator"] == ":" for match in matches) > 1
+    tokens: list[TimeToken] = []
+    previous_label: Term | None = None
+    for match in matches:
+        value = _read_time(match)
+        if value is None or (_is_bare_number(match) and not _has_prefix(text, match)):
+            continue
+        span = Span(*match.span())
+        label = find_label(grid, span, SCHEDULE_LABELS | UNRELATED_TIME_LABELS)
+        gap = text[tokens[-1].end : span.start] if tokens else "\n"
+        is_range_end = RANGE_PATTERN.fullmatch(gap) is not None
+        follows_time = is_range_end or (bool(match["compact"]) and gap in (" ", "\t"))
+        is_labelled = label is not None and grid.measure_distance(label, span) <= 25
+        if not (follows_time and not match["compact"] and match["separator"] != "h") and not _is_time(
+            text, match, language, has_colon_times, is_labelled or follows_time
+        ):
+            continue
+        is_spent = label is previous_label and not is_range_end and "\n" not in gap
+        previous_label = label
+        labels = label.concepts if label and not is_spent else frozenset()
+        if is_range_end:
+            labels &= UNRELATED_TIME_LABELS
+            tokens[-1] = _share_meridiem(grid, tokens[-1], match, value)
+        offset = DAY_OFFSET_PATTERN.match(text, span.end)
+        day_offset = int(offset[1] or offset[2]) if offset else None
+        tokens.append(TimeToken(span.start, span.end, value, labels, day_offset, is_range_end))
+    return tokens
+
+
+def parse_first_time(folded: str) -> time | None:
+    matches = (match for match in TIME_PATTERN.finditer(folded) if not _is_bare_number(match))
+    return next(filter(None, map(_read_time, matches)), None)
+
+
+def parse_utc_offset(text: str) -> timedelta | None:
+    """Return the offset that `text` states as digits or as a zone abbreviation."""
+    match = UTC_OFFSET_PATTERN.search(text)
+    if match and int(match[2]) <= MAX_OFFSET_HOURS:
+        offset = timedelta(hours=int(match[2]), minutes=int(match[3] or 0))
+        return -offset if match[1] == "-" else offset
+    for name in ZONE_NAME_PATTERN.findall(text):
+        if name in UTC_OFFSET_HOURS:
+            return timedelta(hours=UTC_OFFSET_HOURS[name])
+    return None
+
+
+def _read_time(match: re.Match[str]) -> time | None:
+    if word := match["word"]:
+        return time(0 if word == "midnight" else 12)
+    hour, minute = int(match["hour"]), int(match["minute"] or match["compact"] or 0)
+    meridiem = match["meridiem"] or match["letter"]
+    if match["unit"] == "midnight" or (hour, minute) == (24, 0):
+        hour = 0
+    elif meridiem and hour <= 12:
+        hour = hour % 12 + (12 if meridiem == "p" else 0)
+    return time(hour, minute) if hour < 24 and minute < 60 else None
+
+
+def _is_bare_number(match: re.Match[str]) -> bool:
+    return not any(match.group("separator", "compact", "meridiem", "unit", "word"))
+
+
+def _has_prefix(text: str, match: re.Match[str]) -> bool:
+    prefix = TIME_PREFIX_PATTERN.search(text, max(match.start() - 14, 0), match.start())
+    return prefix is not None and (not _is_bare_number(match) or prefix[0].startswith(("kl", "ore")))
+
+
+def _is_time(
+    text: str, match: re.Match[str], language: str, has_colon_times: bool, is_labelled: bool
+) -> bool:
+    if match["meridiem"] or match["word"] or match["unit"] in ("uhr", "uur", "noon", "midnight"):
+        return True
+    if OTHER_UNIT_PATTERN.match(text, match.end()) or text[match.end() :][:1].isalpha():
+        return match["separator"] == ":" and text[match.end() :][:6] == " hours"
+    if match["separator"] == ":" or _has_prefix(text, match):
+        return True
+    follows_date = ADJACENT_DATE_PATTERN.search(text, max(match.start() - 8, 0), match.start())
+    if match["compact"]:
+        is_military = len(match["hour"]) == 2 and bool(follows_date or is_labelled or match["unit"])
+        return bool(match["letter"]) or is_military
+    if match["separator"] == ".":
+        return bool(follows_date or is_labelled or match["unit"]) or not has_colon_times
+    # `2h15` is a time in French and Portuguese, and a duration elsewhere.
+    uses_h = language in ("fr", "pt", "es", "nl") and match["unit"] != "hrs"
+    is_complete = bool(match["minute"]) and not has_colon_times
+    return uses_h and (bool(follows_date) or is_labelled or is_complete)
+
+
+def _share_meridiem(
+    grid: TextGrid, start: TimeToken, end_match: re.Match[str], end_value: time
+) -> TimeToken:
+    """Read the 7:00 of `7:00 - 9:00 PM` as 19:00."""
+    has_own_meridiem = any(letter in "ap" for letter in grid.folded[start.start : start.end])
+    if end_match["meridiem"] != "p" or has_own_meridiem or start.value.hour >= 12:
+        return start
+    afternoon = start.value.replace(hour=start.value.hour + 12)
+    return replace(start, value=afternoon) if afternoon <= end_value else start

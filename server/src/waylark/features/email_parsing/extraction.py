@@ -1,0 +1,140 @@
+"""Runs the stages on one source, and decides whether the result is a booking."""
+
+from dataclasses import dataclass, field
+
+from waylark.features.email_parsing.details.codes import LABEL_RANKS, choose_code, find_codes
+from waylark.features.email_parsing.details.completion import add_details
+from waylark.features.email_parsing.details.names import find_provider
+from waylark.features.email_parsing.details.payment import add_totals
+from waylark.features.email_parsing.document import Document
+from waylark.features.email_parsing.entities.dates import PAST_TOLERANCE, DateReference
+from waylark.features.email_parsing.intent import Intent, read_intent
+from waylark.features.email_parsing.layouts.selection import extract_drafts, score_plan_types
+from waylark.features.email_parsing.limits import MAX_PLANS, enforce_size_limit
+from waylark.features.email_parsing.message.sources import Source
+from waylark.features.email_parsing.result import CancelledCode, ParsedPlan
+from waylark.features.email_parsing.structured.merging import merge_plans
+from waylark.features.email_parsing.structured.schema_org import read_reservations
+from waylark.features.email_parsing.validation import locate_plan, sort_plans, validate_plans
+from waylark.features.email_parsing.vocabulary.concepts import Concept
+
+
+@dataclass(frozen=True)
+class Extraction:
+    source: Source
+    plans: list[ParsedPlan] = field(default_factory=list)
+    cancelled_codes: list[CancelledCode] = field(default_factory=list)
+    is_change: bool = False
+
+    @property
+    def is_booking(self) -> bool:
+        return bool(self.plans or self.cancelled_codes)
+
+
+def extract_booking(source: Source) -> Extraction:
+    reference = DateReference((source.sent_at or source.forwarded_at).date(), source.sent_at is not None)
+    documents = [
+        Document(source.sender, source.subject, text, reference)
+        for text in [source.body, *source.attachment_texts]
+    ]
+    intent = read_intent(documents[0])
+    printed_plans = max((_read_printed_plans(document, intent) for document in documents), key=_score_plans)
+    markup_plans = read_reservations(source.markup_items)
+    enforce_size_limit(len(markup_plans), MAX_PLANS)
+    plans = sort_plans(merge_plans(markup_plans, printed_plans))
+    if not plans:
+        return Extraction(source, cancelled_codes=_read_cancelled_codes(documents[0], intent))
+    _add_missing_codes(documents, plans)
+    if not markup_plans and not _is_booking(documents, plans, intent):
+        return Extraction(source)
+
+    has_replacement = any(plan.status == "cancelled" for plan in plans) and any(
+        plan.status == "confirmed" for plan in plans
+    )
+    is_rebooking = has_replacement or (intent.is_change and _has_new_itinerary(documents[0]))
+    provider = find_provider(documents[0])
+    for plan in plans:
+        plan.provider = plan.provider or provider
+        if intent.is_cancellation and not is_rebooking:
+            plan.status = "cancelled"
+    is_change = is_rebooking or (intent.is_change and not intent.is_cancellation)
+    locations = [locate_plan(plan) for plan in plans]
+    add_totals(documents, plans, locations[0].country if locations[0] else None, is_change)
+    validate_plans(plans, reference.day if reference.is_sent_date else None)
+    if not is_change and not intent.is_cancellation:
+        _add_booking_time(source, plans)
+    return Extraction(source, plans, is_change=is_change)
+
+
+def _read_printed_plans(document: Document, intent: Intent) -> list[ParsedPlan]:
+    drafts = extract_drafts(document, intent.is_cancellation)
+    enforce_size_limit(len(drafts), MAX_PLANS)
+    if drafts:
+        add_details(document, drafts)
+    return [draft.plan for draft in drafts]
+
+
+def _score_plans(plans: list[ParsedPlan]) -> float:
+    """Score a reading by its complete schedules, to choose between the body and an attachment."""
+    return sum(
+        1
+        + bool(plan.start_time)
+        + bool(plan.end_date)
+        + 2 * bool(plan.flight_number or plan.dep_station)
+        - 0.9 * bool({"date", "startTime", "type"} & set(plan.review_fields))
+        for plan in plans
+    )
+
+
+def _add_missing_codes(documents: list[Document], plans: list[ParsedPlan]) -> None:
+    """The code may be in the body when the itinerary is in an attachment, or the reverse."""
+    incomplete_plans = [plan for plan in plans if plan.confirmation_code is None]
+    mentions = [code for document in documents for code in find_codes(document)] if incomplete_plans else []
+    for plan in incomplete_plans:
+        if mention := choose_code(mentions, plan.type):
+            plan.confirmation_code = mention.code
+
+
+def _is_booking(documents: list[Document], plans: list[ParsedPlan], intent: Intent) -> bool:
+    """Tell a booking from an offer, a survey or a receipt that also has dates and places."""
+    reference = documents[0].reference
+    last_day = max(filter(None, (plan.end_date or plan.date for plan in plans)))
+    is_over = reference.is_sent_date and last_day < reference.day - PAST_TOLERANCE / 3
+    has_code = any(plan.confirmation_code for plan in plans)
+    is_leg = any(plan.flight_number or plan.dep_station for plan in plans)
+    if intent.has_other_subject or (is_over and (intent.has_other_terms or not has_code)):
+        return False
+    if has_code and plans[0].type not in ("restaurant", "activity"):
+        return True
+    has_booking_terms = intent.has_booking_terms or intent.is_cancellation or intent.is_change
+    has_booking_terms |= any(document.grid.list_terms(Concept.BOOKING) for document in documents)
+    is_in_attachment = len(documents) > 1 and is_leg
+    return (has_booking_terms or has_code or is_in_attachment) and not intent.has_other_terms
+
+
+def _has_new_itinerary(document: Document) -> bool:
+    grid = document.grid
+    return any(" " in grid.get_text(term) for term in grid.list_terms(Concept.NEW_ITINERARY))
+
+
+def _add_booking_time(source: Source, plans: list[ParsedPlan]) -> None:
+    """A confirmation is sent at once, so its header is more exact than a printed purchase date."""
+    if source.sent_at is None:
+        return
+    for plan in plans:
+        if plan.booked_at is None or abs(source.sent_at - plan.booked_at).days < 1:
+            plan.booked_at = source.sent_at
+
+
+def _read_cancelled_codes(document: Document, intent: Intent) -> list[CancelledCode]:
+    if not intent.is_cancellation or intent.has_other_subject:
+        return []
+    scores = score_plan_types(document)
+    best_type = max(scores, key=lambda plan_type: scores[plan_type])
+    plan_type = best_type if scores[best_type] else None
+    mention = choose_code(find_codes(document), plan_type)
+    # A shop also cancels orders, so an order number needs travel vocabulary.
+    is_booking_code = mention and (plan_type or mention.rank == LABEL_RANKS[Concept.CONFIRMATION_CODE])
+    if mention is None or not is_booking_code:
+        return []
+    return [CancelledCode(confirmation_code=mention.code, type=plan_type, provider=find_provider(document))]

@@ -1,0 +1,56 @@
+"""Decides what a message is for: a booking, a change, a cancellation or something else."""
+
+import re
+from dataclasses import dataclass
+
+from waylark.features.email_parsing.document import Document
+from waylark.features.email_parsing.text.grid import Term, TextGrid
+from waylark.features.email_parsing.text.spans import list_between
+from waylark.features.email_parsing.vocabulary.concepts import Concept
+
+# A message states its purpose at the top; further down are the terms and conditions.
+OPENING_LENGTH = 900
+MAX_SENTENCE_LENGTH = 160
+SENTENCE_START_PATTERN = re.compile(r"[.!?] ")
+
+
+@dataclass(frozen=True)
+class Intent:
+    is_cancellation: bool
+    is_change: bool
+    has_booking_terms: bool
+    has_other_subject: bool
+    """The subject announces something else, such as an offer, a survey or a delivery."""
+    has_other_terms: bool
+
+
+def read_intent(document: Document) -> Intent:
+    grid, subject = document.grid, document.subject
+    opening_end = document.body.start + OPENING_LENGTH
+
+    def is_in_subject(concept: Concept) -> bool:
+        return bool(list_between(grid.list_terms(concept), subject.start, subject.end))
+
+    def is_stated(concept: Concept) -> bool:
+        terms = list_between(grid.list_terms(concept), subject.start, opening_end)
+        return any(not _is_conditional(grid, term) for term in terms)
+
+    return Intent(
+        is_cancellation=is_in_subject(Concept.CANCELLATION_TITLE) or is_stated(Concept.CANCELLED),
+        is_change=is_in_subject(Concept.CHANGE_TITLE) or is_stated(Concept.CHANGED),
+        has_booking_terms=bool(grid.list_terms(Concept.BOOKING)),
+        has_other_subject=is_in_subject(Concept.NOT_A_BOOKING),
+        has_other_terms=bool(list_between(grid.list_terms(Concept.NOT_A_BOOKING), 0, opening_end)),
+    )
+
+
+def _is_conditional(grid: TextGrid, term: Term) -> bool:
+    """Return True for a policy, such as "If your flight is cancelled"."""
+    search_start = max(grid.get_segment(term.start).start, term.start - MAX_SENTENCE_LENGTH)
+    boundaries = SENTENCE_START_PATTERN.finditer(grid.text, search_start, term.start)
+    sentence_start = max((match.end() for match in boundaries), default=search_start)
+    is_followed_by_limit = grid.folded.startswith(
+        (" within", " after", " before", " less", " up to", " free", " by ", "?"), term.end
+    ) and not grid.folded.startswith((" by the ", " by you"), term.end)
+    conditions = list_between(grid.list_terms(Concept.CONDITION), sentence_start, term.start)
+    return is_followed_by_limit or bool(conditions)

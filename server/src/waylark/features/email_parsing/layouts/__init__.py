@@ -1,0 +1,1 @@
+"""Stage 4: entities grouped into plans by their position in the text."""

@@ -1,0 +1,95 @@
+"""Extracts hotel and holiday-home stays."""
+
+import re
+from dataclasses import replace
+from datetime import timedelta
+from itertools import pairwise
+
+from waylark.features.email_parsing.document import Document
+from waylark.features.email_parsing.layouts.drafts import Draft, flag_field
+from waylark.features.email_parsing.layouts.legs import list_superseded_legs
+from waylark.features.email_parsing.layouts.periods import (
+    Period,
+    PeriodLabels,
+    find_labelled_periods,
+    find_period_times,
+)
+from waylark.features.email_parsing.result import ParsedPlan
+from waylark.features.email_parsing.text.grid import TextGrid
+from waylark.features.email_parsing.vocabulary.concepts import Concept
+
+CHECK_IN_LABELS = PeriodLabels({Concept.CHECK_IN}, {Concept.CHECK_OUT})
+ALL_STAY_LABELS = PeriodLabels(
+    {Concept.CHECK_IN, Concept.ARRIVAL}, {Concept.CHECK_OUT, Concept.DEPARTURE}
+)
+DATE_RANGE_PATTERN = re.compile(
+    r"\.?\s?(?:-|→|>|to|until|through|thru|bis(?: zum)?|au|al?|ate|tot(?: en met)?|t/m|till)\s?"
+)
+NIGHT_COUNT_BEFORE_PATTERN = re.compile(r"(?<![\d.,])(\d\d?)[ -]?\Z")
+NIGHT_COUNT_AFTER_PATTERN = re.compile(r"(?:\(s\))?:\s?(\d\d?)\b(?![.,:]\d)")
+
+
+def extract_stays(document: Document, needs_check_in_label: bool) -> list[Draft]:
+    """`needs_check_in_label` is for a message with legs, whose dates are labelled Arrival too."""
+    night_counts = _read_night_counts(document.grid)
+    labels = CHECK_IN_LABELS if needs_check_in_label else ALL_STAY_LABELS
+    periods = find_labelled_periods(document, CHECK_IN_LABELS)
+    if not needs_check_in_label:
+        periods = (
+            periods
+            or find_labelled_periods(document, labels)
+            or _find_unlabelled_periods(document, night_counts)
+        )
+    periods = [period for period in periods if period.day_count > 0]
+    superseded_flags = list_superseded_legs(document.grid, [period.span for period in periods])
+    current = [period for period, is_old in zip(periods, superseded_flags, strict=True) if not is_old]
+    return [_create_draft(document, period, labels, night_counts) for period in current or periods]
+
+
+def _create_draft(
+    document: Document, period: Period, labels: PeriodLabels, night_counts: set[int]
+) -> Draft:
+    start_times, end_times = find_period_times(document, period, labels)
+    plan = ParsedPlan(
+        type="hotel",
+        date=period.start_date.value,
+        end_date=period.end_date.value,
+        # A range is the desk's hours: the stay starts when they open and ends when they close.
+        start_time=start_times[0].value if start_times else None,
+        end_time=end_times[-1].value if end_times else None,
+    )
+    is_confirmed_by_nights = night_counts == {period.day_count} and period.day_count < 28
+    if period.is_uncertain and not (is_confirmed_by_nights and period.start_date.has_year):
+        flag_field(plan, "date")
+    if night_counts - {1} and period.day_count not in night_counts:
+        flag_field(plan, "end_date")
+    return Draft(plan, period.span)
+
+
+def _read_night_counts(grid: TextGrid) -> set[int]:
+    counts = set()
+    for term in grid.list_terms(Concept.NIGHTS):
+        before = NIGHT_COUNT_BEFORE_PATTERN.search(grid.folded, max(term.start - 3, 0), term.start)
+        if match := before or NIGHT_COUNT_AFTER_PATTERN.match(grid.folded, term.end):
+            counts.add(int(match[1]))
+    return counts - {0}
+
+
+def _find_unlabelled_periods(document: Document, night_counts: set[int]) -> list[Period]:
+    """Find `May 3 - May 5`, two dates that are the stated nights apart, or one date and nights."""
+    dates = document.schedule_dates or [date for date in document.dates if not date.is_unrelated]
+    periods = [Period(first, second) for first, second in pairwise(dates)]
+    matching = [period for period in periods if period.day_count in night_counts]
+    ranges = [
+        period
+        for period in matching or periods
+        if period.day_count > 0
+        and DATE_RANGE_PATTERN.fullmatch(document.grid.folded, period.start_date.end, period.end_date.start)
+    ]
+    if ranges or matching:
+        return (ranges or matching)[:1]
+    arrival = next((date for date in dates if date.labels & ALL_STAY_LABELS.start), None)
+    if arrival and len(night_counts) == 1:
+        end_value = arrival.value + timedelta(days=min(night_counts))
+        return [Period(arrival, replace(arrival, value=end_value))]
+    return []

@@ -1,0 +1,86 @@
+"""Renders HTML as text that keeps the table structure.
+
+Rows end with a newline, cells are separated by a tab, and the lines within one cell by a
+vertical tab. Without this, two columns flatten to "date date time time".
+"""
+
+import re
+
+from selectolax.lexbor import LexborHTMLParser, LexborNode
+
+BLOCK_TAGS = frozenset(
+    {"address", "article", "blockquote", "br", "caption", "center", "dd", "div", "dl", "dt"}
+    | {"footer", "h1", "h2", "h3", "h4", "h5", "h6", "header", "hr", "li", "ol", "p", "section"}
+    | {"table", "td", "th", "ul"}
+)
+# Struck-out text is a superseded time or price.
+IGNORED_TAGS = frozenset(
+    {"head", "script", "style", "title", "template", "svg", "s", "strike", "del", "-comment"}
+)
+IGNORED_STYLE_PATTERN = re.compile(r"display\s{0,3}:\s{0,3}none|line-through", re.IGNORECASE)
+BLOCK_STYLE_PATTERN = re.compile(r"display\s{0,3}:\s{0,3}(?:inline-)?block", re.IGNORECASE)
+WHITESPACE_PATTERN = re.compile(r"\s+")
+# A cell with more lines than this is a page column, not a table value.
+MAX_LINES_PER_CELL = 6
+# Deeper elements are flattened, which bounds the recursion.
+MAX_DEPTH = 200
+
+
+def render_html(tree: LexborHTMLParser) -> str:
+    fragments: list[str] = []
+    if tree.body is not None:
+        _render_children(tree.body, fragments, depth=0)
+    return "\n".join(_split_lines(fragments))
+
+
+def _render_children(node: LexborNode, fragments: list[str], depth: int) -> None:
+    for child in node.iter(include_text=True):
+        tag = child.tag
+        if tag == "-text":
+            fragments.append(WHITESPACE_PATTERN.sub(" ", child.text_content or ""))
+            continue
+        style = child.attributes.get("style") or "" if tag not in IGNORED_TAGS else ""
+        if tag in IGNORED_TAGS or IGNORED_STYLE_PATTERN.search(style):
+            continue
+        if tag == "pre" or depth >= MAX_DEPTH:
+            fragments.append(f"\n{_read_preformatted_text(child)}\n")
+        elif tag == "tr":
+            fragments.append(f"\n{_render_row(child, depth)}\n")
+        elif tag == "img":
+            fragments.append(" ")
+        else:
+            separator = "\n" if tag in BLOCK_TAGS or BLOCK_STYLE_PATTERN.search(style) else ""
+            fragments.append(separator)
+            _render_children(child, fragments, depth + 1)
+            fragments.append(separator)
+
+
+def _read_preformatted_text(node: LexborNode) -> str:
+    return "".join(
+        "\n" if descendant.tag == "br" else descendant.text_content or ""
+        for descendant in node.traverse(include_text=True)
+    )
+
+
+def _render_row(row: LexborNode, depth: int) -> str:
+    cells: list[list[str]] = []
+    for cell in row.iter():
+        if cell.tag in IGNORED_TAGS:
+            continue
+        if IGNORED_STYLE_PATTERN.search(cell.attributes.get("style") or ""):
+            continue
+        fragments: list[str] = []
+        _render_children(cell, fragments, depth + 1)
+        if lines := _split_lines(fragments):
+            cells.append(lines)
+    is_data_row = len(cells) > 1 and all(
+        len(lines) == 1 or (len(lines) <= MAX_LINES_PER_CELL and "\t" not in "".join(lines))
+        for lines in cells
+    )
+    if is_data_row:
+        return "\t".join("\v".join(lines) for lines in cells)
+    return "\n".join(line for lines in cells for line in lines)
+
+
+def _split_lines(fragments: list[str]) -> list[str]:
+    return [stripped for line in "".join(fragments).split("\n") if (stripped := line.strip())]

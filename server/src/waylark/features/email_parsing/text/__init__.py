@@ -1,0 +1,1 @@
+"""Stage 2: text as rows, cells and labels."""

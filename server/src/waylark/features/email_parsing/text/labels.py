@@ -1,0 +1,138 @@
+"""Connects labels and values, wherever the layout puts one in relation to the other."""
+
+import re
+from collections.abc import Iterator, Set
+
+from waylark.features.email_parsing.text.grid import Segment, Term, TextGrid
+from waylark.features.email_parsing.text.spans import Span, list_between
+from waylark.features.email_parsing.vocabulary.concepts import Concept
+
+MAX_LABEL_GAP = 70
+MAX_HEADING_OFFSET = 16
+MAX_HEADER_ROW_DISTANCE = 25
+MAX_STACKED_LABELS = 12
+MIN_LABEL_COVERAGE = 0.55
+DIGIT_PATTERN = re.compile(r"\d")
+SENTENCE_END_PATTERN = re.compile(r"[a-z)]{4}[.!?] ")
+LABEL_SUFFIX_PATTERN = re.compile(r"(?:\([^()\n]{0,30}\)|[ :#.°=-])*")
+
+
+def find_label(grid: TextGrid, value: Span, concepts: Set[Concept]) -> Term | None:
+    """Return the term among `concepts` that labels `value`, from its left or from above."""
+    segment = grid.get_segment(value.start)
+    search_start = max(segment.start, value.start - MAX_LABEL_GAP)
+    if term := _find_last_term(grid, Span(search_start, value.start), concepts):
+        return None if SENTENCE_END_PATTERN.search(grid.folded, term.end, value.start) else term
+    if value.start - segment.start > MAX_LABEL_GAP:
+        return None
+    for candidate in _iterate_label_segments(grid, segment):
+        if is_label(grid, candidate) and (term := _find_last_term(grid, candidate, concepts)):
+            return term
+    return None
+
+
+def iterate_values(grid: TextGrid, label: Span) -> Iterator[Span]:
+    """Yield the places where the value of `label` may be, the most likely first."""
+    segment = grid.get_segment(label.start)
+    suffix = LABEL_SUFFIX_PATTERN.match(grid.text, label.end, segment.end)
+    value_start = suffix.end() if suffix else label.end
+    if value_start < segment.end:
+        yield Span(value_start, segment.end)
+        if not segment.text.endswith(":") and not is_label(grid, segment):
+            return
+    if stacked_value := _find_stacked_value(grid, segment):
+        yield stacked_value
+    following = grid.segments[segment.index + 1 : segment.index + 2]
+    below = _list_segments_below(grid, segment)[:1]
+    is_header_row = segment is grid.get_cell(segment)[-1] and _is_header_row(grid, segment.row)
+    yield from below + following if is_header_row else following + below
+
+
+def read_text_value(grid: TextGrid, *concepts: Concept, start: int = 0) -> Span | None:
+    """Return the first value after `start` whose label is one of `concepts`."""
+    for label in grid.list_terms(*concepts):
+        if label.start >= start and is_field_label(grid, label):
+            value = next(iterate_values(grid, label), None)
+            if value and not grid.get_text(value).endswith(":"):
+                return value
+    return None
+
+
+def is_label(grid: TextGrid, segment: Segment) -> bool:
+    """Return True when `segment` names a value and holds none."""
+    if segment.text.endswith(":"):
+        return True
+    terms = list_between(grid.terms, segment.start, segment.end)
+    coverage = sum(term.end - term.start + 1 for term in terms) / len(segment.text)
+    return coverage >= MIN_LABEL_COVERAGE and not DIGIT_PATTERN.search(segment.text)
+
+
+def is_heading(grid: TextGrid, term: Span) -> bool:
+    """Return True when `term` starts a line or precedes a colon, unlike a word in a sentence."""
+    offset = term.start - grid.get_segment(term.start).start
+    return offset <= MAX_HEADING_OFFSET or ":" in grid.text[term.end : term.end + 8]
+
+
+def is_field_label(grid: TextGrid, term: Span) -> bool:
+    """Return True when `term` is followed by a colon, or is all that its line holds."""
+    segment = grid.get_segment(term.start)
+    if ":" in grid.text[term.end : min(term.end + 2, segment.end)]:
+        return True
+    return term.start == segment.start and term.end >= segment.end - 1
+
+
+def _find_last_term(grid: TextGrid, span: Span, concepts: Set[Concept]) -> Term | None:
+    terms = reversed(list_between(grid.terms, span.start, span.end))
+    return next((term for term in terms if term.concepts & concepts), None)
+
+
+def _iterate_label_segments(grid: TextGrid, segment: Segment) -> Iterator[Segment]:
+    cell = grid.get_cell(segment)
+    yield from reversed(cell[: segment.index - cell[0].index][-3:])
+    row = grid.rows[segment.row]
+    if segment.column:
+        yield row[segment.column - 1][-1]
+    if len(row) > 1:
+        for row_index in range(segment.row - 1, segment.row - MAX_HEADER_ROW_DISTANCE, -1):
+            if row_index < 0:
+                break
+            if len(grid.rows[row_index]) == len(row) and _is_header_row(grid, row_index):
+                yield from reversed(grid.rows[row_index][segment.column])
+                break
+    elif segment.row and len(grid.rows[segment.row - 1]) == 1:
+        yield grid.rows[segment.row - 1][0][-1]
+
+
+def _is_header_row(grid: TextGrid, row_index: int) -> bool:
+    row = grid.rows[row_index]
+    if not 1 < len(row) <= MAX_STACKED_LABELS:
+        return False
+    label_count = sum(is_label(grid, cell[-1]) for cell in row)
+    return label_count >= max(2, len(row) / 2 + 0.5)
+
+
+def _list_segments_below(grid: TextGrid, segment: Segment) -> list[Segment]:
+    rows = grid.rows[segment.row : segment.row + 2]
+    has_same_columns = len(rows) == 2 and len(rows[0]) == len(rows[1]) > 1
+    return rows[1][segment.column] if has_same_columns else []
+
+
+def _find_stacked_value(grid: TextGrid, segment: Segment) -> Segment | None:
+    """Handle a column of labels that is followed by the column of their values."""
+    if not segment.text.endswith(":"):
+        return None
+    first_index = last_index = segment.index
+    while last_index - first_index < MAX_STACKED_LABELS:
+        if first_index and grid.segments[first_index - 1].text.endswith(":"):
+            first_index -= 1
+        elif grid.segments[last_index + 1 :last_index + 2] and grid.segments[
+            last_index + 1
+        ].text.endswith(":"):
+            last_index += 1
+        else:
+            break
+    label_count = last_index - first_index + 1
+    value_index = segment.index + label_count
+    if label_count < 3 or value_index >= len(grid.segments):
+        return None
+    return grid.segments[value_index]

@@ -1,0 +1,50 @@
+"""Ranges of text, and binary searches over lists of them that are sorted by `start`."""
+
+from bisect import bisect_left
+from collections.abc import Sequence
+from dataclasses import dataclass
+from operator import attrgetter
+from typing import TypeVar
+
+
+@dataclass(frozen=True, slots=True)
+class Span:
+    start: int
+    end: int
+
+
+SpanT = TypeVar("SpanT", bound=Span)
+get_start = attrgetter("start")
+
+
+def list_between(spans: Sequence[SpanT], start: int, end: int) -> Sequence[SpanT]:
+    """Return the spans that start at or after `start` and before `end`."""
+    return spans[bisect_left(spans, start, key=get_start) : bisect_left(spans, end, key=get_start)]
+
+
+def find_previous(spans: Sequence[SpanT], position: int) -> SpanT | None:
+    index = bisect_left(spans, position, key=get_start)
+    return spans[index - 1] if index else None
+
+
+def find_next(spans: Sequence[SpanT], position: int) -> SpanT | None:
+    index = bisect_left(spans, position, key=get_start)
+    return spans[index] if index < len(spans) else None
+
+
+def find_nearest(spans: Sequence[SpanT], position: int) -> SpanT | None:
+    neighbors = [find_previous(spans, position), find_next(spans, position)]
+    return min(filter(None, neighbors), key=lambda span: abs(span.start - position), default=None)
+
+
+def overlaps_any(spans: Sequence[Span], start: int, end: int) -> bool:
+    previous = find_previous(spans, end)
+    return previous is not None and previous.end > start
+
+
+def mask_spans(text: str, spans: Sequence[Span], filler: str) -> str:
+    """Return `text` with each character of `spans` replaced by `filler`."""
+    characters = list(text)
+    for span in spans:
+        characters[span.start : span.end] = filler * (span.end - span.start)
+    return "".join(characters)

@@ -1,0 +1,1 @@
+"""The words and names that the parser recognizes, as data."""
