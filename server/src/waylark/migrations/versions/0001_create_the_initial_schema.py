@@ -63,11 +63,11 @@ def upgrade() -> None:
         sa.Column("applied_poll_index", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tracked_flights")),
         sa.UniqueConstraint(
-            "carrier_code",
-            "flight_number",
             "date",
             "dep_airport",
-            name=op.f("uq_tracked_flights_carrier_code_flight_number_date_dep_airport"),
+            "carrier_code",
+            "flight_number",
+            name=op.f("uq_tracked_flights_date_dep_airport_carrier_code_flight_number"),
         ),
     )
     op.create_index(
@@ -599,7 +599,6 @@ def upgrade() -> None:
         sa.Column("activity_token", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("content", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
         sa.Column("started_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
-        sa.Column("is_started_after_boarding", sa.Boolean(), nullable=False),
         sa.Column("start_due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("next_check_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.ForeignKeyConstraint(
