@@ -376,6 +376,7 @@ def upgrade() -> None:
         sa.Column("plan_id", sa.Uuid(), nullable=True),
         sa.Column("subject_id", sa.Uuid(), nullable=True),
         sa.Column("sender_email", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("link_url", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("group_key", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("occurrence_count", sa.Integer(), nullable=False),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
