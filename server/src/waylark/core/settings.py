@@ -42,3 +42,5 @@ class Settings(DatabaseSettings):
     flight_status_feed: ImportString[Any] | None = None
     push_sender: ImportString[Any] | None = None
     receipt_validator: ImportString[Any] | None = None
+    # Replaces the operating system's name servers for sender authentication.
+    dns_resolver: ImportString[Any] | None = None

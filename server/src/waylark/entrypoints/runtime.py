@@ -31,7 +31,7 @@ def create_production_runtime() -> Runtime:
     settings = Settings()
     configure_logging(settings.log_level)
     integrations = Integrations(
-        dns_resolver=create_dns_resolver(),
+        dns_resolver=(settings.dns_resolver or create_dns_resolver)(),
         mail_sender=create_mail_sender(settings),
         identity_providers=create_identity_providers(settings),
         price_feed=settings.price_feed and settings.price_feed(),

@@ -35,6 +35,7 @@ class Notice(UserRecord, table=True):
     # The inbound email, invite, travel credit or suggested trip, according to `kind`.
     subject_id: UUID | None = None
     sender_email: str | None = None
+    link_url: str | None = None
     # Notices of one kind with the same key are shown as one, with a count.
     group_key: str | None = None
     occurrence_count: int = 1

@@ -14,6 +14,7 @@ class NoticeRecord(SyncRecord):
     plan_id: UUID | None = None
     subject_id: UUID | None = None
     sender_email: str | None = None
+    link_url: str | None = None
     occurrence_count: int
     created_at: datetime
     read_at: datetime | None = None

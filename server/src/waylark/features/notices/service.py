@@ -20,6 +20,7 @@ def create_notice(
     plan_id: UUID | None = None,
     subject_id: UUID | None = None,
     sender_email: str | None = None,
+    link_url: str | None = None,
     group_key: str | None = None,
 ) -> Notice:
     """Add a notice to the user's feed. It replaces any of the same `kind` and `group_key`."""
@@ -33,6 +34,7 @@ def create_notice(
         plan_id=plan_id,
         subject_id=subject_id,
         sender_email=sender_email,
+        link_url=link_url,
         group_key=group_key,
         occurrence_count=1 + sum(notice.occurrence_count for notice in replaced_notices),
         created_at=transaction.now,
