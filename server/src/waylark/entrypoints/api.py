@@ -17,6 +17,7 @@ from waylark.features.common.runtime import Runtime
 from waylark.features.email_import.router import router as email_import_router
 from waylark.features.flights.router import router as flights_router
 from waylark.features.health.router import router as health_router
+from waylark.features.price_watch.reminders.router import router as reminders_router
 from waylark.features.push.router import router as push_router
 from waylark.features.sharing.router import router as sharing_router
 from waylark.features.subscriptions.router import router as subscriptions_router
@@ -35,6 +36,7 @@ ROUTERS = (
     assistants_router,
     flights_router,
     push_router,
+    reminders_router,
     subscriptions_router,
 )
 

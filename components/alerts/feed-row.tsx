@@ -1,0 +1,93 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { ROW_PADDING } from "@/components/ui/divider";
+import { IconCircle } from "@/components/ui/icon-circle";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { useNow } from "@/hooks/use-now";
+import { createStylesHook } from "@/hooks/use-theme";
+import { formatRelativeTime } from "@/libs/format/durations";
+import { RADII, SPACING, type Tone } from "@/libs/theme";
+import type { IconName } from "@/libs/theme/icons";
+
+const ICON_SIZE = 36;
+
+interface FeedRowProps {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  body: string;
+  /** The instant of the event. */
+  time: string;
+  isUnread: boolean;
+  onPress?: () => void;
+  /** Buttons under the text. */
+  actions?: ReactNode;
+}
+
+export function FeedRow({ icon, tone, title, body, time, isUnread, ...props }: FeedRowProps) {
+  const styles = useStyles();
+  const now = useNow();
+  // The server's clock can be ahead of the phone's, and an event is never in the future.
+  const age = formatRelativeTime(new Date(Math.min(Date.parse(time), now.getTime())), now);
+  const label = [isUnread && "Unread", title, body, age].filter(Boolean).join(", ");
+  const content = (
+    <>
+      <IconCircle icon={icon} tone={tone} size={ICON_SIZE} />
+      <View style={styles.text}>
+        <View style={styles.heading}>
+          <Text variant="rowTitle" style={styles.title}>
+            {title}
+          </Text>
+          <View style={styles.age}>
+            <Text variant="detail" color="secondary">
+              {age}
+            </Text>
+            {isUnread && <View style={styles.unreadDot} />}
+          </View>
+        </View>
+        <Text variant="callout" color="secondary">
+          {body}
+        </Text>
+      </View>
+    </>
+  );
+
+  return (
+    <View>
+      {props.onPress ? (
+        <Touchable aria-label={label} onPress={props.onPress} style={styles.row}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible aria-label={label} style={styles.row}>
+          {content}
+        </View>
+      )}
+      {props.actions ? <View style={styles.actions}>{props.actions}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: {
+    flexDirection: "row",
+    gap: SPACING.md,
+    paddingHorizontal: ROW_PADDING,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1, gap: 1 },
+  heading: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.sm },
+  title: { flex: 1 },
+  age: { flexDirection: "row", alignItems: "center", gap: 6, paddingTop: 2 },
+  unreadDot: { width: 8, height: 8, borderRadius: RADII.pill, backgroundColor: colors.action },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACING.md,
+    marginTop: -SPACING.md,
+    paddingLeft: ROW_PADDING + ICON_SIZE + SPACING.sm,
+    paddingRight: ROW_PADDING,
+  },
+}));

@@ -1,0 +1,5 @@
+import type { PlanRecord } from "@/libs/api/generated";
+
+export function PriceWatchCard(_props: { plan: PlanRecord }) {
+  return null;
+}
