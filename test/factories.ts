@@ -33,7 +33,15 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
 }
 
 export function buildCapabilities(overrides: Partial<Capabilities> = {}): Capabilities {
-  return { priceWatch: true, flightTracking: true, push: true, billing: true, ...overrides };
+  return {
+    priceWatch: true,
+    flightTracking: true,
+    push: true,
+    billing: true,
+    outboundMail: true,
+    identityProviders: [],
+    ...overrides,
+  };
 }
 
 /** Its default id is the default `tripId` of every other factory. */

@@ -73,6 +73,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     dialogs: { confirm: jest.fn(async () => true) },
     filePicker: { pickFile: jest.fn(async () => ({ status: "cancelled" })) },
     fileStore: createFileStore(),
+    identity: { providers: [], requestCredential: jest.fn(async () => null) },
     notifications: createFakeNotifications(),
     openDatabase: createDatabaseOpener(),
     secureStore: createSecureStore(),

@@ -1,5 +1,1 @@
-import { TabScreen } from "@/components/ui/screen";
-
-export default function WelcomeRoute() {
-  return <TabScreen title="Waylark">{null}</TabScreen>;
-}
+export { WelcomeScreen as default } from "@/components/auth/welcome-screen";

@@ -10,3 +10,4 @@ export * from "./mail";
 export * from "./network";
 export * from "./open-app";
 export * from "./records";
+export * from "./sharing";

@@ -6,6 +6,7 @@ import type { OpenDatabase } from "./database";
 import type { Dialogs } from "./dialogs";
 import type { FilePicker } from "./file-picker";
 import type { FileStore } from "./file-store";
+import type { Identity } from "./identity";
 import type { Notifications } from "./notifications";
 import type { SecureStore } from "./secure-store";
 import type { SystemAppearance } from "./system-appearance";
@@ -20,6 +21,7 @@ export interface Services {
   dialogs: Dialogs;
   filePicker: FilePicker;
   fileStore: FileStore;
+  identity: Identity;
   notifications: Notifications;
   openDatabase: OpenDatabase;
   secureStore: SecureStore;

@@ -1,5 +1,1 @@
-import { TabScreen } from "@/components/ui/screen";
-
-export default function SettingsRoute() {
-  return <TabScreen title="Settings">{null}</TabScreen>;
-}
+export { SettingsScreen as default } from "@/components/settings/settings-screen";

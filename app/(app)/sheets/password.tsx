@@ -1,0 +1,1 @@
+export { PasswordSheet as default } from "@/components/settings/password-sheet";

@@ -1,0 +1,1 @@
+export { VerifyEmailSheet as default } from "@/components/auth/verify-email-sheet";

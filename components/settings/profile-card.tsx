@@ -1,0 +1,40 @@
+import { router } from "expo-router";
+import { StyleSheet, View } from "react-native";
+
+import { Avatar } from "@/components/ui/avatar";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Tag } from "@/components/ui/tag";
+import { Text } from "@/components/ui/text";
+import type { Account } from "@/libs/api/generated";
+import { SPACING } from "@/libs/theme";
+
+export function ProfileCard({ account }: { account: Account }) {
+  return (
+    <Card
+      aria-label={`Account, ${account.displayName}, ${account.email}`}
+      onPress={() => router.push("/settings/account")}
+      style={styles.card}
+    >
+      <Avatar name={account.displayName} size={48} />
+      <View style={styles.text}>
+        <Text variant="headline" numberOfLines={2}>
+          {account.displayName}
+        </Text>
+        <Text variant="detail" color="secondary" numberOfLines={1}>
+          {account.email}
+        </Text>
+      </View>
+      {account.tier === "pro" && <Tag label="PRO" tone="action" />}
+      <View style={styles.chevron}>
+        <Icon name="chevronRight" color="secondary" />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  text: { flex: 1 },
+  chevron: { marginHorizontal: -6 },
+});

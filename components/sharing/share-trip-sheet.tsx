@@ -1,0 +1,138 @@
+import { StyleSheet, View } from "react-native";
+
+import { Avatar } from "@/components/ui/avatar";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { EmptyState, ErrorState } from "@/components/ui/empty-state";
+import { MenuButton } from "@/components/ui/icon-button";
+import { IconCircle } from "@/components/ui/icon-circle";
+import { ListRow } from "@/components/ui/list-row";
+import { ListSection } from "@/components/ui/list-section";
+import { Sheet } from "@/components/ui/sheet";
+import { Tag } from "@/components/ui/tag";
+import { Text } from "@/components/ui/text";
+import { useAccount } from "@/hooks/use-account";
+import { useRecord } from "@/hooks/use-records";
+import { useSyncStatus } from "@/hooks/use-sync-status";
+import { useTripSharing } from "@/hooks/use-trip-sharing";
+import type { TripMemberSummary, TripRecord } from "@/libs/api/generated";
+import { formatDayRange } from "@/libs/format/dates";
+import { SPACING } from "@/libs/theme";
+
+import { InviteForm } from "./invite-form";
+
+function TripSharing({ trip, userId }: { trip: TripRecord; userId: string }) {
+  const { isOnline } = useSyncStatus();
+  const sharing = useTripSharing(trip);
+  const isOwner = trip.ownerId === userId;
+
+  function renderMemberAccessory(member: TripMemberSummary) {
+    if (member.userId === trip.ownerId) return <Tag label="Owner" tone="action" />;
+    if (!isOwner) return undefined;
+    const onPress = () => sharing.removeCompanion(member);
+    return (
+      <MenuButton
+        label={`Options for ${member.displayName}`}
+        color="secondary"
+        actions={[{ title: "Remove from trip", icon: "trash", isDestructive: true, onPress }]}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.heading}>
+        <Text variant="subtitle">{trip.name}</Text>
+        <Text variant="callout" color="secondary">
+          {formatDayRange(trip.startDate, trip.endDate)}
+        </Text>
+      </View>
+      {!isOnline && (
+        <Banner
+          tone="secondary"
+          icon="offline"
+          title="You’re offline"
+          message="Connect to change who’s on this trip."
+        />
+      )}
+      {isOwner && <InviteForm tripId={trip.id} />}
+      <ListSection
+        title="On this trip"
+        footer="Everyone here sees and edits the plans, with their codes and prices. Price alerts and private documents stay personal."
+      >
+        {trip.members.map((member) => (
+          <ListRow
+            key={member.userId}
+            leading={<Avatar name={member.displayName} />}
+            title={member.userId === userId ? `${member.displayName} (you)` : member.displayName}
+            subtitle={member.email}
+            trailing={renderMemberAccessory(member)}
+          />
+        ))}
+      </ListSection>
+      <ListSection title="Invited">
+        {trip.pendingInvites.map((invite) => (
+          <ListRow
+            key={invite.id}
+            leading={<IconCircle icon="mail" tone="secondary" />}
+            title={invite.email}
+            subtitle="Hasn’t joined yet"
+            trailing={
+              isOwner && (
+                <MenuButton
+                  label={`Options for ${invite.email}`}
+                  color="secondary"
+                  actions={[
+                    {
+                      title: "Send again",
+                      icon: "send",
+                      onPress: () => sharing.resendInvite(invite),
+                    },
+                    {
+                      title: "Revoke invite",
+                      icon: "close",
+                      isDestructive: true,
+                      onPress: () => sharing.cancelInvite(invite),
+                    },
+                  ]}
+                />
+              )
+            }
+          />
+        ))}
+      </ListSection>
+      {!isOwner && (
+        <Button
+          label="Leave trip"
+          variant="destructive"
+          isLoading={sharing.isPending}
+          isDisabled={!isOnline}
+          onPress={() => sharing.leaveTrip(userId)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ShareTripSheet({ tripId }: { tripId: string }) {
+  const account = useAccount();
+  const { data: trip, error, refetch } = useRecord("trips", tripId);
+  return (
+    <Sheet title="Share trip" closeLabel="Done">
+      {error && <ErrorState onRetry={refetch} />}
+      {trip === null && (
+        <EmptyState
+          icon="people"
+          tone="secondary"
+          title="This trip is gone"
+          message="It was deleted, or is no longer shared with you."
+        />
+      )}
+      {trip && account && <TripSharing trip={trip} userId={account.id} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 2, paddingVertical: SPACING.xs },
+});
