@@ -28,7 +28,7 @@ from waylark.features.trips.access import lock_trip
 from waylark.models.trips import Trip, TripMember
 from waylark.models.users import Tier
 
-pytest_plugins = ["tests.support.stack"]
+pytest_plugins = ["tests.support.accounts", "tests.support.mail", "tests.support.stack"]
 
 
 @pytest.fixture(scope="session")

@@ -1,0 +1,96 @@
+"""Chooses the trip for a message's new plans, and keeps a trip's dates around its plans."""
+
+import datetime as dt
+from collections.abc import Iterable
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlmodel import col, func, select
+
+from waylark.features.common.runtime import Transaction
+from waylark.features.sync.conflicts import Edit
+from waylark.features.trips.access import select_visible_trips
+from waylark.features.trips.schemas import TripChanges
+from waylark.features.trips.service import update_trip
+from waylark.models.plans import Plan, PlanStatus
+from waylark.models.trips import Trip
+
+
+@dataclass(frozen=True)
+class DateRange:
+    start: dt.date
+    end: dt.date
+
+    def count_common_days(self, other: "DateRange") -> int:
+        return max(0, (min(self.end, other.end) - max(self.start, other.start)).days + 1)
+
+
+@dataclass(frozen=True)
+class OverlappingTrips:
+    own_trip: Trip | None
+    # Someone else's trip that fits at least as well. It is suggested, never joined.
+    suggested_trip: Trip | None
+
+
+def get_date_range(dates: Iterable[dt.date | None]) -> DateRange:
+    known_dates = [date for date in dates if date]
+    return DateRange(min(known_dates), max(known_dates))
+
+
+def find_overlapping_trips(
+    transaction: Transaction, user_id: UUID, dates: DateRange
+) -> OverlappingTrips:
+    query = (
+        select_visible_trips(user_id)
+        .where(Trip.start_date <= dates.end, func.coalesce(Trip.end_date, dates.end) >= dates.start)
+        .order_by(col(Trip.created_at), col(Trip.id))
+    )
+    trips = transaction.session.exec(query).all()
+    day_counts = {
+        trip.id: dates.count_common_days(get_trip_range(transaction, trip)) for trip in trips
+    }
+    ranked_trips = sorted(
+        (trip for trip in trips if day_counts[trip.id]),
+        key=lambda trip: (-day_counts[trip.id], trip.owner_id == user_id),
+    )
+    own_trip = next((trip for trip in ranked_trips if trip.owner_id == user_id), None)
+    best_trip = next(iter(ranked_trips), None)
+    return OverlappingTrips(own_trip, None if best_trip is own_trip else best_trip)
+
+
+def get_trip_range(transaction: Transaction, trip: Trip) -> DateRange:
+    """A trip without an end date ends with its last plan."""
+    if trip.end_date:
+        return DateRange(trip.start_date, trip.end_date)
+    plan_range = find_plan_range(transaction, trip.id)
+    return DateRange(trip.start_date, plan_range.end if plan_range else trip.start_date)
+
+
+def find_plan_range(transaction: Transaction, trip_id: UUID) -> DateRange | None:
+    first_date, last_date = transaction.session.exec(
+        select(func.min(Plan.date), func.max(func.greatest(Plan.date, Plan.end_date))).where(
+            Plan.trip_id == trip_id,
+            Plan.status == PlanStatus.CONFIRMED,
+            col(Plan.deleted_at).is_(None),
+        )
+    ).one()
+    return DateRange(first_date, last_date) if first_date else None
+
+
+def fit_trip_dates(
+    transaction: Transaction, trip: Trip, previous_range: DateRange | None, plans: list[Plan]
+) -> None:
+    """Extend the trip over `plans`. A date that coincided with its plans' follows them too."""
+    plan_range = find_plan_range(transaction, trip.id)
+    if plan_range is None:
+        return
+    imported = get_date_range(date for plan in plans for date in (plan.date, plan.end_date))
+    start_date = min(trip.start_date, imported.start)
+    end_date = trip.end_date and max(trip.end_date, imported.end)
+    if previous_range and trip.start_date == previous_range.start:
+        start_date = plan_range.start
+    if previous_range and trip.end_date == previous_range.end:
+        end_date = plan_range.end
+    if (start_date, end_date) != (trip.start_date, trip.end_date):
+        changes = TripChanges(start_date=start_date, end_date=end_date)
+        update_trip(transaction, Edit(trip.owner_id, transaction.now), trip.id, changes)
