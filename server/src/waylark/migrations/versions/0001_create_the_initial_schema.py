@@ -89,6 +89,7 @@ def upgrade() -> None:
         ),
         sa.Column("pro_expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("subscription_product_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("subscription_will_renew", sa.Boolean(), nullable=True),
         sa.Column("calendar_token", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("muted_push_categories", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
@@ -110,6 +111,22 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_applied_mutations_applied_at"), "applied_mutations", ["applied_at"], unique=False
+    )
+    op.create_table(
+        "assistant_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("token_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("scopes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("last_used_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("token_hash"),
+    )
+    op.create_index(
+        op.f("ix_assistant_tokens_user_id"), "assistant_tokens", ["user_id"], unique=False
     )
     op.create_table(
         "cancellation_reminders",
@@ -479,6 +496,24 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "subscriptions",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("receipt", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("product_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.Column("next_check_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_subscriptions")),
+    )
+    op.create_index(
+        op.f("ix_subscriptions_next_check_at"), "subscriptions", ["next_check_at"], unique=False
+    )
+    op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
+    op.create_table(
         "travel_credits",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
@@ -565,6 +600,14 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_user_versions_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_user_versions")),
+    )
+    op.create_table(
+        "assistant_records",
+        sa.Column("token_id", sa.Uuid(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("input_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(["token_id"], ["assistant_tokens.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("token_id", "record_id"),
     )
     op.create_table(
         "invites",
@@ -1085,6 +1128,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_invites_trip_id"), table_name="invites")
     op.drop_index(op.f("ix_invites_email"), table_name="invites")
     op.drop_table("invites")
+    op.drop_table("assistant_records")
     op.drop_table("user_versions")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
@@ -1095,6 +1139,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_travel_credits_user_id"), table_name="travel_credits")
     op.drop_index(op.f("ix_travel_credits_remind_at"), table_name="travel_credits")
     op.drop_table("travel_credits")
+    op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
+    op.drop_index(op.f("ix_subscriptions_next_check_at"), table_name="subscriptions")
+    op.drop_table("subscriptions")
     op.drop_index(op.f("ix_provider_cancellations_user_id"), table_name="provider_cancellations")
     op.drop_index(
         op.f("ix_provider_cancellations_received_at"), table_name="provider_cancellations"
@@ -1124,6 +1171,8 @@ def downgrade() -> None:
     op.drop_table("email_codes")
     op.drop_index(op.f("ix_cancellation_reminders_remind_at"), table_name="cancellation_reminders")
     op.drop_table("cancellation_reminders")
+    op.drop_index(op.f("ix_assistant_tokens_user_id"), table_name="assistant_tokens")
+    op.drop_table("assistant_tokens")
     op.drop_index(op.f("ix_applied_mutations_applied_at"), table_name="applied_mutations")
     op.drop_table("applied_mutations")
     op.drop_index(op.f("ix_users_pro_expires_at"), table_name="users")
