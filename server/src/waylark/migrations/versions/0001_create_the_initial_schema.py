@@ -454,6 +454,7 @@ def upgrade() -> None:
         sa.Column("next_check_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("checked_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("current_price", sa.Numeric(), nullable=True),
+        sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("baseline_price", sa.Numeric(), nullable=True),
         sa.Column("no_claim_reason", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("history", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
