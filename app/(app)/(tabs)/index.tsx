@@ -1,5 +1,1 @@
-import { TabScreen } from "@/components/ui/screen";
-
-export default function TripsRoute() {
-  return <TabScreen title="Trips">{null}</TabScreen>;
-}
+export { TripsScreen as default } from "@/components/trips/trips-screen";

@@ -1,0 +1,117 @@
+import { memo, useEffect, useRef, useState } from "react";
+import { FlatList, useWindowDimensions, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { createStylesHook } from "@/hooks/use-theme";
+import { formatDay } from "@/libs/format/dates";
+import { RADII, SPACING } from "@/libs/theme";
+
+const CELL_WIDTH = 46;
+const CELL_STRIDE = CELL_WIDTH + 6;
+const MAX_FONT_SCALE = 1.2;
+
+interface DayCellProps {
+  day: string;
+  isSelected: boolean;
+  isToday: boolean;
+  onSelect: (day: string) => void;
+}
+
+const DayCell = memo(function DayCell({ day, isSelected, isToday, onSelect }: DayCellProps) {
+  const styles = useStyles();
+  const accentColor = isToday ? "action" : undefined;
+  const color = isSelected ? "onAccent" : accentColor;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={isToday ? `${formatDay(day, "long")}, today` : formatDay(day, "long")}
+      onPress={() => onSelect(day)}
+      style={[styles.cell, isSelected && styles.selectedCell]}
+    >
+      <Text
+        variant="label"
+        color={color ?? "secondary"}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        numberOfLines={1}
+        style={styles.weekday}
+      >
+        {formatDay(day, "weekdayOnly")}
+      </Text>
+      <Text variant="headline" weight="bold" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {formatDay(day, "dayOnly")}
+      </Text>
+    </Touchable>
+  );
+});
+
+interface DayStripProps {
+  days: string[];
+  selectedDay: string;
+  today: string;
+  onSelect: (day: string) => void;
+}
+
+function getItemLayout(_: unknown, index: number) {
+  return { index, length: CELL_STRIDE, offset: CELL_STRIDE * index };
+}
+
+export function DayStrip({ days, selectedDay, today, onSelect }: DayStripProps) {
+  const styles = useStyles();
+  const listRef = useRef<FlatList<string>>(null);
+  const isMotionReduced = useReducedMotion();
+  const { width } = useWindowDimensions();
+  const visibleCount = Math.ceil(width / CELL_STRIDE);
+  const centeredIndex = days.indexOf(selectedDay) - Math.floor((visibleCount - 1) / 2);
+  const firstIndex = Math.max(0, Math.min(centeredIndex, days.length - visibleCount + 2));
+  const [initialIndex] = useState(firstIndex);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({
+      offset: firstIndex * CELL_STRIDE,
+      animated: !isMotionReduced,
+    });
+  }, [firstIndex, isMotionReduced]);
+
+  return (
+    <View role="radiogroup" aria-label="Days">
+      <FlatList
+        ref={listRef}
+        horizontal
+        data={days}
+        keyExtractor={(day) => day}
+        getItemLayout={getItemLayout}
+        initialScrollIndex={initialIndex}
+        initialNumToRender={visibleCount}
+        windowSize={3}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+        renderItem={({ item: day }) => (
+          <DayCell
+            day={day}
+            isSelected={day === selectedDay}
+            isToday={day === today}
+            onSelect={onSelect}
+          />
+        )}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  content: { paddingLeft: SPACING.lg, paddingRight: 10, paddingVertical: SPACING.xs },
+  cell: {
+    width: CELL_WIDTH,
+    minHeight: 50,
+    alignItems: "center",
+    justifyContent: "center",
+    marginRight: CELL_STRIDE - CELL_WIDTH,
+    borderRadius: RADII.input,
+    backgroundColor: colors.card,
+  },
+  selectedCell: { backgroundColor: colors.actionFill },
+  weekday: { fontSize: 11, lineHeight: 14 },
+}));

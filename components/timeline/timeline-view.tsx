@@ -1,0 +1,69 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
+import { router } from "expo-router";
+import { useCallback, useMemo, useRef } from "react";
+
+import { FloatingAddButton } from "@/components/ui/floating-add-button";
+import { useContentPadding } from "@/components/ui/screen";
+import { useDaySelection } from "@/hooks/use-day-selection";
+import { useRowContext } from "@/hooks/use-row-context";
+import { getToday } from "@/libs/time/days";
+import { buildTimeline } from "@/libs/timeline/build-timeline";
+import type { TimelineItem } from "@/libs/timeline/types";
+import type { TripWithPlans } from "@/libs/trips/trip-summary";
+
+import { DayStrip } from "./day-strip";
+import { TimelineItemView } from "./timeline-item-view";
+
+const getItemKey = ({ key }: TimelineItem) => key;
+const getItemType = ({ kind }: TimelineItem) => kind;
+
+export function TimelineView({ trip, plans }: TripWithPlans) {
+  const listRef = useRef<FlashListRef<TimelineItem>>(null);
+  const context = useRowContext();
+  const today = getToday(context.now);
+  const timeline = useMemo(() => buildTimeline(trip, plans), [trip, plans]);
+  const { initialIndex, selectedDay, selectDay, handleScroll } = useDaySelection(
+    listRef,
+    timeline,
+    today,
+  );
+  // Rows have their own side margins, so that the pinned header spans the screen.
+  const { paddingBottom } = useContentPadding({ hasFloatingButton: true });
+  const contentStyle = useMemo(() => ({ paddingBottom }), [paddingBottom]);
+
+  const renderItem = useCallback(
+    ({ item, target }: ListRenderItemInfo<TimelineItem>) => (
+      <TimelineItemView
+        item={item}
+        tripId={trip.id}
+        today={today}
+        context={context}
+        isPinned={target === "StickyHeader"}
+      />
+    ),
+    [trip.id, today, context],
+  );
+
+  return (
+    <>
+      <DayStrip days={timeline.days} selectedDay={selectedDay} today={today} onSelect={selectDay} />
+      <FlashList
+        ref={listRef}
+        data={timeline.items}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        renderItem={renderItem}
+        stickyHeaderIndices={timeline.headerIndices}
+        initialScrollIndex={initialIndex}
+        onScroll={handleScroll}
+        contentContainerStyle={contentStyle}
+      />
+      <FloatingAddButton
+        label="Add plan"
+        onPress={() =>
+          router.push({ pathname: "/sheets/plan", params: { tripId: trip.id, date: selectedDay } })
+        }
+      />
+    </>
+  );
+}

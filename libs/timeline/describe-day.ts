@@ -1,0 +1,37 @@
+import type { PlanRecord } from "@/libs/api/generated";
+import { formatDay } from "@/libs/format/dates";
+import { formatDuration } from "@/libs/format/durations";
+import { getTimezoneCity } from "@/libs/reference/timezones";
+import { countDaysBetween } from "@/libs/time/days";
+
+import { countNights, joinFacts } from "./describe-event";
+import type { DayHeaderItem } from "./types";
+
+function formatZoneName(timezone: string): string {
+  return `${getTimezoneCity(timezone)} time`;
+}
+
+export function describeDay({ day, dayNumber, timezone }: DayHeaderItem, today: string) {
+  const year = day.slice(0, 4);
+  const position = dayNumber ? `Day ${dayNumber}` : "Outside trip dates";
+  return {
+    title: formatDay(day, "long"),
+    detail: joinFacts([
+      year !== today.slice(0, 4) && year,
+      day === today ? "Today" : position,
+      timezone && formatZoneName(timezone),
+    ]),
+  };
+}
+
+export function describeNight(stay: PlanRecord, day: string) {
+  return {
+    text: `Staying at ${stay.title}`,
+    detail: `Night ${countDaysBetween(stay.date, day) + 1} of ${countNights(stay)}`,
+  };
+}
+
+export function describeZoneChange(timezone: string, offsetChangeMinutes: number): string {
+  const difference = formatDuration(Math.abs(offsetChangeMinutes) * 60_000);
+  return `${formatZoneName(timezone)}, ${difference} ${offsetChangeMinutes > 0 ? "ahead" : "behind"}`;
+}

@@ -1,0 +1,91 @@
+import type { FlightStatusRecord, PlanRecord } from "@/libs/api/generated";
+import { getArrival, getDeparture } from "@/libs/flights/flight-ends";
+import { formatDay } from "@/libs/format/dates";
+import { formatDuration } from "@/libs/format/durations";
+import { formatCount } from "@/libs/format/text";
+import { countDaysBetween } from "@/libs/time/days";
+
+import { getDestinationName, isLeg } from "./legs";
+import type { Layover, PlanEvent, PlanPhase } from "./types";
+
+type Fact = string | false | null | undefined;
+
+const PHASE_LABELS: Partial<Record<PlanRecord["type"], Record<PlanPhase, string>>> = {
+  hotel: { start: "Check in", end: "Check out" },
+  car: { start: "Pick up", end: "Return" },
+};
+
+export function joinFacts(facts: Fact[], separator = " · "): string {
+  return facts.filter(Boolean).join(separator);
+}
+
+/** Returns "Check in", "Return" and the like, for the types whose two rows share a title. */
+export function getPhaseLabel({ plan, phase }: PlanEvent): string | undefined {
+  return PHASE_LABELS[plan.type]?.[phase];
+}
+
+export function getEventTitle({ plan, phase }: PlanEvent, status?: FlightStatusRecord): string {
+  if (phase === "start" || !isLeg(plan)) return plan.title;
+  const destination = getDestinationName({
+    ...plan,
+    arrAirport: status?.arrAirport ?? plan.arrAirport,
+  });
+  if (!destination) return `Arrival: ${plan.title}`;
+  return plan.type === "flight" ? `Land in ${destination}` : `Arrive at ${destination}`;
+}
+
+export function formatPlanDuration(plan: PlanRecord): string | undefined {
+  if (!plan.startTime || !plan.endTime) return undefined;
+  return formatDuration(Date.parse(plan.endsAt) - Date.parse(plan.startsAt));
+}
+
+export function countNights(plan: PlanRecord): number {
+  return countDaysBetween(plan.date, plan.endDate ?? plan.date);
+}
+
+function listEndFacts(plan: PlanRecord, status?: FlightStatusRecord): Fact[] {
+  if (plan.type === "car") return [plan.dropoffLocation ?? plan.pickupLocation];
+  if (plan.type === "hotel") return [`After ${formatCount(countNights(plan), "night")}`];
+  // Across the date line, the arrival is listed above its own departure.
+  const departure = countNights(plan) < 0 && `Departs ${formatDay(plan.date)}`;
+  const terminal = status?.arrTerminal && `Terminal ${status.arrTerminal}`;
+  return [departure, terminal, formatPlanDuration(plan)];
+}
+
+function listStartFacts(plan: PlanRecord): Fact[] {
+  const seat = plan.seat && `Seat ${plan.seat}`;
+  switch (plan.type) {
+    case "flight":
+      return [joinFacts([plan.carrierCode, plan.flightNumber], " ") || formatPlanDuration(plan)];
+    case "train":
+      return [seat || joinFacts([plan.operatorName, plan.trainNumber], " ")];
+    case "hotel":
+      return [countNights(plan) > 0 && formatCount(countNights(plan), "night")];
+    case "car":
+      return [plan.carClass ?? plan.pickupLocation];
+    case "restaurant":
+      return [plan.travelerCount ? `Table for ${plan.travelerCount}` : plan.address];
+    case "activity":
+      return [seat || plan.address];
+  }
+}
+
+/** Returns the line under the title, without the confirmation code. */
+export function getEventDetail({ plan, phase }: PlanEvent, status?: FlightStatusRecord): string {
+  return joinFacts(phase === "start" ? listStartFacts(plan) : listEndFacts(plan, status));
+}
+
+/** Uses the live times of both legs, since a delay shortens the layover. */
+export function describeLayover(
+  { inbound, onward }: Layover,
+  statuses: ReadonlyMap<string, FlightStatusRecord>,
+): string {
+  const arrivalMs = getArrival(inbound, statuses.get(inbound.id)).expected?.timestamp ?? 0;
+  const departureMs = getDeparture(onward, statuses.get(onward.id)).expected?.timestamp ?? 0;
+  const destination = getDestinationName(inbound);
+  if (departureMs < arrivalMs) return `You may miss this connection in ${destination}`;
+  const duration = formatDuration(departureMs - arrivalMs);
+  return inbound.type === "flight"
+    ? `${duration} layover in ${destination}`
+    : `${duration} to change at ${destination}`;
+}

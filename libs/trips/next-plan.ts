@@ -1,0 +1,83 @@
+import type { FlightStatusRecord, PlanRecord } from "@/libs/api/generated";
+import { describeFlight } from "@/libs/flights/describe-flight";
+import { getArrival } from "@/libs/flights/flight-ends";
+import { formatDay, formatTime } from "@/libs/format/dates";
+import type { Tone } from "@/libs/theme";
+import { countDaysBetween } from "@/libs/time/days";
+import { toLocalTime } from "@/libs/time/zones";
+import { getPhaseLabel, joinFacts } from "@/libs/timeline/describe-event";
+import { listPlanEvents, sortDayEvents } from "@/libs/timeline/events";
+import { isLeg } from "@/libs/timeline/legs";
+import type { PlanEvent } from "@/libs/timeline/types";
+
+import { listConfirmedPlans } from "./trip-dates";
+
+// A plan that has no end, such as a check-in, stays current for this long after its time.
+const GRACE_PERIOD_MS = 30 * 60_000;
+const DAY_MS = 86_400_000;
+
+type FlightStatuses = ReadonlyMap<string, FlightStatusRecord>;
+
+function getExpiryTimestamp(event: PlanEvent, statuses: FlightStatuses): number {
+  const { plan, phase, time, timestamp } = event;
+  const endsAtMs = Date.parse(plan.endsAt);
+  if (plan.type === "flight") {
+    const status = statuses.get(plan.id);
+    if (status?.status === "landed") return 0;
+    return getArrival(plan, status).expected?.timestamp ?? Math.max(endsAtMs, timestamp);
+  }
+  if (plan.type === "train") return endsAtMs;
+  if (time) return timestamp + GRACE_PERIOD_MS;
+  return phase === "start" ? timestamp + DAY_MS : endsAtMs;
+}
+
+/** An untimed event can happen until its day ends, so that day's timed events come first. */
+function getDueTimestamp({ phase, time, timestamp }: PlanEvent): number {
+  return time || phase === "end" ? timestamp : timestamp + DAY_MS - 1;
+}
+
+/** Returns what the traveler does next. A leg stays current until it arrives. */
+export function findNextEvent(
+  plans: PlanRecord[],
+  statuses: FlightStatuses,
+  now: Date,
+): PlanEvent | undefined {
+  const events = listConfirmedPlans(plans)
+    .flatMap(listPlanEvents)
+    .filter(({ plan, phase }) => phase === "start" || !isLeg(plan))
+    .filter((event) => getExpiryTimestamp(event, statuses) > now.getTime())
+    .sort((left, right) => getDueTimestamp(left) - getDueTimestamp(right));
+  const [earliest] = events;
+  if (earliest?.plan.type !== "hotel" || earliest.phase === "end") return earliest;
+  // A check-in that opens before the arrival comes after the transport, as on the timeline.
+  return sortDayEvents(events.filter(({ day }) => day === earliest.day)).find(
+    (event) => event === earliest || isLeg(event.plan),
+  );
+}
+
+function formatRelativeDay({ day, timezone }: PlanEvent, now: Date): string {
+  const dayCount = countDaysBetween(toLocalTime(now, timezone).date, day);
+  return ["Today", "Tomorrow"][dayCount] ?? formatDay(day, "weekday");
+}
+
+export function describeNextEvent(
+  event: PlanEvent,
+  statuses: FlightStatuses,
+  now: Date,
+): { text: string; tone: Tone; gate?: string } {
+  const schedule = joinFacts(
+    [formatRelativeDay(event, now), event.time && formatTime(event.time)],
+    ", ",
+  );
+  const scheduleText = joinFacts([getPhaseLabel(event), schedule]);
+  if (event.plan.type !== "flight") return { text: scheduleText, tone: "secondary" };
+
+  const flight = describeFlight(event.plan, statuses.get(event.plan.id), now);
+  const hasCountdown = event.time && event.timestamp - now.getTime() < DAY_MS;
+  if (flight.state === "cancelled") return { text: flight.sentence, tone: flight.tone };
+  const text = joinFacts([
+    hasCountdown ? flight.sentence : scheduleText,
+    flight.state !== "scheduled" && flight.label,
+  ]);
+  return { text, tone: flight.tone, gate: flight.gate };
+}
