@@ -30,6 +30,7 @@ const ERROR_MESSAGES: ErrorMessages = {
   end_before_start: "The end can't be before the start.",
   too_many_plans: "A trip can have up to 2,000 plans.",
   too_many_members: "A trip can have up to 50 people.",
+  too_many_senders: "You can allow up to 20 senders. Remove one first.",
   trip_too_long: "A trip can last up to 2 years.",
   file_too_large: "Files can be up to 10 MB.",
   invalid_input: "Some details aren't valid. Check them and try again.",

@@ -1,0 +1,1 @@
+export { ImportInboxScreen as default } from "@/components/imports/import-inbox-screen";

@@ -1,0 +1,1 @@
+export { AddManuallySheet as default } from "@/components/imports/add-manually-sheet";

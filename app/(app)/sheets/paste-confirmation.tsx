@@ -1,0 +1,1 @@
+export { PasteConfirmationSheet as default } from "@/components/imports/paste-confirmation-sheet";
