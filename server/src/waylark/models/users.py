@@ -26,6 +26,7 @@ class User(SQLModel, table=True):
     tier: Tier = Field(default=Tier.FREE, sa_type=create_enum_type(Tier))
     pro_expires_at: datetime | None = Field(default=None, index=True)
     subscription_product_id: str | None = None
+    subscription_will_renew: bool | None = None
     calendar_token: str = Field(unique=True)
     muted_push_categories: list[str] = Field(default_factory=list, sa_type=JSONB)
     created_at: datetime

@@ -22,6 +22,7 @@ class Account(ApiModel):
     tier: Tier
     pro_expires_at: datetime | None = None
     subscription_product_id: str | None = None
+    subscription_will_renew: bool | None = None
     calendar_url: str
     muted_push_categories: list[str]
 

@@ -72,6 +72,7 @@ def build_account(transaction: Transaction, user: User) -> Account:
         tier=Tier.PRO if user.is_pro(transaction.now) else Tier.FREE,
         pro_expires_at=user.pro_expires_at,
         subscription_product_id=user.subscription_product_id,
+        subscription_will_renew=user.subscription_will_renew,
         calendar_url=f"{settings.public_url}/calendar/{user.calendar_token}.ics",
         muted_push_categories=user.muted_push_categories,
     )

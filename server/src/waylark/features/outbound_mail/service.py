@@ -27,11 +27,18 @@ def queue_email(
         OutboundEmail(
             user_id=user_id,
             recipient=recipient,
-            # A subject can contain users' text, and a header cannot contain line breaks.
-            subject=" ".join(content.subject.split()),
+            subject=sanitize_subject(content.subject),
             body=content.body,
             next_attempt_at=transaction.now,
             expires_at=transaction.now + content.lifetime,
         )
     )
     transaction.enqueue_task(DELIVER_TASK)
+
+
+def sanitize_subject(subject: str) -> str:
+    """Keep users' text from adding a header.
+
+    EmailMessage decodes an RFC 2047 encoded word ("=?...?=") and emits the line breaks in it.
+    """
+    return " ".join(subject.split()).replace("=?", "= ?")

@@ -1,0 +1,119 @@
+import type { Page } from "@playwright/test";
+
+import {
+  addCompanion,
+  callApi,
+  captureScreen,
+  createAccount,
+  createTrip,
+  expect,
+  getSeededAccount,
+  goOffline,
+  inviteToTrip,
+  openApp,
+  test,
+  verifyEmail,
+} from "../support";
+
+const LONG_NAME = "Summer through Portugal, Spain and the south of France with the whole family";
+
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole("button", { name, exact: true }).click();
+}
+
+test("signed out", async ({ page, account, consoleGuard }) => {
+  consoleGuard.allowStatus(403);
+  await page.goto("/");
+  await expect(page.getByRole("button", { name: "Continue with Apple" })).toBeVisible();
+  await captureScreen(page, "welcome", { narrow: true });
+
+  await pressButton(page, "Continue with email");
+  await captureScreen(page, "sign-up");
+  await page.getByRole("textbox", { name: "Email" }).fill("sam@example");
+  await pressButton(page, "Create account");
+  await captureScreen(page, "sign-up-errors");
+
+  await pressButton(page, "Sign in");
+  await page.getByRole("textbox", { name: "Email" }).fill(account.email);
+  await page.getByLabel("Password", { exact: true }).fill("not the password");
+  await pressButton(page, "Sign in");
+  await expect(page.getByText("Wrong email or password.")).toBeVisible();
+  await captureScreen(page, "sign-in-refused", { narrow: true });
+
+  await pressButton(page, "Forgot password?");
+  await captureScreen(page, "forgot-password");
+  await pressButton(page, "Send code");
+  await expect(page.getByText("Check your email")).toBeVisible();
+  await captureScreen(page, "reset-password");
+});
+
+test("expired session", async ({ page, account, consoleGuard }) => {
+  consoleGuard.allowStatus(401);
+  await openApp(page, account, "/settings");
+  await callApi("POST /auth/sign-out", { account });
+  await page.reload();
+  await expect(page.getByText("You were signed out")).toBeVisible();
+  await captureScreen(page, "sign-in-expired");
+});
+
+test("settings", async ({ page }) => {
+  await openApp(page, await getSeededAccount("pro"), "/settings");
+  await expect(page.getByText("Forwarding address")).toBeVisible();
+  await captureScreen(page, "settings", { narrow: true });
+
+  await pressButton(page, /^Appearance/);
+  await captureScreen(page, "settings-appearance");
+  await pressButton(page, "Back");
+  await pressButton(page, "Delete account");
+  await expect(page.getByText("Shared with Mia Tanaka")).toBeVisible();
+  await captureScreen(page, "settings-delete-account");
+});
+
+test("account", async ({ page, account }) => {
+  await openApp(page, account, "/settings/account");
+  await expect(page.getByText("Verify email")).toBeVisible();
+  await captureScreen(page, "settings-account");
+
+  await pressButton(page, "Change password");
+  await captureScreen(page, "settings-password");
+  await pressButton(page, "Cancel");
+  await pressButton(page, "Change name");
+  await captureScreen(page, "settings-name");
+  await pressButton(page, "Cancel");
+  await pressButton(page, /^Verify email/);
+  await expect(page.getByText("Check your email")).toBeVisible();
+  await captureScreen(page, "verify-email");
+});
+
+test("share trip", async ({ page, secondPage, account }) => {
+  const trip = await createTrip(account);
+  const companion = await addCompanion(account, trip);
+  await inviteToTrip(account, trip, "jordan.lee@example.com");
+
+  await openApp(page, account, `/sheets/share-trip?tripId=${trip.id}`);
+  await expect(page.getByText("jordan.lee@example.com")).toBeVisible();
+  await captureScreen(page, "share-trip-owner", { narrow: true });
+  await goOffline(page);
+  await expect(page.getByText("You’re offline")).toBeVisible();
+  await captureScreen(page, "share-trip-offline");
+
+  await openApp(secondPage, companion, `/sheets/share-trip?tripId=${trip.id}`);
+  await expect(secondPage.getByText("Leave trip")).toBeVisible();
+  await captureScreen(secondPage, "share-trip-companion");
+  await callApi(`DELETE /trips/${trip.id}/members/${companion.id}`, { account });
+  await expect(secondPage.getByText("This trip is gone")).toBeVisible();
+  await captureScreen(secondPage, "share-trip-removed");
+});
+
+test("invites", async ({ page, account }) => {
+  const owner = await createAccount({ displayName: "Mia Tanaka" });
+  await inviteToTrip(owner, await createTrip(owner), account.email);
+  await inviteToTrip(owner, await createTrip(owner, { name: LONG_NAME }), account.email);
+
+  await openApp(page, account);
+  await expect(page.getByText("Verify your email")).toBeVisible();
+  await captureScreen(page, "invites-unverified", { narrow: true });
+  await verifyEmail(account);
+  await expect(page.getByRole("button", { name: "Join Lisbon" })).toBeVisible();
+  await captureScreen(page, "invites-open", { narrow: true });
+});
