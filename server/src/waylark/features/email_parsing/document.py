@@ -30,8 +30,12 @@ class Document:
     @cached_property
     def schedule_dates(self) -> list[DateToken]:
         """The dates in the body, without deadlines, purchase dates and the like."""
-        return [date for date in self.dates if date.start >= self.body.start and not date.is_unrelated]
+        return [
+            date for date in self.dates if date.start >= self.body.start and not date.is_unrelated
+        ]
 
     @cached_property
     def schedule_times(self) -> list[TimeToken]:
-        return [time for time in self.times if time.start >= self.body.start and not time.is_unrelated]
+        return [
+            time for time in self.times if time.start >= self.body.start and not time.is_unrelated
+        ]

@@ -1,13 +1,19 @@
 """Runs the stages on one source, and decides whether the result is a booking."""
 
 from dataclasses import dataclass, field
+from datetime import timedelta
 
-from waylark.features.email_parsing.details.codes import LABEL_RANKS, choose_code, find_codes
+from waylark.features.email_parsing.details.codes import (
+    LABEL_RANKS,
+    choose_code,
+    find_codes,
+    set_code,
+)
 from waylark.features.email_parsing.details.completion import add_details
 from waylark.features.email_parsing.details.names import find_provider
 from waylark.features.email_parsing.details.payment import add_totals
 from waylark.features.email_parsing.document import Document
-from waylark.features.email_parsing.entities.dates import PAST_TOLERANCE, DateReference
+from waylark.features.email_parsing.entities.dates import DateReference
 from waylark.features.email_parsing.intent import Intent, read_intent
 from waylark.features.email_parsing.layouts.selection import extract_drafts, score_plan_types
 from waylark.features.email_parsing.limits import MAX_PLANS, enforce_size_limit
@@ -32,13 +38,17 @@ class Extraction:
 
 
 def extract_booking(source: Source) -> Extraction:
-    reference = DateReference((source.sent_at or source.forwarded_at).date(), source.sent_at is not None)
+    reference = DateReference(
+        (source.sent_at or source.forwarded_at).date(), source.sent_at is not None
+    )
     documents = [
         Document(source.sender, source.subject, text, reference)
         for text in [source.body, *source.attachment_texts]
     ]
     intent = read_intent(documents[0])
-    printed_plans = max((_read_printed_plans(document, intent) for document in documents), key=_score_plans)
+    printed_plans = max(
+        (_read_printed_plans(document, intent) for document in documents), key=_score_plans
+    )
     markup_plans = read_reservations(source.markup_items)
     enforce_size_limit(len(markup_plans), MAX_PLANS)
     plans = sort_plans(merge_plans(markup_plans, printed_plans))
@@ -89,27 +99,42 @@ def _score_plans(plans: list[ParsedPlan]) -> float:
 def _add_missing_codes(documents: list[Document], plans: list[ParsedPlan]) -> None:
     """The code may be in the body when the itinerary is in an attachment, or the reverse."""
     incomplete_plans = [plan for plan in plans if plan.confirmation_code is None]
-    mentions = [code for document in documents for code in find_codes(document)] if incomplete_plans else []
+    mentions = (
+        [code for document in documents for code in find_codes(document)]
+        if incomplete_plans
+        else []
+    )
     for plan in incomplete_plans:
         if mention := choose_code(mentions, plan.type):
-            plan.confirmation_code = mention.code
+            set_code(plan, mention)
 
 
 def _is_booking(documents: list[Document], plans: list[ParsedPlan], intent: Intent) -> bool:
     """Tell a booking from an offer, a survey or a receipt that also has dates and places."""
-    reference = documents[0].reference
+    reference, plan = documents[0].reference, plans[0]
     last_day = max(filter(None, (plan.end_date or plan.date for plan in plans)))
-    is_over = reference.is_sent_date and last_day < reference.day - PAST_TOLERANCE / 3
-    has_code = any(plan.confirmation_code for plan in plans)
-    is_leg = any(plan.flight_number or plan.dep_station for plan in plans)
+    is_over = reference.is_sent_date and last_day < reference.day - timedelta(days=1)
+    has_code = any(
+        plan.confirmation_code and "confirmationCode" not in plan.review_fields for plan in plans
+    )
     if intent.has_other_subject or (is_over and (intent.has_other_terms or not has_code)):
         return False
-    if has_code and plans[0].type not in ("restaurant", "activity"):
+    if plan.type == "restaurant":
+        # A food order also has a restaurant and a time, but no party.
+        has_platform = bool(documents[0].grid.list_terms(Concept.DINING_BRAND))
+        if not (plan.traveler_count or has_platform):
+            return False
+    elif plan.type == "activity":
+        if not (plan.confirmation_code or intent.has_booking_subject or len(documents) > 1):
+            return False
+    elif has_code:
         return True
-    has_booking_terms = intent.has_booking_terms or intent.is_cancellation or intent.is_change
-    has_booking_terms |= any(document.grid.list_terms(Concept.BOOKING) for document in documents)
-    is_in_attachment = len(documents) > 1 and is_leg
-    return (has_booking_terms or has_code or is_in_attachment) and not intent.has_other_terms
+    has_booking_terms = any(document.grid.list_terms(Concept.BOOKING) for document in documents)
+    is_attached_leg = len(documents) > 1 and plan.type in ("flight", "train")
+    is_update = intent.is_cancellation or intent.is_change
+    return (
+        has_booking_terms or has_code or is_update or is_attached_leg
+    ) and not intent.has_other_terms
 
 
 def _has_new_itinerary(document: Document) -> bool:
@@ -134,7 +159,13 @@ def _read_cancelled_codes(document: Document, intent: Intent) -> list[CancelledC
     plan_type = best_type if scores[best_type] else None
     mention = choose_code(find_codes(document), plan_type)
     # A shop also cancels orders, so an order number needs travel vocabulary.
-    is_booking_code = mention and (plan_type or mention.rank == LABEL_RANKS[Concept.CONFIRMATION_CODE])
+    is_booking_code = mention and (
+        plan_type or mention.rank == LABEL_RANKS[Concept.CONFIRMATION_CODE]
+    )
     if mention is None or not is_booking_code:
         return []
-    return [CancelledCode(confirmation_code=mention.code, type=plan_type, provider=find_provider(document))]
+    return [
+        CancelledCode(
+            confirmation_code=mention.code, type=plan_type, provider=find_provider(document)
+        )
+    ]

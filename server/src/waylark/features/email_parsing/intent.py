@@ -18,7 +18,7 @@ SENTENCE_START_PATTERN = re.compile(r"[.!?] ")
 class Intent:
     is_cancellation: bool
     is_change: bool
-    has_booking_terms: bool
+    has_booking_subject: bool
     has_other_subject: bool
     """The subject announces something else, such as an offer, a survey or a delivery."""
     has_other_terms: bool
@@ -38,7 +38,7 @@ def read_intent(document: Document) -> Intent:
     return Intent(
         is_cancellation=is_in_subject(Concept.CANCELLATION_TITLE) or is_stated(Concept.CANCELLED),
         is_change=is_in_subject(Concept.CHANGE_TITLE) or is_stated(Concept.CHANGED),
-        has_booking_terms=bool(grid.list_terms(Concept.BOOKING)),
+        has_booking_subject=is_in_subject(Concept.BOOKING),
         has_other_subject=is_in_subject(Concept.NOT_A_BOOKING),
         has_other_terms=bool(list_between(grid.list_terms(Concept.NOT_A_BOOKING), 0, opening_end)),
     )

@@ -2,7 +2,7 @@
 
 import logging
 from collections.abc import Callable, Iterator
-from datetime import datetime
+from datetime import UTC, datetime
 from email.utils import parseaddr
 
 from waylark.features.email_parsing.extraction import Extraction, extract_booking
@@ -19,6 +19,13 @@ from waylark.features.email_parsing.result import (
 
 logger = logging.getLogger(__name__)
 
+# The shortest booking that goes through the vocabulary, airport, airline, city and country tables.
+WARM_UP_TEXT = """Booking reference: K7Q2PL
+Flight TP 218, Mon 3 May 2027, BOS 18:30 - LIS 06:00
+Hotel room, Rua Augusta 1, Lisbon, Portugal
+Check-in: 4 May 2027
+Check-out: 6 May 2027"""
+
 
 def parse_email(raw_message: bytes, received_at: datetime) -> ParsedEmail:
     """Parse a MIME message. `received_at` must be aware; it dates a message that has no date."""
@@ -28,6 +35,11 @@ def parse_email(raw_message: bytes, received_at: datetime) -> ParsedEmail:
 def parse_pasted_text(text: str, received_at: datetime) -> ParsedEmail:
     """Parse the text of a confirmation, with or without its headers."""
     return _parse_safely(lambda: MailMessage(plain_text=text), received_at)
+
+
+def load_reference_tables() -> None:
+    """Load the lazy tables now, so that the first message after a start is not the slow one."""
+    parse_pasted_text(WARM_UP_TEXT, datetime.now(UTC))
 
 
 def _parse_safely(load_message: Callable[[], MailMessage], received_at: datetime) -> ParsedEmail:
@@ -89,7 +101,14 @@ def _extract_bookings(message: MailMessage, received_at: datetime) -> list[Extra
 def _drop_repeated_plans(plans: list[ParsedPlan]) -> list[ParsedPlan]:
     distinct_plans: dict[object, ParsedPlan] = {}
     for plan in plans:
-        key = (plan.type, plan.status, plan.date, plan.start_time, plan.title, plan.confirmation_code)
+        key = (
+            plan.type,
+            plan.status,
+            plan.date,
+            plan.start_time,
+            plan.title,
+            plan.confirmation_code,
+        )
         distinct_plans.setdefault(key, plan)
     return list(distinct_plans.values())
 

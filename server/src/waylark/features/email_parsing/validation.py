@@ -13,7 +13,14 @@ from waylark.features.email_parsing.layouts.flight_schedule import is_plausible_
 from waylark.features.email_parsing.result import ParsedPlan, PlanTypeName
 
 REQUIRED_FIELDS: dict[PlanTypeName, tuple[str, ...]] = {
-    "flight": ("confirmation_code", "start_time", "carrier_code", "flight_number", "dep_airport", "arr_airport"),
+    "flight": (
+        "confirmation_code",
+        "start_time",
+        "carrier_code",
+        "flight_number",
+        "dep_airport",
+        "arr_airport",
+    ),
     "hotel": ("confirmation_code", "end_date", "property_name"),
     "car": ("confirmation_code", "start_time", "end_date", "pickup_location"),
     "train": ("confirmation_code", "start_time", "dep_station", "arr_station"),
@@ -63,7 +70,11 @@ def validate_plans(plans: list[ParsedPlan], sent_on: date | None) -> None:
         for field_name in REQUIRED_FIELDS[plan.type]:
             if getattr(plan, field_name) is None:
                 flag_field(plan, field_name)
-        if sent_on and plan.date and not sent_on - PAST_TOLERANCE <= plan.date <= sent_on + MAX_BOOKING_HORIZON:
+        if (
+            sent_on
+            and plan.date
+            and not sent_on - PAST_TOLERANCE <= plan.date <= sent_on + MAX_BOOKING_HORIZON
+        ):
             flag_field(plan, "date")
         _validate_end(plan)
         plan.title = plan.title or _create_title(plan)
@@ -75,7 +86,10 @@ def validate_plans(plans: list[ParsedPlan], sent_on: date | None) -> None:
 def _are_flights_connected(plans: list[ParsedPlan]) -> bool:
     """Return True for legs in travel order, whose dates can step back across the date line."""
     return all(
-        first.arr_airport == second.dep_airport and second.date and first.date and (first.date - second.date).days <= 1
+        first.arr_airport == second.dep_airport
+        and second.date
+        and first.date
+        and (first.date - second.date).days <= 1
         for first, second in pairwise(plans)
     )
 
@@ -102,7 +116,10 @@ def _validate_end(plan: ParsedPlan) -> None:
     start, end = _get_start(plan), _get_end(plan)
     if start is None or end is None:
         return
-    start_zone, end_zone = (ZoneInfo(name or "UTC") for name in (plan.timezone, plan.end_timezone if plan.timezone else None))
+    start_zone, end_zone = (
+        ZoneInfo(name or "UTC")
+        for name in (plan.timezone, plan.end_timezone if plan.timezone else None)
+    )
     if plan.end_timezone is None:
         end_zone = start_zone
     origin, destination = find_airport(plan.dep_airport or ""), find_airport(plan.arr_airport or "")
@@ -110,7 +127,12 @@ def _validate_end(plan: ParsedPlan) -> None:
         # A plan that ends before it starts could not be saved.
         plan.end_date = plan.end_time = plan.end_timezone = None
         flag_field(plan, "end_time")
-    elif origin and destination and plan.end_time and not is_plausible_flight(origin, destination, start, end):
+    elif (
+        origin
+        and destination
+        and plan.end_time
+        and not is_plausible_flight(origin, destination, start, end)
+    ):
         flag_field(plan, "start_time")
         flag_field(plan, "end_time")
 

@@ -14,12 +14,16 @@ TRAIN_SEAT_PATTERN = re.compile(r"\d{1,3}[A-F]?(?:, ?\d{1,3}[A-F]?){0,8}\b(?![:.
 COACH_PATTERN = re.compile(r"(?:\d{1,3}|[A-Z])\b(?![:.]\d)")
 COUNT_BEFORE_PATTERN = re.compile(r"(?<![\w.,:/-])(\d\d?) ?(?:x )?\Z")
 COUNT_PATTERN = re.compile(r"\d\d?\b(?![.,:/]\d)")
-PERSON_PATTERN = re.compile(r"^(?:\d\. )?(?:Mr|Mrs|Ms|Miss|Mstr|Herr|Frau|Mme|Sra?)\.? (\w[\w' -]{3,50})$", re.IGNORECASE)
+PERSON_PATTERN = re.compile(
+    r"^(?:\d\. )?(?:Mr|Mrs|Ms|Miss|Mstr|Herr|Frau|Mme|Sra?)\.? (\w[\w' -]{3,50})$", re.IGNORECASE
+)
 MAX_VALUE_LENGTH = 90
 MAX_BREAKDOWN_GAP = 14
 
 
-def find_labelled_value(grid: TextGrid, concept: Concept, pattern: re.Pattern[str], region: Span) -> str | None:
+def find_labelled_value(
+    grid: TextGrid, concept: Concept, pattern: re.Pattern[str], region: Span
+) -> str | None:
     for label in list_between(grid.list_terms(concept), region.start, region.end):
         for value in iterate_values(grid, label):
             if match := pattern.match(grid.text, value.start, value.end):
@@ -58,7 +62,12 @@ def find_rate_name(grid: TextGrid, start: int) -> str | None:
         segment = grid.get_segment(term.start)
         prefix = grid.folded[segment.start : term.start]
         is_price_label = re.search(r"night|daily|room|average|exchange|tax|best|\d", prefix)
-        if term.end == segment.end and 0 < len(prefix) < 40 and not is_price_label and not is_label(grid, segment):
+        if (
+            term.end == segment.end
+            and 0 < len(prefix) < 40
+            and not is_price_label
+            and not is_label(grid, segment)
+        ):
             return segment.text
     return None
 
@@ -77,9 +86,13 @@ def count_travelers(document: Document) -> int | None:
             total, previous_end = total + int(match[1]), term.end
     if total:
         return total
-    if count := find_labelled_value(grid, Concept.TRAVELER_COUNT, COUNT_PATTERN, Span(0, len(grid.text))):
+    if count := find_labelled_value(
+        grid, Concept.TRAVELER_COUNT, COUNT_PATTERN, Span(0, len(grid.text))
+    ):
         return int(count) or None
-    names = {match[1].lower() for line in grid.segments if (match := PERSON_PATTERN.match(line.text))}
+    names = {
+        match[1].lower() for line in grid.segments if (match := PERSON_PATTERN.match(line.text))
+    }
     return len(names) or None
 
 
@@ -90,4 +103,6 @@ def find_booking_time(document: Document) -> datetime | None:
         return None
     following = find_next(document.times, date.end)
     is_adjacent = following is not None and following.start - date.end <= 5
-    return datetime.combine(date.value, following.value if following and is_adjacent else time(), UTC)
+    return datetime.combine(
+        date.value, following.value if following and is_adjacent else time(), UTC
+    )

@@ -5,8 +5,9 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 
 from waylark.features.email_parsing.document import Document
+from waylark.features.email_parsing.entities.flight_numbers import find_flight_mentions
 from waylark.features.email_parsing.layouts.drafts import Draft, flag_field
-from waylark.features.email_parsing.result import PlanTypeName
+from waylark.features.email_parsing.result import ParsedPlan, PlanTypeName
 from waylark.features.email_parsing.text.grid import Term, TextGrid
 from waylark.features.email_parsing.text.labels import iterate_values
 from waylark.features.email_parsing.text.spans import (
@@ -34,6 +35,11 @@ FILLER_PATTERN = re.compile(
 )
 GROUPED_DIGITS_PATTERN = re.compile(r"[\d .]+")
 RECORD_LOCATOR_PATTERN = re.compile(r"[A-Z0-9]{6,7}")
+MIXED_CODE_PATTERN = re.compile(r"\b(?=[A-Z]{0,11}\d)(?=\d{0,11}[A-Z])[A-Z0-9]{6,12}\b")
+FLIGHT_LIKE_PATTERN = re.compile(r"[A-Z]{2}\d{4}")
+UNLABELLED_RANK = 4
+MAX_UNLABELLED_LINE_INDEX = 30
+MAX_LABEL_LINE_LENGTH = 150
 MIN_CODE_LENGTH = 4
 MAX_CODE_LENGTH = 32
 MAX_VALUE_LINE_LENGTH = 70
@@ -43,7 +49,6 @@ MAX_VALUE_LINE_LENGTH = 70
 class CodeMention(Span):
     code: str
     rank: int
-    label: str
 
 
 def find_codes(document: Document) -> list[CodeMention]:
@@ -55,12 +60,42 @@ def find_codes(document: Document) -> list[CodeMention]:
             code = match[0]
             if GROUPED_DIGITS_PATTERN.fullmatch(code):
                 code = code.replace(" ", "").replace(".", "")
-            is_distant = grid.get_segment(label.start).end < match.start() and rank >= 3
-            label_text = grid.folded[label.start : label.end]
-            is_bare_number_sign = len(label_text) <= 2 or label_text in ("number", "code")
-            rank += is_distant + is_bare_number_sign
-            mentions.append(CodeMention(*match.span(), code, rank, label_text))
-    return sorted(mentions, key=get_start)
+            if rank == LABEL_RANKS[Concept.GENERIC_CODE]:
+                rank += _count_doubts(grid, label, match.start())
+            mentions.append(CodeMention(*match.span(), code, rank))
+    mentions += _find_unlabelled_codes(document)
+    flights = find_flight_mentions(document)
+    return sorted(
+        (
+            code
+            for code in mentions
+            if code.rank == 0 or not overlaps_any(flights, code.start, code.end)
+        ),
+        key=get_start,
+    )
+
+
+def _count_doubts(grid: TextGrid, label: Term, code_start: int) -> int:
+    """Count the signs that a word such as "booking" is not the label of the code after it."""
+    line = grid.get_segment(label.start)
+    label_text = grid.folded[label.start : label.end]
+    is_heading_only = line.end < code_start and not line.text.endswith((":", "#"))
+    is_vague = len(label_text) <= 2 or label_text in ("number", "code")
+    return is_heading_only + is_vague + (len(line.text) > MAX_LABEL_LINE_LENGTH)
+
+
+def _find_unlabelled_codes(document: Document) -> Iterator[CodeMention]:
+    """Find a code in the subject or alone on a line near the top, whose label may be an image."""
+    subject = document.subject
+    matches = list(MIXED_CODE_PATTERN.finditer(document.grid.text, subject.start, subject.end))
+    for line in document.grid.segments[2:MAX_UNLABELLED_LINE_INDEX]:
+        if match := MIXED_CODE_PATTERN.fullmatch(document.grid.text, line.start, line.end):
+            matches.append(match)
+    for match in matches:
+        if not overlaps_any(document.dates, *match.span()) and not FLIGHT_LIKE_PATTERN.fullmatch(
+            match[0]
+        ):
+            yield CodeMention(*match.span(), match[0], UNLABELLED_RANK)
 
 
 def choose_code(mentions: list[CodeMention], plan_type: PlanTypeName | None) -> CodeMention | None:
@@ -78,16 +113,24 @@ def assign_codes(mentions: list[CodeMention], drafts: list[Draft]) -> None:
         rivals = [
             mention
             for mention in mentions
-            if (mention.rank == best.rank if has_several_types else _is_rival(mention, best, plan.type))
+            if (
+                mention.rank == best.rank
+                if has_several_types
+                else _is_rival(mention, best, plan.type)
+            )
         ]
         if len({mention.code for mention in rivals}) > 1:
             best = _find_own_code(rivals, draft, drafts) or best
             if not has_several_types and not _is_interleaved(rivals, drafts):
                 best = rivals[0]
                 flag_field(plan, "confirmation_code")
-        plan.confirmation_code = best.code
-        if best.rank > LABEL_RANKS[Concept.GENERIC_CODE]:
-            flag_field(plan, "confirmation_code")
+        set_code(plan, best)
+
+
+def set_code(plan: ParsedPlan, mention: CodeMention) -> None:
+    plan.confirmation_code = mention.code
+    if mention.rank > LABEL_RANKS[Concept.GENERIC_CODE]:
+        flag_field(plan, "confirmation_code")
 
 
 def _rank_code(mention: CodeMention, plan_type: PlanTypeName | None) -> int:
@@ -103,13 +146,16 @@ def _is_interleaved(mentions: list[CodeMention], drafts: list[Draft]) -> bool:
     return bool(list_between(mentions, drafts[0].span.start, drafts[-1].span.start))
 
 
-def _find_own_code(mentions: list[CodeMention], draft: Draft, drafts: list[Draft]) -> CodeMention | None:
+def _find_own_code(
+    mentions: list[CodeMention], draft: Draft, drafts: list[Draft]
+) -> CodeMention | None:
     first_start = min(other.span.start for other in drafts)
     previous = find_previous(mentions, draft.span.start)
     following = find_next(mentions, draft.span.start)
     last_start = max(other.span.start for other in drafts)
     are_codes_leading = mentions[0].start < first_start and (
-        mentions[-1].start < last_start or mentions[-1].code in {other.code for other in mentions[:-1]}
+        mentions[-1].start < last_start
+        or mentions[-1].code in {other.code for other in mentions[:-1]}
     )
     return previous or following if are_codes_leading else following or previous
 
@@ -118,7 +164,9 @@ def _iterate_label_codes(document: Document, label: Term, rank: int) -> Iterator
     grid = document.grid
     label_segment = grid.get_segment(label.start)
     values = list(iterate_values(grid, label))
-    if rank == 0 and (following := grid.segments[label_segment.index + 1 :][:2]):
+    if rank == 0 and (
+        following := grid.segments[label_segment.index + 1 : label_segment.index + 3]
+    ):
         # A note such as "(needed at check-in)" may stand between a label and its code.
         values += [segment for segment in following if " " not in segment.text]
     for value in values:
@@ -129,12 +177,14 @@ def _iterate_label_codes(document: Document, label: Term, rank: int) -> Iterator
         starts = [filler.end() if filler else value.start, value.start]
         if is_on_label_line and rank == 0:
             # "Your confirmation number for this stay is 123456"
-            tail = re.compile(r"(?:\bis|:) ").search(grid.folded, value.start, min(value.end, value.start + 50))
+            tail = re.compile(r"(?:\bis|:) ").search(
+                grid.folded, value.start, min(value.end, value.start + 50)
+            )
             starts += [tail.end()] if tail else []
         for start in starts:
-            match = CODE_PATTERN.match(grid.text, start, value.end) or re.compile(r"\w{6,12}\b").match(
-                grid.text, start, value.end if grid.text[start - 1] in "./-" else start
-            )
+            match = CODE_PATTERN.match(grid.text, start, value.end) or re.compile(
+                r"\w{6,12}\b"
+            ).match(grid.text, start, value.end if grid.text[start - 1] in "./-" else start)
             if match and _is_code(document, match, label, rank):
                 yield match
 
@@ -165,4 +215,8 @@ def _is_letter_code(grid: TextGrid, match: re.Match[str], label: Term, rank: int
     if rank == 0:
         return has_colon or not is_followed_by_capitals
     is_label_in_capitals = grid.get_text(label).isupper()
-    return not is_followed_by_capitals and (has_colon or not (is_own_line or is_label_in_capitals) or (is_own_line and len(match[0]) == 6))
+    return not is_followed_by_capitals and (
+        has_colon
+        or not (is_own_line or is_label_in_capitals)
+        or (is_own_line and len(match[0]) == 6)
+    )

@@ -18,6 +18,7 @@ from waylark.features.email_parsing.details.attributes import (
 )
 from waylark.features.email_parsing.details.codes import assign_codes, find_codes
 from waylark.features.email_parsing.details.names import find_brand, find_provider, find_venue_name
+from waylark.features.email_parsing.details.payment import add_section_totals
 from waylark.features.email_parsing.details.policies import add_cancellation_policy
 from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.layouts.drafts import Draft
@@ -33,6 +34,7 @@ SECTION_HEAD_LENGTH = 400
 def add_details(document: Document, drafts: list[Draft]) -> None:
     drafts = sorted(drafts, key=lambda draft: draft.span.start)
     assign_codes(find_codes(document), drafts)
+    add_section_totals(document, drafts)
     provider = find_provider(document)
     traveler_count = count_travelers(document)
     booked_at = find_booking_time(document)
@@ -41,7 +43,9 @@ def add_details(document: Document, drafts: list[Draft]) -> None:
         plan.provider, plan.traveler_count, plan.booked_at = provider, traveler_count, booked_at
         add_cancellation_policy(document, plan)
         if plan.type in ("flight", "train"):
-            next_start = drafts[index + 1].span.start if drafts[index + 1 :] else len(document.grid.text)
+            next_start = (
+                drafts[index + 1].span.start if drafts[index + 1 :] else len(document.grid.text)
+            )
             region = Span(draft.span.start, min(next_start, draft.span.end + LEG_DETAILS_LENGTH))
             _add_leg_details(document, plan, document.body if len(drafts) == 1 else region)
         else:

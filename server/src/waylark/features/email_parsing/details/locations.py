@@ -13,7 +13,8 @@ from waylark.features.email_parsing.vocabulary.tables import LANGUAGES
 
 PART_SEPARATOR_PATTERN = re.compile(r"[,|·•()]| [-–] |/")
 POSTAL_WORD_PATTERN = re.compile(r"\S{0,12}\d\S{0,12}")
-US_STATE_PATTERN = re.compile(r"\b([A-Z]{2}),? \d{5}\b|, ([A-Z]{2})(?:,|$)")
+US_STATE_PATTERN = re.compile(r"\b(?P<with_zip>[A-Z]{2}),? \d{5}\b|, (?P<alone>[A-Z]{2})(?:,|$)")
+REGION_CODE_PATTERN = re.compile(r"^[A-Z]{2} |(?: [A-Z]{2,3}){1,2}$")
 AIRPORT_CODE_PATTERN = re.compile(r"\(([A-Z]{3})\)")
 COUNTRY_ALIASES = {"usa": "US", "us": "US", "united states of america": "US", "uk": "GB"} | {
     "england": "GB",
@@ -24,6 +25,22 @@ COUNTRY_ALIASES = {"usa": "US", "us": "US", "united states of america": "US", "u
     "turkey": "TR",
     "uae": "AE",
 }
+US_STATES_BY_TIMEZONE = {
+    "America/New_York": "CT DC DE GA MA MD ME NC NH NJ NY OH PA RI SC VA VT WV",
+    "America/Chicago": "AL AR IA IL LA MN MO MS OK WI",
+    "America/Denver": "CO MT NM UT WY",
+    "America/Phoenix": "AZ",
+    "America/Los_Angeles": "CA NV WA",
+    "America/Anchorage": "AK",
+    "Pacific/Honolulu": "HI",
+    # These states span two zones.
+    None: "FL ID IN KS KY MI ND NE OR SD TN TX",
+}
+US_TIMEZONES = {
+    state: zone for zone, states in US_STATES_BY_TIMEZONE.items() for state in states.split()
+}
+# The other zones of these countries have the same clock time, or almost no inhabitants.
+MAIN_TIMEZONES = {"DE": "Europe/Berlin", "NZ": "Pacific/Auckland", "MY": "Asia/Kuala_Lumpur"}
 MAX_CITY_WORDS = 3
 MAX_TEXT_LENGTH = 300
 # Inside a longer name, only a city this large is more likely than a coincidence.
@@ -45,30 +62,46 @@ def locate_place(text: str) -> Location | None:
         return Location(airport.city, airport.country, airport.timezone)
     parts = _split_parts(text)
     country = _find_country(parts[-1]) if len(parts) > 1 else None
-    state = US_STATE_PATTERN.search(text)
-    region = (state[1] or state[2]) if state and country in (None, "US") else None
-    country = "US" if region in _load_us_timezones() else country
-    if city := _find_city(parts, country, region if country == "US" else None):
+    state_match = US_STATE_PATTERN.search(text)
+    state = state_match and (state_match["with_zip"] or state_match["alone"])
+    if state_match and state in US_TIMEZONES:
+        if city := _find_city(parts, "US", state):
+            return create_location(city)
+        # Without a ZIP code, CA may be Canada and DE may be Germany.
+        if country in (None, "US") or (state_match["with_zip"] and parts[-1] == state):
+            return Location(_guess_locality(parts), "US", US_TIMEZONES[state])
+    if city := _find_city(parts, country, region=None):
         return create_location(city)
     if country is None:
         return None
-    zones = [_load_us_timezones()[region]] if region and country == "US" else get_global("territory_zones").get(country, [])
-    names = [part for part in parts[1:] if len(part) > 2 and not _find_country(part)]
-    return Location(names[-1].title() if names else None, country, zones[0] if len(zones) == 1 else None)
+    zones = get_global("territory_zones").get(country, [])
+    return Location(
+        _guess_locality(parts),
+        country,
+        MAIN_TIMEZONES.get(country) or (zones[0] if len(zones) == 1 else None),
+    )
 
 
 def create_location(city: City) -> Location:
-    return Location(city.name.removesuffix(" City") if city.name == "New York City" else city.name, city.country, city.timezone)
+    return Location(
+        city.name.removesuffix(" City") if city.name == "New York City" else city.name,
+        city.country,
+        city.timezone,
+    )
 
 
 def ends_with_locality(line: str) -> bool:
     """Return True when `line` ends with the name of a country or a city."""
     parts = _split_parts(line)
-    return bool(parts and (_find_country(parts[-1]) or list_cities(parts[-1]) or list_cities(parts[0])))
+    return bool(
+        parts and (_find_country(parts[-1]) or list_cities(parts[-1]) or list_cities(parts[0]))
+    )
 
 
 def _split_parts(text: str) -> list[str]:
-    parts = PART_SEPARATOR_PATTERN.split(POSTAL_WORD_PATTERN.sub(lambda match: "," if match[0].endswith(",") else " ", text))
+    parts = PART_SEPARATOR_PATTERN.split(
+        POSTAL_WORD_PATTERN.sub(lambda match: "," if match[0].endswith(",") else " ", text)
+    )
     return [name for part in parts if (name := " ".join(part.split()))]
 
 
@@ -78,15 +111,29 @@ def _find_city(parts: list[str], country: str | None, region: str | None) -> Cit
 
     # The first part of an address is the street, which is often named after another city.
     localities = parts[1:] or parts
-    for part in localities:
-        if cities := list_matches(re.sub(r"^[A-Z]{2} | [A-Z]{2,3}$", "", part)):
-            return cities[0]
+    names = (
+        REGION_CODE_PATTERN.sub("", part)
+        for part in localities
+        if not _find_country(part) or len(parts) == 1
+    )
+    cities = [matches[0] for matches in map(list_matches, names) if matches]
+    if cities:
+        # A district or a region is listed beside its city, and has the smaller population.
+        return max(cities, key=lambda city: city.population)
     for part in reversed(localities):
         words = part.replace("-", " ").split()
         for count in range(MAX_CITY_WORDS, 0, -1):
             for start in range(len(words) - count, -1, -1):
-                cities = list_matches(" ".join(words[start : start + count])) if words[start][0].isupper() else []
-                if cities and cities[0].population >= MIN_EMBEDDED_CITY_POPULATION and not _find_country(words[start]):
+                cities = (
+                    list_matches(" ".join(words[start : start + count]))
+                    if words[start][0].isupper()
+                    else []
+                )
+                if (
+                    cities
+                    and cities[0].population >= MIN_EMBEDDED_CITY_POPULATION
+                    and not _find_country(words[start])
+                ):
                     return cities[0]
     return None
 
@@ -105,17 +152,8 @@ def _load_country_codes() -> dict[str, str]:
     return codes
 
 
-@cache
-def _load_us_timezones() -> dict[str, str | None]:
-    """Map each state to its time zone, or to None when it has several."""
-    states_by_zone = {
-        "America/New_York": "CT DC DE GA MA MD ME NC NH NJ NY OH PA RI SC VA VT WV",
-        "America/Chicago": "AL AR IA IL LA MN MO MS OK WI",
-        "America/Denver": "CO MT NM UT WY",
-        "America/Phoenix": "AZ",
-        "America/Los_Angeles": "CA NV WA",
-        "America/Anchorage": "AK",
-        "Pacific/Honolulu": "HI",
-        None: "FL ID IN KS KY MI ND NE OR SD TN TX",
-    }
-    return {state: zone for zone, states in states_by_zone.items() for state in states.split()}
+def _guess_locality(parts: list[str]) -> str | None:
+    """Return the name of a town that is too small for the city table."""
+    names = (REGION_CODE_PATTERN.sub("", part) for part in parts[1:] if not _find_country(part))
+    name = next((name for name in names if len(name) > 2), None)
+    return name.title() if name and name.isupper() else name

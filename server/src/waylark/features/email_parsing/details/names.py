@@ -25,16 +25,22 @@ SENTENCE_CONCEPTS = frozenset(
     | {Concept.NAME_SUFFIX, Concept.CHECK_IN, Concept.CHECK_OUT, Concept.TOTAL, Concept.PHONE}
 )
 NAME_END_PATTERN = re.compile(r" [|(#–-]|[!,]| on \w{3}|(?<=\w{3})\.(?: |$)| No\.| for \d")
-GREETING_PATTERN = re.compile(r"(?:dear|hi|hello|hey|hallo|bonjour|hola|ola|ciao|hej|thanks?|mr|mrs|ms)\b")
+GREETING_PATTERN = re.compile(
+    r"^(?:dear|hi|hello|hey|hallo|bonjour|hola|ola|ciao|hej|thanks?|mr|mrs|ms|your|you|we)\b| team$"
+)
+CODE_PATTERN = re.compile(r"#?[A-Z0-9_-]{6,30}")
 SENDER_NOISE_PATTERN = re.compile(
-    r"\b(?:no-?reply|reservations?|bookings?|confirmations?|customer (?:services?|care)|team|via .*)\b", re.IGNORECASE
+    r"\b(?:no-?reply|reservations?|bookings?|confirmations?|customer (?:services?|care)|team|via .*)\b",
+    re.IGNORECASE,
 )
 MAX_NAME_LENGTH = 90
 MAX_SEARCHED_LINES = 120
 MAX_SUBJECT_LENGTH = 200
 
 
-def find_venue_name(document: Document, address: Span | None, is_lodging: bool, start: int) -> str | None:
+def find_venue_name(
+    document: Document, address: Span | None, is_lodging: bool, start: int
+) -> str | None:
     """Return the name that the most independent clues agree on."""
     scores: Counter[str] = Counter()
     for clue in dict.fromkeys(_iterate_clues(document, address, is_lodging, start)):
@@ -48,7 +54,10 @@ def find_provider(document: Document) -> str | None:
     grid, sender = document.grid, document.sender
     display_name, address = parseaddr(sender.text)
     brands = [
-        *((term.start, get_brand_name(grid.get_text(term))) for term in grid.list_terms(*BRAND_CONCEPTS)),
+        *(
+            (term.start, get_brand_name(grid.get_text(term)))
+            for term in grid.list_terms(*BRAND_CONCEPTS)
+        ),
         *((mention.start, mention.airline.name) for mention in find_airline_mentions(grid)),
     ]
     domain = re.sub(r"[^a-z0-9]", "", address.partition("@")[2].lower())
@@ -79,20 +88,22 @@ def _iterate_clues(
         name = _read_introduced_name(document, prefix)
         if name and _is_name(document, name):
             yield grid.get_text(name), 3 if prefix.start < document.body.start else 2
-    lines = list_between(grid.segments, start, len(grid.text))[:MAX_SEARCHED_LINES]
+    lines = [
+        line
+        for line in list_between(grid.segments, start, len(grid.text))[:MAX_SEARCHED_LINES]
+        if _is_name(document, line) and not (address and address.start <= line.start < address.end)
+    ]
     lodging_terms = grid.list_terms(Concept.PROPERTY_KIND, Concept.HOTEL_BRAND)
     subject = grid.folded[document.subject.start : document.subject.end][:MAX_SUBJECT_LENGTH]
     for line in lines:
-        if not _is_name(document, line):
-            continue
         if len(line.text) > 5 and grid.folded[line.start : line.end] in subject:
             yield line.text, 2 + len(line.text) / 100
         if is_lodging and " " in line.text and list_between(lodging_terms, line.start, line.end):
             yield line.text, 1.4
         if address and line.end + 1 == grid.get_segment(address.start).start:
             yield line.text, 2.1 if is_lodging else 1.2
-    if first_name := next((line for line in lines if _is_name(document, line)), None):
-        yield first_name.text, 0.5
+    if lines:
+        yield lines[0].text, 0.5
     sender_name = parseaddr(document.sender.text)[0]
     has_brand = list_between(grid.list_terms(*BRAND_CONCEPTS), 0, document.sender.end)
     if sender_name and not has_brand:
@@ -119,8 +130,10 @@ def _is_name(document: Document, span: Span) -> bool:
         return False
     terms = list_between(grid.terms, span.start, span.end)
     words = text.split()
-    is_sentence = sum(word.islower() and len(word) > 3 for word in words) > max(len(words) * 0.6, 1)
-    is_seller = any(term.concepts & set(BRAND_CONCEPTS) and term.end - term.start == len(text) for term in terms)
+    is_sentence = sum(word.islower() and len(word) > 3 for word in words) > max(len(words) * 0.7, 2)
+    is_seller = any(
+        term.concepts & set(BRAND_CONCEPTS) and term.end - term.start == len(text) for term in terms
+    )
     is_generic = sum(term.end - term.start + 1 for term in terms) >= len(text) and not any(
         Concept.HOTEL_BRAND in term.concepts for term in terms
     )
@@ -129,7 +142,11 @@ def _is_name(document: Document, span: Span) -> bool:
         or is_seller
         or is_generic
         or (text.islower() or sum(map(str.isalpha, text)) < len(text) / 2)
-        or GREETING_PATTERN.match(grid.folded, span.start)
+        or GREETING_PATTERN.search(grid.folded[span.start : span.end])
+        or CODE_PATTERN.fullmatch(text)
         or any(term.concepts & SENTENCE_CONCEPTS for term in terms)
-        or any(list_between(spans, span.start, span.end) for spans in (document.dates, document.times, document.prices))
+        or any(
+            list_between(spans, span.start, span.end)
+            for spans in (document.dates, document.times, document.prices)
+        )
     )

@@ -21,11 +21,14 @@ def add_cancellation_policy(document: Document, plan: ParsedPlan) -> None:
     grid = document.grid
     if plan.type not in ("flight", "train"):
         deadlines = (
-            _read_deadline(document, term, plan) for term in grid.list_terms(Concept.FREE_CANCELLATION)
+            _read_deadline(document, term, plan)
+            for term in grid.list_terms(Concept.FREE_CANCELLATION)
         )
         # The earliest reading is the safe one: cancelling too early costs nothing.
         plan.free_cancel_until = min(
-            filter(None, deadlines), key=lambda deadline: deadline.replace(tzinfo=None), default=None
+            filter(None, deadlines),
+            key=lambda deadline: deadline.replace(tzinfo=None),
+            default=None,
         )
     if plan.free_cancel_until:
         plan.refundable = True
@@ -38,7 +41,9 @@ def add_cancellation_policy(document: Document, plan: ParsedPlan) -> None:
 def _is_statement(document: Document, term: Term) -> bool:
     """Return False for general conditions, which describe fares that the traveler may not have."""
     segment = document.grid.get_segment(term.start)
-    conditions = list_between(document.grid.list_terms(Concept.CONDITION), segment.start, term.start)
+    conditions = list_between(
+        document.grid.list_terms(Concept.CONDITION), segment.start, term.start
+    )
     is_near_start = term.start - segment.start <= MAX_RATE_LINE_LENGTH // 2
     return not conditions and (len(segment.text) <= MAX_RATE_LINE_LENGTH or is_near_start)
 
@@ -48,14 +53,24 @@ def _read_deadline(document: Document, term: Term, plan: ParsedPlan) -> datetime
     if plan.date is None:
         return None
     region = Span(term.start, term.end + MAX_DEADLINE_OFFSET)
-    line_end = grid.get_segment(term.start).end
+    line_end = grid.get_segment(term.end + 2).end
+    if denial := find_next(grid.list_terms(Concept.NON_REFUNDABLE), term.start):
+        region = Span(region.start, min(region.end, denial.start))
     dates = [
         date
         for date in list_between(document.dates, region.start, region.end)
-        if date.value <= plan.date and (date.start < line_end or not date.labels or date.is_unrelated)
+        if date.value <= plan.date
+        and (
+            date.value > document.reference.day
+            or date.value == plan.date
+            or not document.reference.is_sent_date
+        )
+        and (date.start < line_end or not date.labels or date.is_unrelated)
     ]
     if dates:
-        times = list_between(document.times, max(term.start, dates[0].start - MAX_TIME_OFFSET), dates[0].end + 14)
+        times = list_between(
+            document.times, max(term.start, dates[0].start - MAX_TIME_OFFSET), dates[0].end + 14
+        )
         deadline = datetime.combine(dates[0].value, times[0].value if times else time())
         offset = parse_utc_offset(grid.text[times[0].end : times[0].end + 12]) if times else None
         return deadline if offset is None else deadline.replace(tzinfo=timezone(offset))

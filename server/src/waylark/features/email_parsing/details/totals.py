@@ -58,7 +58,9 @@ def choose_total(document: Document, mentions: list[TotalMention]) -> PriceToken
     return max(same_currency, key=lambda price: price.amount)
 
 
-def resolve_currency(document: Document, price: PriceToken, country: str | None) -> tuple[str, bool]:
+def resolve_currency(
+    document: Document, price: PriceToken, country: str | None
+) -> tuple[str, bool]:
     """Return the ISO 4217 code of `price`, and whether it is certain. `country` is the plan's."""
     if price.currency not in SHARED_SYMBOLS:
         return price.currency, True
@@ -88,7 +90,13 @@ def _find_label_price(document: Document, label: Term) -> PriceToken | None:
     # A row may have an amount for each passenger, and then their sum.
     if own_row := list_between(document.prices, label.end, row[-1][-1].end):
         same_cell = list_between(own_row, label.end, grid.get_cell(segment)[-1].end)
-        return same_cell[0] if same_cell else max(own_row, key=lambda price: price.amount * (price.currency == own_row[0].currency))
+        return (
+            same_cell[0]
+            if same_cell
+            else max(
+                own_row, key=lambda price: price.amount * (price.currency == own_row[0].currency)
+            )
+        )
     if list_between(document.prices, segment.start, label.start):
         return list_between(document.prices, segment.start, label.start)[-1]
     values = list(iterate_values(grid, label))

@@ -24,6 +24,7 @@ ABBREVIATIONS = frozenset(
     " VAT TAX USA PDF FAQ APP NEW OLD YES ECO BAG DEP ARR MRS EUR USD GBP CHF SEK NOK DKK CAD AUD"
     " API PIN ETA SMS MON TUE WED THU FRI SUN JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC".split()
 )
+GENERIC_SHORT_NAMES = {"capital", "county", "island", "metropolitan", "national", "north", "south"}
 MIN_NAME_LENGTH = 5
 MAX_MERGE_DISTANCE = 45
 
@@ -81,9 +82,13 @@ def _find_codes(grid: TextGrid) -> Iterator[AirportMention]:
 
 
 def _is_beside_time(text: str, start: int, end: int) -> bool:
-    return bool(re.match(r" \d\d?:\d\d", text[end : end + 6])) and not text[start - 2].isupper() or bool(
-        re.search(r"\d:\d\d(?: ?[AP]M)? \Z", text[max(start - 9, 0) : start])
-        and not text[end : end + 2].strip()[:1].isupper()
+    return (
+        bool(re.match(r" \d\d?:\d\d", text[end : end + 6]))
+        and not text[start - 2].isupper()
+        or bool(
+            re.search(r"\d:\d\d(?: ?[AP]M)? \Z", text[max(start - 9, 0) : start])
+            and not text[end : end + 2].strip()[:1].isupper()
+        )
     )
 
 
@@ -120,11 +125,14 @@ def _load_table() -> _AirportTable:
     table = tomllib.loads((VOCABULARY_DIRECTORY / "airports.toml").read_text(encoding="utf-8"))
     major_codes = table["major_codes"].split()
     names: PhraseIndex[Airport] = PhraseIndex()
-    for airport in filter(None, map(find_airport, major_codes)):
+    airports = list(filter(None, map(find_airport, major_codes)))
+    reserved_names = GENERIC_SHORT_NAMES | {fold_text(airport.city) for airport in airports}
+    for airport in airports:
         aliases = [table["city_names"].get(airport.city), table["airport_names"].get(airport.code)]
         for name in [airport.city, *",".join(filter(None, aliases)).split(",")]:
             names.add_phrase(name, airport)
-        if len(short_name := _shorten_name(airport)) >= MIN_NAME_LENGTH:
+        short_name = _shorten_name(airport)
+        if len(short_name) >= MIN_NAME_LENGTH and short_name not in reserved_names:
             names.add_phrase(short_name, airport)
     return _AirportTable(names, frozenset(major_codes) - set(table["word_codes"].split()))
 
@@ -132,5 +140,4 @@ def _load_table() -> _AirportTable:
 def _shorten_name(airport: Airport) -> str:
     """Return `heathrow` for London Heathrow Airport."""
     name = fold_text(airport.name).replace(fold_text(airport.city), " ")
-    short_name = GENERIC_NAME_PATTERN.sub(" ", name).strip(" -/()")
-    return "" if short_name in ("capital", "south", "north", "metropolitan", "county", "island", "national") else short_name
+    return GENERIC_NAME_PATTERN.sub(" ", name).strip(" -/()")

@@ -70,7 +70,9 @@ def find_dates(grid: TextGrid, reference: DateReference, language: str) -> list[
         is_uncertain = not is_certain or (len(match.readings) > 1 and not is_order_certain)
         labels = label.concepts if label and not is_spent else frozenset()
         tokens.append(
-            DateToken(match.start, match.end, value, is_uncertain, bool(year), match.is_bare_day, labels)
+            DateToken(
+                match.start, match.end, value, is_uncertain, bool(year), match.is_bare_day, labels
+            )
         )
     return tokens
 

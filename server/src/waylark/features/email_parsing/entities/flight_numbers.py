@@ -66,7 +66,9 @@ def find_airline_mentions(grid: TextGrid) -> list[AirlineMention]:
     return [
         AirlineMention(start, end, airlines[0])
         for start, end, airlines in _load_airline_names().match_phrases(grid.words)
-        if grid.text[start].isupper() or len(airlines[0].name) > 5 and start < grid.segments[0].end
+        if grid.text[start].isupper()
+        or len(airlines[0].name) > 5
+        and start < grid.segments[0].end
         or grid.text[start:end] == airlines[0].name
         if not grid.folded.startswith((" states", " kingdom", " arab", " express c"), end)
     ]
@@ -116,7 +118,7 @@ def _find_designators(grid: TextGrid, airlines: list[AirlineMention]) -> Iterato
         is_known = find_airline(carrier) is not None and carrier not in WORD_CODES
         if is_named or (is_known and len(match["number"]) > 1 + has_digit):
             yield FlightMention(span.start, span.end, carrier, number, is_certain=is_named)
-        elif carrier.isalpha() and len(number) > 2 and not match["gap"]:
+        elif len(number) > 2 and carrier not in WORD_CODES and match["gap"] in ("", " "):
             yield FlightMention(span.start, span.end, carrier, number, is_certain=False)
 
 
@@ -127,7 +129,9 @@ def _find_named_flights(grid: TextGrid, airlines: list[AirlineMention]) -> Itera
         if match and not is_copyright and int(match["number"]):
             number = match["number"].lstrip("0")
             is_certain = len(number) > 1
-            yield FlightMention(mention.start, match.end(), mention.airline.code, number, is_certain)
+            yield FlightMention(
+                mention.start, match.end(), mention.airline.code, number, is_certain
+            )
 
 
 def _find_labelled_numbers(
@@ -140,12 +144,15 @@ def _find_labelled_numbers(
         if (match := NUMBER_AFTER_LABEL_PATTERN.match(grid.folded, label.end))
         # `Flight 1` and `Flight 2` number the legs.
         if len(match["number"]) > 1 or "#" in grid.text[label.start : match.end()]
-        if match[0][:1] not in "\n\t\v" or grid.get_segment(match.end() - 1).end == match.end()
+        if "#" in match[0]
+        or match[0][0] not in "\n\t\v"
+        or grid.get_segment(match.end() - 1).end == match.end()
     ]
     spans += [
         segment
         for segment in (grid.segments if labels else [])
-        if BARE_NUMBER_PATTERN.fullmatch(segment.text) and find_label(grid, segment, {Concept.FLIGHT})
+        if BARE_NUMBER_PATTERN.fullmatch(segment.text)
+        and find_label(grid, segment, {Concept.FLIGHT})
     ]
     for span in spans:
         number = grid.get_text(span).lstrip("# 0")

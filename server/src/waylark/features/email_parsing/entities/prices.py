@@ -25,7 +25,9 @@ SYMBOLS = sorted([*CURRENCIES_BY_SYMBOL, *SHARED_SYMBOLS], key=len, reverse=True
 CURRENCY_PATTERN = re.compile(
     rf"(?<![A-Za-z])(?:{CURRENCY_CODES}|{'|'.join(map(re.escape, SYMBOLS))})(?![A-Za-z])"
 )
-AMOUNT = r"(?P<amount>\d{1,3}(?:[ .,'’]\d{3}|,\d\d(?=,\d{3})){1,4}(?:[.,]\d\d?)?|\d{1,9}(?:[.,]\d\d?)?)"
+AMOUNT = (
+    r"(?P<amount>\d{1,3}(?:[ .,'’]\d{3}|,\d\d(?=,\d{3})){1,4}(?:[.,]\d\d?)?|\d{1,9}(?:[.,]\d\d?)?)"
+)
 AMOUNT_AFTER_PATTERN = re.compile(
     rf"\)?[.:]?\s?[$€£¥]?\s?{AMOUNT}(?![\d:]|[.,/]\d)(?: ?(?P<code>{CURRENCY_CODES})\b(?! ?\d))?"
 )

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 from waylark.core.cities import City, find_city
 from waylark.features.email_parsing.document import Document
+from waylark.features.email_parsing.entities.dates import SCHEDULE_LABELS
 from waylark.features.email_parsing.text.spans import Span, get_start, list_between, mask_spans
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
@@ -13,10 +14,17 @@ TRAIN_NUMBER_PATTERN = re.compile(
     r"|AP|ES|EST|THA|FR|Frecciarossa(?: 1000)?|FRECCIAROSSA|Frecciargento|Italo|ITALO|Regionale|Intercity|Intercités|Acela|Eurostar|Iryo|iryo"
     r"|Alfa Pendular|Intercidades|Northeast Regional)[ \t]?(?:[nN][o°.]{1,2} ?|#)?(?P<number>\d{1,5})(?![\w:]|[.,]\d)"
 )
-LABELLED_NUMBER_PATTERN = re.compile(r"[.°: #]{0,4}\s?(?P<number>[A-Z]{0,2}\d{1,5})(?![\w:]|[.,]\d)")
+LABELLED_NUMBER_PATTERN = re.compile(
+    r"[.°: #]{0,4}\s?(?P<number>[A-Z]{0,2}\d{1,5})(?![\w:]|[.,]\d)"
+)
 NAME_PATTERN = re.compile(r"[^\W\d_a-zß-ÿ][^\W\d]*(?:[ ,.'’()&-]{1,3}[^\W\d]+){0,7}[.)]?")
-ROUTE_SEPARATOR_PATTERN = re.compile(r" (?:[-–—/]|to|nach|naar|till|vers|à|a|para) |[→>➔]")
-NAME_CONCEPTS = frozenset({Concept.STATION, Concept.AIR_TRAVEL, Concept.FUNCTION_WORD})
+ROUTE_SEPARATOR_PATTERN = re.compile(r" (?:[-–—/]|to|TO|nach|naar|till|vers|à|a|para) |[→>➔]")
+LABEL_CONCEPTS = SCHEDULE_LABELS | (
+    {Concept.ORIGIN, Concept.DESTINATION, Concept.OUTBOUND, Concept.INBOUND, Concept.OTHER_TIME}
+    | {Concept.TRAIN, Concept.RAIL_TRAVEL, Concept.RAIL_BRAND, Concept.SEAT, Concept.COACH}
+    | {Concept.CABIN, Concept.TRAVELERS, Concept.BOOKING, Concept.CONFIRMATION_CODE, Concept.TOTAL}
+)
+NAME_PARTICLE_PATTERN = re.compile(r"\w[ -](?:de|da|an|van|DE|DA)[ -][^\W\d]")
 MASK = "\x03"
 MAX_LINE_LENGTH = 130
 UNKNOWN_NAME_COST = 110
@@ -54,7 +62,7 @@ def find_station_mentions(document: Document, trains: list[TrainMention]) -> lis
     labels = [
         term
         for term in grid.terms
-        if not term.concepts & NAME_CONCEPTS and not _is_inside_name(grid.text, term)
+        if term.concepts & LABEL_CONCEPTS and not _is_inside_name(grid.text, term)
     ]
     entities = [*labels, *document.dates, *document.times, *document.prices, *trains]
     text = mask_spans(grid.text, entities, MASK)
@@ -69,7 +77,9 @@ def find_station_mentions(document: Document, trains: list[TrainMention]) -> lis
             if len(name) > 2 and lowercase_word_count < 2:
                 has_station_word = list_between(grid.list_terms(Concept.STATION), *match.span())
                 is_place = bool(has_station_word) or find_station_city(name) is not None
-                mentions.append(StationMention(*match.span(), name, 0 if is_place else UNKNOWN_NAME_COST))
+                mentions.append(
+                    StationMention(*match.span(), name, 0 if is_place else UNKNOWN_NAME_COST)
+                )
     return mentions
 
 
@@ -82,8 +92,7 @@ def find_station_city(station_name: str) -> City | None:
 
 def _is_inside_name(text: str, term: Span) -> bool:
     """Return True for a short word between two names, such as the `de` of `Gare de Lyon`."""
-    is_short_word = term.end - term.start <= 3 and text[term.start].islower()
-    return is_short_word and text[term.start - 2 : term.start - 1].isalpha() and text[term.start - 1] in " -"
+    return NAME_PARTICLE_PATTERN.fullmatch(text, term.start - 2, term.end + 2) is not None
 
 
 def _trim_name(name: str) -> str:

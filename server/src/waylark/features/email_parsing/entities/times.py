@@ -4,11 +4,17 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import time, timedelta
+from itertools import cycle
 
 from waylark.features.email_parsing.entities.dates import SCHEDULE_LABELS, UNRELATED_DATE_LABELS
 from waylark.features.email_parsing.text.grid import Term, TextGrid
 from waylark.features.email_parsing.text.labels import find_label
-from waylark.features.email_parsing.text.spans import Span, mask_spans
+from waylark.features.email_parsing.text.spans import (
+    Span,
+    group_nearby_spans,
+    list_between,
+    mask_spans,
+)
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
 UNRELATED_TIME_LABELS = UNRELATED_DATE_LABELS | {Concept.OTHER_TIME}
@@ -34,6 +40,10 @@ UTC_OFFSET_HOURS = {
     **{"CDT": -5, "CST": -6, "MDT": -6, "MST": -7, "PDT": -7, "PST": -8, "HST": -10, "BRT": -3},
 }
 MAX_OFFSET_HOURS = 14
+MAX_GAP = 150
+MAX_LABEL_DISTANCE = 25
+MAX_HEADER_GAP = 24
+MAX_HEADER_COUNT = 10
 
 
 @dataclass(frozen=True, slots=True)
@@ -64,14 +74,13 @@ def find_times(
             continue
         span = Span(*match.span())
         label = find_label(grid, span, SCHEDULE_LABELS | UNRELATED_TIME_LABELS)
-        gap = text[tokens[-1].end : span.start] if tokens else "\n"
+        gap = text[max(tokens[-1].end, span.start - MAX_GAP) : span.start] if tokens else "\n"
         is_range_end = RANGE_PATTERN.fullmatch(gap) is not None
         follows_time = is_range_end or (bool(match["compact"]) and gap in (" ", "\t"))
-        is_labelled = label is not None and grid.measure_distance(label, span) <= 25
-        if not (follows_time and not match["compact"] and match["separator"] != "h") and not _is_time(
-            text, match, language, has_colon_times, is_labelled or follows_time
-        ):
+        is_labelled = label is not None and grid.measure_distance(label, span) <= MAX_LABEL_DISTANCE
+        if not _is_time(text, match, language, has_colon_times, is_labelled or follows_time):
             continue
+        # A label applies to the first time after it on its row, or to a range.
         is_spent = label is previous_label and not is_range_end and "\n" not in gap
         previous_label = label
         labels = label.concepts if label and not is_spent else frozenset()
@@ -81,7 +90,33 @@ def find_times(
         offset = DAY_OFFSET_PATTERN.match(text, span.end)
         day_offset = int(offset[1] or offset[2]) if offset else None
         tokens.append(TimeToken(span.start, span.end, value, labels, day_offset, is_range_end))
-    return tokens
+    return _apply_flattened_header(grid, tokens)
+
+
+def _apply_flattened_header(grid: TextGrid, tokens: list[TimeToken]) -> list[TimeToken]:
+    """Label the times under `Boarding Departure Arrival` in turn, when the columns are lost."""
+    labels = grid.list_terms(Concept.DEPARTURE, Concept.ARRIVAL, Concept.OTHER_TIME)
+    runs = [
+        run
+        for run in group_nearby_spans(labels, MAX_HEADER_GAP)
+        if len(run) > 2 and not list_between(tokens, run[0].start, run[-1].end)
+        if sum(Concept.OTHER_TIME in label.concepts for label in run) == len(run) - 2
+    ]
+    labelled = {}
+    for group in group_nearby_spans(tokens, MAX_GAP) if runs else []:
+        for run in runs[:MAX_HEADER_COUNT]:
+            below = list_between(group, run[-1].end, len(grid.text))
+            is_next = below and below[0].start - run[-1].end <= MAX_GAP
+            if (
+                is_next
+                and len(below) % len(run) == 0
+                and not any(time.labels - {Concept.EVENT_START} for time in below[1:])
+            ):
+                labelled |= {
+                    time: replace(time, labels=label.concepts)
+                    for time, label in zip(below, cycle(run))
+                }
+    return [labelled.get(token, token) for token in tokens]
 
 
 def parse_first_time(folded: str) -> time | None:
@@ -119,7 +154,9 @@ def _is_bare_number(match: re.Match[str]) -> bool:
 
 def _has_prefix(text: str, match: re.Match[str]) -> bool:
     prefix = TIME_PREFIX_PATTERN.search(text, max(match.start() - 14, 0), match.start())
-    return prefix is not None and (not _is_bare_number(match) or prefix[0].startswith(("kl", "ore")))
+    return prefix is not None and (
+        not _is_bare_number(match) or prefix[0].startswith(("kl", "ore"))
+    )
 
 
 def _is_time(
@@ -129,7 +166,7 @@ def _is_time(
         return True
     if OTHER_UNIT_PATTERN.match(text, match.end()) or text[match.end() :][:1].isalpha():
         return match["separator"] == ":" and text[match.end() :][:6] == " hours"
-    if match["separator"] == ":" or _has_prefix(text, match):
+    if match["separator"] == ":" or (not match["compact"] and _has_prefix(text, match)):
         return True
     follows_date = ADJACENT_DATE_PATTERN.search(text, max(match.start() - 8, 0), match.start())
     if match["compact"]:

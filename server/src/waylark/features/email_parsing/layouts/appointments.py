@@ -37,8 +37,13 @@ def extract_appointment(document: Document, plan_type: PlanTypeName) -> list[Dra
     other_days = {other.date.value for other in starts if other.time} - {plan.date, plan.end_date}
     if start.date.is_uncertain or other_days - {document.reference.day}:
         flag_field(plan, "date")
-    other_times = {time.value for time in document.schedule_times} - {plan.start_time, plan.end_time}
-    if other_times and (start.time is None or document.grid.measure_distance(start.date, start.time) > 60):
+    other_times = {time.value for time in document.schedule_times} - {
+        plan.start_time,
+        plan.end_time,
+    }
+    if other_times and (
+        start.time is None or document.grid.measure_distance(start.date, start.time) > 60
+    ):
         flag_field(plan, "start_time")
     return [Draft(plan, start.date)]
 
@@ -53,13 +58,17 @@ def _find_start_time(document: Document, date: DateToken) -> TimeToken | None:
     def calculate_cost(time: TimeToken) -> int:
         return grid.measure_distance(date, time) - 30 * (Concept.EVENT_START in time.labels)
 
-    nearest = min(filter(None, [find_next(times, date.end), previous]), key=calculate_cost, default=None)
+    nearest = min(
+        filter(None, [find_next(times, date.end), previous]), key=calculate_cost, default=None
+    )
     return nearest if nearest and calculate_cost(nearest) <= MAX_TIME_DISTANCE else None
 
 
 def _score_start(document: Document, start: _Start) -> float:
     grid, reference = document.grid, document.reference
-    score = 2.0 * (Concept.EVENT_START in start.date.labels) - 4 * (Concept.EVENT_END in start.date.labels)
+    score = 2.0 * (Concept.EVENT_START in start.date.labels) - 4 * (
+        Concept.EVENT_END in start.date.labels
+    )
     if start.time:
         score += 5 - min(grid.measure_distance(start.date, start.time), 120) // 40
     score -= 2 * (len(grid.get_segment(start.date.start).text) >= MIN_PROSE_LENGTH)
@@ -76,7 +85,9 @@ def _read_end(document: Document, start: _Start, plan: ParsedPlan) -> None:
         return
     end_date = find_next(document.schedule_dates, max(start.date.end, start.time.end))
     gap = document.grid.folded[start.time.end : end_date.start if end_date else 0].strip()
-    has_end_date = gap in ("-", "to", "until") or bool(end_date and Concept.EVENT_END in end_date.labels)
+    has_end_date = gap in ("-", "to", "until") or bool(
+        end_date and Concept.EVENT_END in end_date.labels
+    )
     if end_date and has_end_date and end_time.start - end_date.end <= MAX_END_DISTANCE:
         plan.end_date, plan.end_time = end_date.value, end_time.value
     elif end_time.is_range_end or Concept.EVENT_END in end_time.labels:

@@ -8,12 +8,11 @@ from functools import cache
 from waylark.core.airports import Airport
 from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.entities.airports import AirportMention
-from waylark.features.email_parsing.entities.flight_numbers import FlightMention
 from waylark.features.email_parsing.layouts.flight_schedule import (
     infer_arrival_date,
     is_plausible_flight,
 )
-from waylark.features.email_parsing.layouts.flight_times import measure_number_distance
+from waylark.features.email_parsing.layouts.flight_times import TimedFlight
 from waylark.features.email_parsing.layouts.legs import (
     LegDates,
     LegTimes,
@@ -33,9 +32,7 @@ MIN_PROSE_LENGTH = 110
 
 
 @dataclass(frozen=True)
-class FlightLeg:
-    flight: FlightMention | None
-    times: LegTimes
+class FlightLeg(TimedFlight):
     dates: LegDates
     route: tuple[AirportMention, AirportMention] | None
     arrival_date: date | None
@@ -55,20 +52,24 @@ class FlightLeg:
 
 def complete_legs(
     document: Document,
-    flights: Sequence[FlightMention | None],
-    times: Sequence[LegTimes],
+    flights: Sequence[TimedFlight],
     airports: Sequence[AirportMention],
 ) -> list[FlightLeg]:
-    """Return a leg for each flight and its `times`, unless no date can be found for it."""
+    """Return a leg for each of `flights`, unless no date can be found for it."""
     grid = document.grid
+    times = [flight.times for flight in flights]
     dates = assign_dates(document, times)
 
     @cache
     def check_route(index: int, origin: Airport, destination: Airport) -> bool | None:
         leg_dates = dates[index]
-        return _check_schedule(times[index], leg_dates, origin, destination)[1] if leg_dates else None
+        return (
+            _check_schedule(times[index], leg_dates, origin, destination)[1] if leg_dates else None
+        )
 
-    def calculate_route_cost(index: int, origin: AirportMention, destination: AirportMention) -> int | None:
+    def calculate_route_cost(
+        index: int, origin: AirportMention, destination: AirportMention
+    ) -> int | None:
         if origin.airports[0].city == destination.airports[0].city:
             return None
         is_plausible = check_route(index, origin.airports[0], destination.airports[0])
@@ -78,15 +79,24 @@ def complete_legs(
     routes = assign_places(grid, times, airports, calculate_route_cost)
     superseded_flags = list_superseded_legs(grid, [leg_times.span for leg_times in times])
     legs = []
-    for flight, leg_times, leg_dates, route, is_superseded in zip(
-        flights, times, dates, routes, superseded_flags, strict=True
+    for timed, leg_dates, route, is_superseded in zip(
+        flights, dates, routes, superseded_flags, strict=True
     ):
         if leg_dates is None:
             continue
         origin, destination = (end.airports[0] for end in route) if route else (None, None)
-        arrival_date, is_plausible = _check_schedule(leg_times, leg_dates, origin, destination)
+        arrival_date, is_plausible = _check_schedule(timed.times, leg_dates, origin, destination)
         legs.append(
-            FlightLeg(flight, leg_times, leg_dates, route, arrival_date, is_plausible, is_superseded)
+            FlightLeg(
+                timed.flight,
+                timed.times,
+                timed.cost,
+                leg_dates,
+                route,
+                arrival_date,
+                is_plausible,
+                is_superseded,
+            )
         )
     return legs
 
@@ -101,9 +111,7 @@ def score_leg(grid: TextGrid, leg: FlightLeg) -> float:
         score += 2 * (Concept.ARRIVAL in arrival.labels) - 8 * (Concept.DEPARTURE in arrival.labels)
         score -= grid.measure_distance(departure, arrival) / 200
         score -= 8 * (arrival.is_range_end != departure.is_range_end and departure.is_range_end)
-    if leg.flight:
-        score -= measure_number_distance(grid, leg.flight, leg.times) / 90
-    return score
+    return score - leg.cost / 90
 
 
 def _calculate_mention_cost(grid: TextGrid, mention: AirportMention) -> int:

@@ -37,7 +37,9 @@ def is_plausible_flight(
     distance_km = calculate_distance_km(origin, destination)
     min_duration = timedelta(hours=distance_km / MAX_SPEED_KM_PER_HOUR) + MIN_GROUND_TIME
     max_duration = timedelta(hours=distance_km / MIN_SPEED_KM_PER_HOUR) + MAX_GROUND_TIME
-    return min_duration <= _calculate_duration(origin, destination, departure, arrival) <= max_duration
+    return (
+        min_duration <= _calculate_duration(origin, destination, departure, arrival) <= max_duration
+    )
 
 
 def _calculate_duration(

@@ -12,6 +12,7 @@ from waylark.features.email_parsing.text.spans import list_between
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
 MAX_NUMBER_DISTANCE = 480
+REPEAT_COST = 150
 MAX_TIMES_PER_SIDE = 4
 MAX_SAME_FLIGHT_RUN = 20
 
@@ -26,8 +27,10 @@ class NumberPosition(Enum):
 
 @dataclass(frozen=True)
 class TimedFlight:
-    flight: FlightMention
+    flight: FlightMention | None
     times: LegTimes
+    cost: int
+    """How unlikely it is that the times are this flight's."""
 
 
 def list_timed_flights(
@@ -37,7 +40,8 @@ def list_timed_flights(
     position: NumberPosition,
 ) -> list[TimedFlight]:
     """Return the legs that result if every flight number is at `position`."""
-    timed_flights = []
+    flights_by_times: dict[LegTimes, TimedFlight] = {}
+    seen_keys = set()
     for index, flight in enumerate(flights):
         earlier = reversed(flights[max(index - MAX_SAME_FLIGHT_RUN, 0) : index])
         later = flights[index + 1 : index + MAX_SAME_FLIGHT_RUN]
@@ -49,19 +53,30 @@ def list_timed_flights(
         leg_times = _choose_times(
             grid, before[-MAX_TIMES_PER_SIDE:], after[:MAX_TIMES_PER_SIDE], position
         )
-        if leg_times and measure_number_distance(grid, flight, leg_times) <= MAX_NUMBER_DISTANCE:
-            timed_flights.append(TimedFlight(flight, leg_times))
-    return timed_flights
+        is_repeat = flight.key in seen_keys
+        seen_keys.add(flight.key)
+        if leg_times is None:
+            continue
+        distance = _measure_number_distance(grid, flight, leg_times)
+        if distance <= MAX_NUMBER_DISTANCE:
+            # The itinerary comes first; later mentions are under seats, baggage or fares.
+            timed = TimedFlight(flight, leg_times, distance + REPEAT_COST * is_repeat)
+            rivals = [flights_by_times.get(leg_times, timed), timed]
+            flights_by_times[leg_times] = min(rivals, key=lambda rival: rival.cost)
+    return list(flights_by_times.values())
 
 
-def measure_number_distance(grid: TextGrid, flight: FlightMention, times: LegTimes) -> int:
+def _measure_number_distance(grid: TextGrid, flight: FlightMention, times: LegTimes) -> int:
     return min(
         grid.measure_distance(flight, time) for time in (times.departure, times.arrival) if time
     )
 
 
 def _choose_times(
-    grid: TextGrid, before: Sequence[TimeToken], after: Sequence[TimeToken], position: NumberPosition
+    grid: TextGrid,
+    before: Sequence[TimeToken],
+    after: Sequence[TimeToken],
+    position: NumberPosition,
 ) -> LegTimes | None:
     if position is NumberPosition.BETWEEN:
         return _create_times(grid, before[-1], after[0]) if before and after else None

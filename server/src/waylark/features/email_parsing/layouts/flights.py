@@ -12,7 +12,11 @@ from waylark.features.email_parsing.entities.flight_numbers import (
 from waylark.features.email_parsing.entities.times import TimeToken
 from waylark.features.email_parsing.layouts.drafts import Draft, flag_field
 from waylark.features.email_parsing.layouts.flight_legs import FlightLeg, complete_legs, score_leg
-from waylark.features.email_parsing.layouts.flight_times import NumberPosition, list_timed_flights
+from waylark.features.email_parsing.layouts.flight_times import (
+    NumberPosition,
+    TimedFlight,
+    list_timed_flights,
+)
 from waylark.features.email_parsing.layouts.legs import pair_times
 from waylark.features.email_parsing.limits import MAX_PLANS, enforce_size_limit
 from waylark.features.email_parsing.result import ParsedPlan
@@ -23,6 +27,7 @@ from waylark.features.email_parsing.vocabulary.concepts import Concept
 # A group booking repeats each leg for each passenger.
 MAX_FLIGHT_MENTIONS = 10 * MAX_PLANS
 UNUSED_TIME_MARGIN = 120
+INVERSION_PENALTY = 3
 
 
 def extract_flights(document: Document, is_cancellation: bool) -> list[Draft]:
@@ -32,7 +37,9 @@ def extract_flights(document: Document, is_cancellation: bool) -> list[Draft]:
     if not flights and not has_vocabulary:
         return []
     enforce_size_limit(len(flights), MAX_FLIGHT_MENTIONS)
-    if any(flight.is_certain for flight in flights):
+    if _has_more_rail_terms(grid):
+        flights = [flight for flight in flights if flight.is_certain]
+    elif any(flight.is_certain for flight in flights):
         known_keys = {flight.key for flight in flights if flight.is_certain or flight.is_known}
         flights = [flight for flight in flights if flight.key in known_keys]
     times = [time for time in document.schedule_times if _is_flight_time(time, flights)]
@@ -42,7 +49,8 @@ def extract_flights(document: Document, is_cancellation: bool) -> list[Draft]:
     drafts = [
         _create_draft(leg, is_cancelled=leg not in current_legs)
         for leg in legs
-        if leg in current_legs or (is_cancellation and leg.flight and leg.flight.key not in current_keys)
+        if leg in current_legs
+        or (is_cancellation and leg.flight and leg.flight.key not in current_keys)
     ]
     if drafts:
         _flag_unread_parts(drafts[0].plan, legs, flights, times)
@@ -58,23 +66,37 @@ def _read_legs(
     document: Document, flights: list[FlightMention], times: list[TimeToken]
 ) -> list[FlightLeg]:
     grid = document.grid
-    airports = find_airport_mentions(grid, sorted([*document.dates, *document.prices], key=get_start))
+    airports = find_airport_mentions(
+        grid, sorted([*document.dates, *document.prices], key=get_start)
+    )
     readings = []
     for position in NumberPosition:
         timed = list_timed_flights(grid, flights, times, position)
-        legs = complete_legs(
-            document, [leg.flight for leg in timed], [leg.times for leg in timed], airports
+        legs = _select_legs(
+            grid, list(filter(_has_evidence, complete_legs(document, timed, airports)))
         )
-        readings.append(_select_legs(grid, [leg for leg in legs if _has_evidence(leg)]))
-    readings.sort(key=lambda legs: -sum(score_leg(grid, leg) for leg in legs))
-    best_legs, *other_readings = readings
+        if len(legs) < len(timed):
+            # The rejected legs took part in choosing the style of the dates and the airports.
+            legs = _select_legs(grid, complete_legs(document, legs, airports))
+        readings.append(legs)
+    best_legs, *other_readings = sorted(
+        readings, key=lambda legs: -_score_reading(grid, legs, flights)
+    )
     if best_legs:
         return _add_missing_legs(grid, best_legs, other_readings)
     if not grid.list_terms(Concept.FLIGHT) or _has_more_rail_terms(grid):
         return []
     pairs = pair_times(grid, times[:MAX_FLIGHT_MENTIONS])
-    legs = complete_legs(document, [None] * len(pairs), pairs, airports)
+    legs = complete_legs(document, [TimedFlight(None, pair, cost=0) for pair in pairs], airports)
     return _select_legs(grid, [leg for leg in legs if leg.is_plausible])
+
+
+def _score_reading(grid: TextGrid, legs: list[FlightLeg], flights: list[FlightMention]) -> float:
+    """Flights are first mentioned in the order of their legs, so another order counts against."""
+    keys = list(dict.fromkeys(flight.key for flight in flights))
+    indexes = [keys.index(leg.flight.key) for leg in legs if leg.flight]
+    inversion_count = sum(first > second for first, second in pairwise(indexes))
+    return sum(score_leg(grid, leg) for leg in legs) - INVERSION_PENALTY * inversion_count
 
 
 def _has_more_rail_terms(grid: TextGrid) -> bool:
@@ -99,19 +121,23 @@ def _select_legs(grid: TextGrid, legs: list[FlightLeg]) -> list[FlightLeg]:
 
 
 def _is_conflict(leg: FlightLeg, better: FlightLeg) -> bool:
-    if {leg.times.departure, leg.times.arrival} & ({better.times.departure, better.times.arrival} - {None}):
+    if {leg.times.departure, leg.times.arrival} & (
+        {better.times.departure, better.times.arrival} - {None}
+    ):
         return True
     if leg.is_superseded != better.is_superseded:
         return False
     is_same_flight = bool(leg.flight and better.flight and leg.flight.key == better.flight.key)
     if leg.departure == better.departure:
-        return is_same_flight or not (leg.is_plausible and _get_origin(leg) != _get_origin(better))
+        return True
     if not is_same_flight:
         return False
     if leg.times.arrival is None or (better.is_plausible and not leg.is_plausible):
         return True
     # A flight that stops on the way keeps its number, and has a leg from each airport.
-    return leg.departure.date() == better.departure.date() and _get_origin(leg) == _get_origin(better)
+    return leg.departure.date() == better.departure.date() and _get_origin(leg) == _get_origin(
+        better
+    )
 
 
 def _get_origin(leg: FlightLeg) -> str | None:
@@ -121,12 +147,16 @@ def _get_origin(leg: FlightLeg) -> str | None:
 def _is_journey_summary(leg: FlightLeg, legs: list[FlightLeg]) -> bool:
     """Return True when `leg` spans a connection: it ends with one leg and starts with another."""
     arrival = leg.times.arrival
-    return arrival is not None and not leg.is_plausible and any(
-        other.times.arrival
-        and other.departure > leg.departure
-        and (other.arrival_date, other.times.arrival.value) == (leg.arrival_date, arrival.value)
-        and other.is_superseded == leg.is_superseded
-        for other in legs
+    return (
+        arrival is not None
+        and not leg.is_plausible
+        and any(
+            other.times.arrival
+            and other.departure > leg.departure
+            and (other.arrival_date, other.times.arrival.value) == (leg.arrival_date, arrival.value)
+            and other.is_superseded == leg.is_superseded
+            for other in legs
+        )
     )
 
 
@@ -136,7 +166,9 @@ def _add_missing_legs(
     """Add the flights that are printed in another layout than the rest."""
     legs = list(legs)
     for leg in (leg for reading in other_readings for leg in reading):
-        is_new = all(other.flight and leg.flight and other.flight.key != leg.flight.key for other in legs)
+        is_new = all(
+            other.flight and leg.flight and other.flight.key != leg.flight.key for other in legs
+        )
         if is_new and leg.is_plausible and not any(_is_conflict(leg, other) for other in legs):
             legs.append(leg)
     return sorted(legs, key=lambda leg: leg.span.start)
@@ -169,12 +201,16 @@ def _flag_unread_parts(
     read_keys = {leg.flight.key for leg in legs if leg.flight}
     if any(flight.is_certain and flight.key not in read_keys for flight in flights):
         flag_field(plan, "flight_number")
-    read_times = {time.value for leg in legs for time in (leg.times.departure, leg.times.arrival) if time}
+    read_times = {
+        time.value for leg in legs for time in (leg.times.departure, leg.times.arrival) if time
+    }
     unread_times = [time for time in times if time.value not in read_times]
     start, end = legs[0].span.start - UNUSED_TIME_MARGIN, legs[-1].span.end + UNUSED_TIME_MARGIN
     has_unread_departure = any(Concept.DEPARTURE in time.labels for time in unread_times)
     if has_unread_departure or list_between(unread_times, start, end):
         flag_field(plan, "start_time")
     current_legs = [leg for leg in legs if not leg.is_superseded]
-    if any(second.departure.date() < first.departure.date() for first, second in pairwise(current_legs)):
+    if any(
+        second.departure.date() < first.departure.date() for first, second in pairwise(current_legs)
+    ):
         flag_field(plan, "date")

@@ -232,7 +232,9 @@ def _is_date_pair(grid: TextGrid, first: DateToken, second: DateToken) -> bool:
 
 def _calculate_clock_difference(leg: LegTimes, departure: date, arrival: date) -> timedelta:
     arrival_time = (leg.arrival or leg.departure).value
-    return datetime.combine(arrival, arrival_time) - datetime.combine(departure, leg.departure.value)
+    return datetime.combine(arrival, arrival_time) - datetime.combine(
+        departure, leg.departure.value
+    )
 
 
 def _is_possible(leg: LegTimes, departure: DateToken, arrival: DateToken | None) -> bool:

@@ -68,6 +68,8 @@ def find_period_times(
     if period.start_region and period.end_region:
         start = _read_time_range(times, period.start_region)
         end = _read_time_range(times, period.end_region)
+        if end and end[0].labels & concepts.start:
+            end = []
     else:
         region = Span(period.span.start - 12, period.span.end + MAX_VALUE_OFFSET // 2)
         start = _read_time_range(times, region)
@@ -84,7 +86,9 @@ def find_period_times(
 def _list_labels(document: Document, concepts: PeriodLabels) -> list[Term]:
     terms = document.grid.list_terms(*concepts.start, *concepts.end)
     # `ab` and `an` label train times, and are prepositions anywhere else.
-    return [term for term in terms if term.start >= document.body.start and term.end - term.start > 2]
+    return [
+        term for term in terms if term.start >= document.body.start and term.end - term.start > 2
+    ]
 
 
 def _iterate_periods(
@@ -92,7 +96,9 @@ def _iterate_periods(
 ) -> Iterator[Period]:
     runs: list[list[Term]] = []
     for label in labels:
-        is_same_kind = runs and bool(label.concepts & concepts.start) == bool(runs[-1][0].concepts & concepts.start)
+        is_same_kind = runs and bool(label.concepts & concepts.start) == bool(
+            runs[-1][0].concepts & concepts.start
+        )
         if is_same_kind and label.start - runs[-1][-1].end <= MAX_VALUE_OFFSET:
             runs[-1].append(label)
         else:
@@ -119,8 +125,12 @@ def _read_period(document: Document, start_run: list[Term], end_run: list[Term])
             continue
         start_region = Span(_find_region_start(start_run, label), end_run[0].start)
         preceding = find_previous(dates, label.start)
-        is_preceded = preceding is not None and label.start - preceding.end <= MAX_PRECEDING_DATE_GAP
-        if end_dates and end_dates[0].value > start_dates[0].value - timedelta(days=not is_preceded):
+        is_preceded = (
+            preceding is not None and label.start - preceding.end <= MAX_PRECEDING_DATE_GAP
+        )
+        if end_dates and end_dates[0].value > start_dates[0].value - timedelta(
+            days=not is_preceded
+        ):
             return Period(start_dates[0], end_dates[0], start_region, end_region)
         if preceding and is_preceded:
             # Each date is printed above its label.
@@ -147,6 +157,8 @@ def _find_labelled_time(
     ends = [*(label.start for label in labels[1:]), len(document.grid.text)]
     for label, end in zip(labels, ends, strict=False):
         region = Span(label.end, min(end, label.end + 60))
-        if label.concepts & expected and (times := _read_time_range(document.schedule_times, region)):
+        if label.concepts & expected and (
+            times := _read_time_range(document.schedule_times, region)
+        ):
             return times
     return []

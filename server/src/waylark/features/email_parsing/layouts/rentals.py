@@ -1,6 +1,6 @@
 """Extracts car rentals."""
 
-from itertools import pairwise
+from itertools import islice, pairwise
 
 from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.layouts.drafts import Draft, flag_field
@@ -11,7 +11,7 @@ from waylark.features.email_parsing.layouts.periods import (
     find_period_times,
 )
 from waylark.features.email_parsing.result import ParsedPlan
-from waylark.features.email_parsing.text.labels import is_heading, is_label
+from waylark.features.email_parsing.text.labels import is_heading, is_label, iterate_values
 from waylark.features.email_parsing.text.spans import Span, list_between, mask_spans
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
@@ -53,7 +53,8 @@ def _find_unlabelled_periods(document: Document) -> list[Period]:
     return [
         period
         for period in periods
-        if period.day_count > 0 and period.end_date.start - period.start_date.end < MAX_UNLABELLED_GAP
+        if period.day_count > 0
+        and period.end_date.start - period.start_date.end < MAX_UNLABELLED_GAP
     ][:1]
 
 
@@ -66,14 +67,21 @@ def _read_location(document: Document, concept: Concept) -> str | None:
         if label.start < document.body.start or not is_heading(grid, label):
             continue
         first = grid.get_segment(label.start)
-        for segment in grid.segments[first.index : first.index + MAX_LOCATION_SEGMENTS]:
+        value_lines = [
+            grid.get_segment(value.start) for value in islice(iterate_values(grid, label), 1)
+        ]
+        for segment in (
+            value_lines + grid.segments[first.index : first.index + MAX_LOCATION_SEGMENTS]
+        ):
             is_heading_line = is_label(grid, segment) and not _has_place_word(document, segment)
             if segment is not first and list_between(opposite_labels, segment.start, segment.end):
                 break
             if is_heading_line or len(segment.text) > MAX_LOCATION_LENGTH:
                 continue
             content = text[max(segment.start, label.end) : segment.end].rpartition(": ")[2]
-            location = max((part.strip(LOCATION_PUNCTUATION) for part in content.split("\n")), key=len)
+            location = max(
+                (part.strip(LOCATION_PUNCTUATION) for part in content.split("\n")), key=len
+            )
             if len(location) > 3 and not location[0].islower():
                 return None if location.lower().startswith("same ") else location
     return None

@@ -37,7 +37,8 @@ def score_plan_types(document: Document) -> dict[PlanTypeName, int]:
     grid = document.grid
     return {
         plan_type: grid.count_distinct_terms(*concepts)
-        + HEADER_TERM_WEIGHT * len(list_between(grid.list_terms(*concepts), 0, document.body.start)[:2])
+        + HEADER_TERM_WEIGHT
+        * len(list_between(grid.list_terms(*concepts), 0, document.body.start)[:2])
         for plan_type, concepts in EVIDENCE_CONCEPTS.items()
     }
 
@@ -72,7 +73,9 @@ def _extract_main_type(document: Document, scores: dict[PlanTypeName, int]) -> l
     ranked = sorted(candidates, key=lambda name: -scores[name] * (0.7 if name == "activity" else 1))
     for plan_type in ranked:
         is_best = plan_type == ranked[0]
-        if scores[plan_type] < MIN_EVIDENCE and not (is_best and plan_type in ("hotel", "restaurant")):
+        if scores[plan_type] < MIN_EVIDENCE and not (
+            is_best and plan_type in ("hotel", "restaurant")
+        ):
             continue
         if plan_type in ("restaurant", "activity") and ranked[0] in ("flight", "car", "train"):
             continue

@@ -42,7 +42,9 @@ def extract_stays(document: Document, needs_check_in_label: bool) -> list[Draft]
         )
     periods = [period for period in periods if period.day_count > 0]
     superseded_flags = list_superseded_legs(document.grid, [period.span for period in periods])
-    current = [period for period, is_old in zip(periods, superseded_flags, strict=True) if not is_old]
+    current = [
+        period for period, is_old in zip(periods, superseded_flags, strict=True) if not is_old
+    ]
     return [_create_draft(document, period, labels, night_counts) for period in current or periods]
 
 
@@ -84,7 +86,9 @@ def _find_unlabelled_periods(document: Document, night_counts: set[int]) -> list
         period
         for period in matching or periods
         if period.day_count > 0
-        and DATE_RANGE_PATTERN.fullmatch(document.grid.folded, period.start_date.end, period.end_date.start)
+        and DATE_RANGE_PATTERN.fullmatch(
+            document.grid.folded, period.start_date.end, period.end_date.start
+        )
     ]
     if ranges or matching:
         return (ranges or matching)[:1]

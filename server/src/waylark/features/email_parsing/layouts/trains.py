@@ -38,7 +38,10 @@ def extract_trains(document: Document) -> list[Draft]:
         time
         for time in document.schedule_times
         if not time.labels & STAY_LABELS
-        and (Concept.DEPARTURE in time.labels or len(grid.get_segment(time.start).text) <= MAX_LINE_LENGTH)
+        and (
+            Concept.DEPARTURE in time.labels
+            or len(grid.get_segment(time.start).text) <= MAX_LINE_LENGTH
+        )
     ]
     legs = pair_times(grid, times)
     enforce_size_limit(len(legs), 10 * MAX_PLANS)
@@ -64,7 +67,9 @@ def extract_trains(document: Document) -> list[Draft]:
     return drafts
 
 
-def _calculate_route_cost(_index: int, origin: StationMention, destination: StationMention) -> int | None:
+def _calculate_route_cost(
+    _index: int, origin: StationMention, destination: StationMention
+) -> int | None:
     return None if origin.name == destination.name else 2 * (origin.cost + destination.cost)
 
 
@@ -72,11 +77,15 @@ def _list_number_options(
     grid: TextGrid, trains: list[TrainMention], leg: LegTimes
 ) -> list[Option[TrainMention]]:
     options = []
-    for train in filter(None, [find_previous(trains, leg.span.start), find_next(trains, leg.span.start)]):
+    for train in filter(
+        None, [find_previous(trains, leg.span.start), find_next(trains, leg.span.start)]
+    ):
         distance = grid.measure_distance(train, leg.span)
         is_inside = leg.span.start < train.start < leg.span.end
         if is_inside or distance <= MAX_NUMBER_DISTANCE:
-            options.append(Option(train, train.start > leg.span.start, 0 if is_inside else distance))
+            options.append(
+                Option(train, train.start > leg.span.start, 0 if is_inside else distance)
+            )
     return options
 
 

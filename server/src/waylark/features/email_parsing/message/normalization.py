@@ -11,7 +11,9 @@ INVISIBLE_PATTERN = re.compile(
     "\ud800-\udfff®™℠]"
 )
 LINE_BREAK_PATTERN = re.compile("\r\n?|[\f\x85\u2028\u2029]")
-LINK_PATTERN = re.compile(r"[<(\[]? ?(?:https?://|tel:|cid:)[^\s<>]*>?(?: [)\]])?|\[image:[^\]\n]{0,200}\]")
+LINK_PATTERN = re.compile(
+    r"[<(\[]? ?(?:https?://|tel:|cid:)[^\s<>]*>?(?: [)\]])?|\[image:[^\]\n]{0,200}\]"
+)
 QUOTE_PATTERN = re.compile(r"^[> ]+", re.MULTILINE)
 DECORATION_PATTERN = re.compile(r"\*+|[-=_~.]{4,}|(?:- ){3,}-?")
 # In plain text, a wide gap or a vertical bar separates columns.

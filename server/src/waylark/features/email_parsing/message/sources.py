@@ -74,7 +74,9 @@ def _split_sources(
         yield Source(
             sender=normalize_line(message.sender if is_original else section.sender),
             subject=normalize_line(strip_subject_prefix(section.subject) or subject),
-            sent_at=message.sent_at if is_original else parse_header_date(section.date_text, forwarded_at),
+            sent_at=message.sent_at
+            if is_original
+            else parse_header_date(section.date_text, forwarded_at),
             forwarded_at=forwarded_at,
             body=section.text,
             attachment_texts=attachment_texts,
@@ -87,7 +89,10 @@ def _read_attachments(message: MailMessage) -> list[str]:
     documents = message.documents[:MAX_READ_ATTACHMENTS]
     groups = [
         [extract_pdf_text(file.content) for file in documents if file.mime_type == PDF_TYPE],
-        [render_calendar(content) for content in dict.fromkeys(message.calendars[:MAX_READ_ATTACHMENTS])],
+        [
+            render_calendar(content)
+            for content in dict.fromkeys(message.calendars[:MAX_READ_ATTACHMENTS])
+        ],
         [render_wallet_pass(file.content) for file in documents if file.mime_type != PDF_TYPE],
     ]
     texts = (normalize_plain_text("\n".join(group)[:MAX_TEXT_LENGTH]) for group in groups)

@@ -5,13 +5,17 @@ from waylark.features.email_parsing.result import ParsedPlan
 SCHEDULE_FIELDS = ("date", "start_time", "end_date", "end_time")
 
 
-def merge_plans(markup_plans: list[ParsedPlan], printed_plans: list[ParsedPlan]) -> list[ParsedPlan]:
+def merge_plans(
+    markup_plans: list[ParsedPlan], printed_plans: list[ParsedPlan]
+) -> list[ParsedPlan]:
     """Return the markup's plans, completed and corrected by the text, and any printed only."""
     unmatched = list(printed_plans)
     plans = []
     for plan in markup_plans:
         is_only_plan = len(markup_plans) == len(printed_plans) == 1
-        printed = next((other for other in unmatched if _is_same_plan(plan, other, is_only_plan)), None)
+        printed = next(
+            (other for other in unmatched if _is_same_plan(plan, other, is_only_plan)), None
+        )
         if printed:
             unmatched.remove(printed)
             _merge_printed_plan(plan, printed)
@@ -50,9 +54,13 @@ def _merge_printed_plan(plan: ParsedPlan, printed: ParsedPlan) -> None:
     is_schedule_certain = not {"date", "startTime"} & set(printed.review_fields)
     is_markup_in_utc = "startTime" in plan.review_fields
     is_same_day = plan.date == printed.date
-    if printed.start_time and (plan.date is None or is_markup_in_utc or (is_schedule_certain and is_same_day)):
+    if printed.start_time and (
+        plan.date is None or is_markup_in_utc or (is_schedule_certain and is_same_day)
+    ):
         # The printed time is the one that the traveler was told.
-        plan.review_fields = [name for name in printed.review_fields if name in ("date", "startTime")]
+        plan.review_fields = [
+            name for name in printed.review_fields if name in ("date", "startTime")
+        ]
         is_shifted = is_markup_in_utc and plan.start_time != printed.start_time
         for field_name in SCHEDULE_FIELDS:
             if is_shifted or field_name == "start_time" or plan.date is None:

@@ -1,6 +1,5 @@
 """Converts schema.org reservations to plans. Senders' markup is often malformed or incomplete."""
 
-
 import re
 from contextlib import suppress
 from datetime import UTC, date, datetime, time
@@ -55,8 +54,18 @@ END_PATHS = (
     "checkoutTime checkoutDate dropoffTime endTime reservationFor.arrivalTime"
     " reservationFor.endDate"
 )
-ADDRESS_PATHS = ("reservationFor.address", "reservationFor.location.address", "pickupLocation.address")
-ADDRESS_PROPERTIES = ("streetAddress", "addressLocality", "addressRegion", "postalCode", "addressCountry")
+ADDRESS_PATHS = (
+    "reservationFor.address",
+    "reservationFor.location.address",
+    "pickupLocation.address",
+)
+ADDRESS_PROPERTIES = (
+    "streetAddress",
+    "addressLocality",
+    "addressRegion",
+    "postalCode",
+    "addressCountry",
+)
 LOCAL_TIME_PATTERN = re.compile(r"(20\d\d-\d\d-\d\d)(?:[T ](\d\d:\d\d))?")
 FLIGHT_NUMBER_PATTERN = re.compile(r"(?:([A-Z]{2,3}|[A-Z]\d|\d[A-Z]) ?)?0*(\d{1,4})")
 
@@ -71,7 +80,14 @@ def read_reservations(items: list[JsonObject]) -> list[ParsedPlan]:
         subjects = item.get("reservationFor")
         for subject in subjects if isinstance(subjects, list) else [subjects]:
             plan = _read_reservation(item | {"reservationFor": subject}, plan_type)
-            key = (plan.type, plan.date, plan.start_time, plan.flight_number, plan.property_name, plan.title)
+            key = (
+                plan.type,
+                plan.date,
+                plan.start_time,
+                plan.flight_number,
+                plan.property_name,
+                plan.title,
+            )
             # A flight is repeated for each passenger.
             if key in plans and plan_type in ("flight", "train"):
                 plans[key].traveler_count = (plans[key].traveler_count or 1) + 1
@@ -82,7 +98,8 @@ def read_reservations(items: list[JsonObject]) -> list[ParsedPlan]:
 def _read_reservation(item: JsonObject, plan_type: PlanTypeName) -> ParsedPlan:
     paths = COMMON_PATHS | TEXT_PATHS[plan_type]
     plan = ParsedPlan.model_validate(
-        {"type": plan_type} | {field: _read_text(item, path) or None for field, path in paths.items()}
+        {"type": plan_type}
+        | {field: _read_text(item, path) or None for field, path in paths.items()}
     )
     if "cancel" in _read_text(item, "reservationStatus").lower():
         plan.status = "cancelled"
@@ -118,8 +135,13 @@ def _add_flight(item: JsonObject, plan: ParsedPlan) -> None:
     carrier = IATA_CODES_BY_ICAO.get(carrier, carrier)
     plan.carrier_code = carrier if len(carrier) == 2 else None
     plan.flight_number = number[2] if number else None
-    for field_name, path in (("dep_airport", "departureAirport"), ("arr_airport", "arrivalAirport")):
-        airport = find_airport(_read_text(item, f"reservationFor.{path}.iataCode reservationFor.{path}"))
+    for field_name, path in (
+        ("dep_airport", "departureAirport"),
+        ("arr_airport", "arrivalAirport"),
+    ):
+        airport = find_airport(
+            _read_text(item, f"reservationFor.{path}.iataCode reservationFor.{path}")
+        )
         setattr(plan, field_name, airport.code if airport else None)
 
 
@@ -127,8 +149,12 @@ def _parse_local_time(value: str, plan_type: PlanTypeName) -> tuple[date | None,
     """Return the clock time as written. The offset is ignored, because it is often wrong."""
     with suppress(ValueError):
         if match := LOCAL_TIME_PATTERN.match(value):
-            is_date_only = match[2] is None or (match[2] == "00:00" and plan_type in ("hotel", "activity"))
-            return date.fromisoformat(match[1]), None if is_date_only else time.fromisoformat(match[2])
+            is_date_only = match[2] is None or (
+                match[2] == "00:00" and plan_type in ("hotel", "activity")
+            )
+            return date.fromisoformat(match[1]), None if is_date_only else time.fromisoformat(
+                match[2]
+            )
     return None, None
 
 

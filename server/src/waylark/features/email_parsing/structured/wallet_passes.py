@@ -64,12 +64,17 @@ def render_wallet_pass(content: bytes) -> str:
     if fields is None or fields.transit_type not in HEADINGS_BY_TRANSIT_TYPE:
         return ""
     front_fields = (
-        fields.header_fields + fields.primary_fields + fields.secondary_fields + fields.auxiliary_fields
+        fields.header_fields
+        + fields.primary_fields
+        + fields.secondary_fields
+        + fields.auxiliary_fields
     )
     lines = [HEADINGS_BY_TRANSIT_TYPE[fields.transit_type], wallet_pass.organization_name]
     if wallet_pass.relevant_date:
         # For a flight this is the boarding time, so only its date is of use.
-        date_text = wallet_pass.relevant_date[:10] if fields.transit_type else wallet_pass.relevant_date
+        date_text = (
+            wallet_pass.relevant_date[:10] if fields.transit_type else wallet_pass.relevant_date
+        )
         lines.append("Date: " + ISO_SUFFIX_PATTERN.sub(r" \1", date_text))
     lines += map(_render_field, front_fields + fields.back_fields)
     for barcode in filter(None, [wallet_pass.barcode, *wallet_pass.barcodes]):

@@ -48,14 +48,18 @@ class TextGrid:
             self._add_segment(match)
         self._segment_starts = [segment.start for segment in self.segments]
 
-        self.terms = [
-            Term(start, end, frozenset(concepts))
-            for start, end, concepts in load_term_index().match_phrases(self.words)
-        ]
+        self.terms: list[Term] = []
         self._terms_by_concept: defaultdict[Concept, list[Term]] = defaultdict(list)
-        for term in self.terms:
-            for concept in term.concepts:
-                self._terms_by_concept[concept].append(term)
+        for start, end, concepts in load_term_index().match_phrases(self.words):
+            self._add_term(Term(start, end, frozenset(concepts)))
+
+    def _add_term(self, term: Term) -> None:
+        ignored_terms = self._terms_by_concept[Concept.IGNORED]
+        if ignored_terms and term.start < ignored_terms[-1].end:
+            return
+        self.terms.append(term)
+        for concept in term.concepts:
+            self._terms_by_concept[concept].append(term)
 
     def _add_segment(self, match: re.Match[str]) -> None:
         separator = self.text[match.start() - 1] if self.segments else "\n"

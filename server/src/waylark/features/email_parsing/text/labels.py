@@ -1,7 +1,8 @@
 """Connects labels and values, wherever the layout puts one in relation to the other."""
 
 import re
-from collections.abc import Iterator, Set
+from collections.abc import Iterable, Iterator, Set
+from itertools import takewhile
 
 from waylark.features.email_parsing.text.grid import Segment, Term, TextGrid
 from waylark.features.email_parsing.text.spans import Span, list_between
@@ -10,6 +11,7 @@ from waylark.features.email_parsing.vocabulary.concepts import Concept
 MAX_LABEL_GAP = 70
 MAX_HEADING_OFFSET = 16
 MAX_HEADER_ROW_DISTANCE = 25
+MIN_STACKED_LABELS = 3
 MAX_STACKED_LABELS = 12
 MIN_LABEL_COVERAGE = 0.55
 DIGIT_PATTERN = re.compile(r"\d")
@@ -21,13 +23,15 @@ def find_label(grid: TextGrid, value: Span, concepts: Set[Concept]) -> Term | No
     """Return the term among `concepts` that labels `value`, from its left or from above."""
     segment = grid.get_segment(value.start)
     search_start = max(segment.start, value.start - MAX_LABEL_GAP)
-    if term := _find_last_term(grid, Span(search_start, value.start), concepts):
-        return None if SENTENCE_END_PATTERN.search(grid.folded, term.end, value.start) else term
+    if terms := _list_terms(grid, Span(search_start, value.start), concepts):
+        is_other_sentence = SENTENCE_END_PATTERN.search(grid.folded, terms[-1].end, value.start)
+        return None if is_other_sentence else terms[-1]
     if value.start - segment.start > MAX_LABEL_GAP:
         return None
     for candidate in _iterate_label_segments(grid, segment):
-        if is_label(grid, candidate) and (term := _find_last_term(grid, candidate, concepts)):
-            return term
+        if is_label(grid, candidate) and (terms := _list_terms(grid, candidate, concepts)):
+            # A header row that has lost its columns does not say which label is whose.
+            return terms[-1] if len(terms) <= 2 else None
     return None
 
 
@@ -81,26 +85,29 @@ def is_field_label(grid: TextGrid, term: Span) -> bool:
     return term.start == segment.start and term.end >= segment.end - 1
 
 
-def _find_last_term(grid: TextGrid, span: Span, concepts: Set[Concept]) -> Term | None:
-    terms = reversed(list_between(grid.terms, span.start, span.end))
-    return next((term for term in terms if term.concepts & concepts), None)
+def _list_terms(grid: TextGrid, span: Span, concepts: Set[Concept]) -> list[Term]:
+    terms = list_between(grid.terms, span.start, span.end)
+    return [term for term in terms if term.concepts & concepts]
 
 
 def _iterate_label_segments(grid: TextGrid, segment: Segment) -> Iterator[Segment]:
+    """Yield the lines above in the cell, the cell on the left, then the column's header."""
     cell = grid.get_cell(segment)
-    yield from reversed(cell[: segment.index - cell[0].index][-3:])
+    line_index = segment.index - cell[0].index
+    yield from reversed(cell[max(line_index - 3, 0) : line_index])
     row = grid.rows[segment.row]
     if segment.column:
         yield row[segment.column - 1][-1]
-    if len(row) > 1:
-        for row_index in range(segment.row - 1, segment.row - MAX_HEADER_ROW_DISTANCE, -1):
-            if row_index < 0:
-                break
-            if len(grid.rows[row_index]) == len(row) and _is_header_row(grid, row_index):
-                yield from reversed(grid.rows[row_index][segment.column])
-                break
-    elif segment.row and len(grid.rows[segment.row - 1]) == 1:
-        yield grid.rows[segment.row - 1][0][-1]
+    if len(row) == 1:
+        if segment.row and len(grid.rows[segment.row - 1]) == 1:
+            yield grid.rows[segment.row - 1][0][-1]
+        return
+    # Two columns are more often label and value pairs than a table with a header.
+    max_distance = MAX_HEADER_ROW_DISTANCE if len(row) > 2 else 3
+    for row_index in reversed(range(max(segment.row - max_distance, 0), segment.row)):
+        if len(grid.rows[row_index]) == len(row) and _is_header_row(grid, row_index):
+            yield from reversed(grid.rows[row_index][segment.column])
+            return
 
 
 def _is_header_row(grid: TextGrid, row_index: int) -> bool:
@@ -119,20 +126,15 @@ def _list_segments_below(grid: TextGrid, segment: Segment) -> list[Segment]:
 
 def _find_stacked_value(grid: TextGrid, segment: Segment) -> Segment | None:
     """Handle a column of labels that is followed by the column of their values."""
-    if not segment.text.endswith(":"):
-        return None
-    first_index = last_index = segment.index
-    while last_index - first_index < MAX_STACKED_LABELS:
-        if first_index and grid.segments[first_index - 1].text.endswith(":"):
-            first_index -= 1
-        elif grid.segments[last_index + 1 :last_index + 2] and grid.segments[
-            last_index + 1
-        ].text.endswith(":"):
-            last_index += 1
-        else:
-            break
-    label_count = last_index - first_index + 1
+
+    def count_labels(segments: Iterable[Segment]) -> int:
+        return len(list(takewhile(lambda other: other.text.endswith(":"), segments)))
+
+    following_count = count_labels(
+        grid.segments[segment.index : segment.index + MAX_STACKED_LABELS]
+    )
+    preceding = grid.segments[max(segment.index - MAX_STACKED_LABELS, 0) : segment.index]
+    label_count = following_count + count_labels(reversed(preceding))
     value_index = segment.index + label_count
-    if label_count < 3 or value_index >= len(grid.segments):
-        return None
-    return grid.segments[value_index]
+    is_stack = following_count and label_count >= MIN_STACKED_LABELS
+    return grid.segments[value_index] if is_stack and value_index < len(grid.segments) else None

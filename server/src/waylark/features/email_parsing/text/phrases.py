@@ -33,19 +33,20 @@ class PhraseIndex(Generic[ValueT]):
         self._prefixes.update(" ".join(words[:count]) for count in range(1, len(words) + 1))
 
     def match_phrases(self, words: Words) -> Iterator[tuple[int, int, list[ValueT]]]:
-        """Yield the start, end and values of each match. The longest phrase at a word wins."""
+        """Yield the start, end and values of each match that is not inside a longer one.
+
+        Matches may overlap: `your booking` and `booking reference` share a word.
+        """
         texts = words.texts
-        next_index = 0
+        covered_count = 0
         for index, word in enumerate(texts):
-            if index < next_index or word not in self._prefixes:
-                continue
-            phrase, last_index, values = word, index, None
+            phrase, word_count, values = word, index + 1, None
             while phrase in self._prefixes:
-                if phrase in self._values:
-                    values, next_index = self._values[phrase], last_index + 1
-                last_index += 1
-                if last_index == len(texts):
+                if word_count > covered_count and phrase in self._values:
+                    values, covered_count = self._values[phrase], word_count
+                if word_count == len(texts):
                     break
-                phrase = f"{phrase} {texts[last_index]}"
+                phrase = f"{phrase} {texts[word_count]}"
+                word_count += 1
             if values:
-                yield words.matches[index].start(), words.matches[next_index - 1].end(), values
+                yield words.matches[index].start(), words.matches[covered_count - 1].end(), values

@@ -42,6 +42,16 @@ def overlaps_any(spans: Sequence[Span], start: int, end: int) -> bool:
     return previous is not None and previous.end > start
 
 
+def group_nearby_spans(spans: Sequence[SpanT], max_gap: int) -> list[list[SpanT]]:
+    groups: list[list[SpanT]] = []
+    for span in spans:
+        if groups and span.start - groups[-1][-1].end <= max_gap:
+            groups[-1].append(span)
+        else:
+            groups.append([span])
+    return groups
+
+
 def mask_spans(text: str, spans: Sequence[Span], filler: str) -> str:
     """Return `text` with each character of `spans` replaced by `filler`."""
     characters = list(text)
