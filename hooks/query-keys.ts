@@ -8,4 +8,7 @@ export const localQueryKeys = {
     ["records", collection, filter] as const,
   value: ({ scope, key }: ValueAddress) => ["values", scope, key] as const,
   outbox: ["outbox"] as const,
+  storedFileIds: ["storedFileIds"] as const,
+  fileDownload: (id: string) => ["fileDownload", id] as const,
+  fileUri: (id: string) => ["fileUri", id] as const,
 };

@@ -37,6 +37,7 @@ function createFileStore(): FileStore {
     importFile: jest.fn(async (id) => void storedIds.add(id)),
     downloadFile: jest.fn(async (id) => void storedIds.add(id)),
     hasFile: async (id) => storedIds.has(id),
+    listFileIds: async () => [...storedIds],
     getFileUri: async (id) => (storedIds.has(id) ? `file:///attachments/${id}` : null),
     removeFile: async (id) => void storedIds.delete(id),
     removeAllFiles: async () => storedIds.clear(),

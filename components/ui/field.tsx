@@ -15,6 +15,8 @@ export interface FieldProps {
   hint?: string;
   /** Replaces `hint`. */
   error?: string;
+  /** Marks the box only, for a row that shows one error under all its fields. */
+  isErrorTextHidden?: boolean;
   /** Overrides `label` for screen readers, when `label` is ambiguous alone. */
   accessibilityLabel?: string;
 }
@@ -25,7 +27,8 @@ interface FieldFrameProps extends FieldProps {
 }
 
 /** The label, input box and message that all fields share. */
-export function FieldFrame({ label, hint, error, isFocused, children }: FieldFrameProps) {
+export function FieldFrame(props: FieldFrameProps) {
+  const { label, hint, error, isErrorTextHidden, isFocused, children } = props;
   const styles = useStyles();
   return (
     <View style={styles.field}>
@@ -35,7 +38,7 @@ export function FieldFrame({ label, hint, error, isFocused, children }: FieldFra
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {children}
       </View>
-      {error || hint ? (
+      {(error ? !isErrorTextHidden : hint) ? (
         <Text
           role={error ? "alert" : undefined}
           variant="detail"

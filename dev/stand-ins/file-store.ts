@@ -36,6 +36,11 @@ export const fileStore: FileStore = {
   downloadFile: async (id, { url, headers }) => storeResponse(id, await fetch(url, { headers })),
   hasFile: async (id) => (await findResponse(id)) !== undefined,
 
+  async listFileIds() {
+    const requests = await (await caches.open(CACHE_NAME)).keys();
+    return requests.map(({ url }) => decodeURIComponent(url.slice(url.lastIndexOf("/") + 1)));
+  },
+
   async getFileUri(id) {
     const response = await findResponse(id);
     return response ? URL.createObjectURL(await response.blob()) : null;

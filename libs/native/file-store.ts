@@ -43,6 +43,9 @@ export const fileStore: FileStore = {
 
   hasFile: async (id) => getStoredFile(id).exists,
 
+  listFileIds: async () =>
+    storeDirectory.exists ? storeDirectory.list().map(({ name }) => decodeURIComponent(name)) : [],
+
   async getFileUri(id) {
     const file = getStoredFile(id);
     return file.exists ? file.uri : null;

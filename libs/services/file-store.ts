@@ -23,6 +23,7 @@ export interface FileStore {
   /** Stores the response body atomically: a failed download leaves no entry. */
   downloadFile(id: string, request: DownloadRequest): Promise<void>;
   hasFile(id: string): Promise<boolean>;
+  listFileIds(): Promise<string[]>;
   /** Returns a URI for an image or PDF view, or null when `id` is not stored. */
   getFileUri(id: string): Promise<string | null>;
   removeFile(id: string): Promise<void>;

@@ -1,0 +1,119 @@
+import { StyleSheet, View } from "react-native";
+
+import { PlanDocuments } from "@/components/documents/plan-documents";
+import { FlightCard } from "@/components/flights/flight-card";
+import { ReviewCard } from "@/components/imports/review-card";
+import { PriceWatchCard } from "@/components/price-watch/price-watch-card";
+import { Banner } from "@/components/ui/banner";
+import { Card } from "@/components/ui/card";
+import { PlanTypeIcon } from "@/components/ui/icon-circle";
+import { DetailScreen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { useAccount } from "@/hooks/use-account";
+import { useRecord, useRecords } from "@/hooks/use-records";
+import type { PlanRecord } from "@/libs/api/generated";
+import { listLegs } from "@/libs/plans/bookings";
+import { describeOrigin, listPlanDetails, summarizePlan } from "@/libs/plans/describe-plan";
+import { SPACING } from "@/libs/theme";
+
+import { RecordPlaceholder } from "../record-placeholder";
+import { DetailList } from "./detail-list";
+import { LegList } from "./leg-list";
+import { PlanMap } from "./plan-map";
+import { PlanMenu } from "./plan-menu";
+import { DeadlineTag, ScheduleCard } from "./schedule-card";
+import { TicketTiles } from "./ticket-tiles";
+
+export function PlanDetailScreen({ planId }: { planId: string }) {
+  const planQuery = useRecord("plans", planId);
+  if (planQuery.data) return <PlanDetail plan={planQuery.data} />;
+  return (
+    <DetailScreen>
+      <RecordPlaceholder noun="plan" queries={[planQuery]} />
+    </DetailScreen>
+  );
+}
+
+function PlanHeading({ plan }: { plan: PlanRecord }) {
+  return (
+    <View style={styles.heading}>
+      <PlanTypeIcon type={plan.type} size={52} />
+      <View style={styles.headingText}>
+        <Text role="heading" variant="subtitle" isStruckThrough={plan.status === "cancelled"}>
+          {plan.title}
+        </Text>
+        <Text variant="callout" color="secondary">
+          {summarizePlan(plan)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function PlanDetail({ plan }: { plan: PlanRecord }) {
+  const accountId = useAccount()?.id;
+  const { data: trip } = useRecord("trips", plan.tripId);
+  const { data: tripPlans = [] } = useRecords("plans", { tripId: plan.tripId });
+  const legs = listLegs(plan, tripPlans);
+  const isFlight = plan.type === "flight";
+  const canMove = plan.createdBy === accountId || trip?.ownerId === accountId;
+  const bookingCards = (
+    <>
+      <PriceWatchCard plan={plan} />
+      {isFlight && <DeadlineTag plan={plan} />}
+      <DetailList details={listPlanDetails(plan, legs)} />
+    </>
+  );
+
+  return (
+    <DetailScreen
+      title={isFlight ? plan.title : undefined}
+      subtitle={isFlight ? summarizePlan(plan) : undefined}
+      actions={<PlanMenu plan={plan} canMove={canMove} />}
+    >
+      {!isFlight && <PlanHeading plan={plan} />}
+      {!isFlight && plan.status === "cancelled" && (
+        <Banner
+          tone="danger"
+          icon="closeCircle"
+          title="Cancelled"
+          message="It stays here for your records until you delete it."
+        />
+      )}
+      <ReviewCard plan={plan} />
+      {isFlight ? <FlightCard plan={plan} /> : <ScheduleCard plan={plan} />}
+      {/* At a gate or on a platform, the ticket comes before the booking's terms. */}
+      {isFlight || plan.type === "train" ? (
+        <>
+          <TicketTiles plan={plan} />
+          <PlanDocuments plan={plan} />
+          {bookingCards}
+        </>
+      ) : (
+        <>
+          {bookingCards}
+          <PlanDocuments plan={plan} />
+        </>
+      )}
+      {plan.notes ? (
+        <Card style={styles.notes}>
+          <Text variant="label" color="secondary">
+            Notes
+          </Text>
+          <Text selectable>{plan.notes}</Text>
+        </Card>
+      ) : null}
+      <LegList otherLegs={legs.filter(({ id }) => id !== plan.id)} />
+      <PlanMap plan={plan} />
+      <Text variant="detail" color="secondary" align="center">
+        {describeOrigin(plan, trip?.members ?? [], accountId)}
+      </Text>
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  headingText: { flex: 1 },
+  notes: { gap: SPACING.xs },
+});

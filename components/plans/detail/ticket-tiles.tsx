@@ -1,0 +1,59 @@
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "@/components/ui/card";
+import { ROW_PADDING } from "@/components/ui/divider";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { useCopyToClipboard } from "@/hooks/use-copy-to-clipboard";
+import type { PlanRecord } from "@/libs/api/generated";
+import { SPACING } from "@/libs/theme";
+
+function Tile({
+  label,
+  value,
+  isCopyable,
+}: {
+  label: string;
+  value: string;
+  isCopyable?: boolean;
+}) {
+  const copyToClipboard = useCopyToClipboard();
+  return (
+    <Card
+      accessible
+      aria-label={isCopyable ? `Copy ${label}, ${value}` : undefined}
+      onPress={isCopyable ? () => copyToClipboard(value) : undefined}
+      style={styles.tile}
+    >
+      <Text variant="label" color="secondary">
+        {label}
+      </Text>
+      <View style={styles.valueRow}>
+        <Text variant="headline" style={styles.value}>
+          {value}
+        </Text>
+        {isCopyable && <Icon name="copy" size={16} color="action" />}
+      </View>
+    </Card>
+  );
+}
+
+/** What staff ask for on a flight or train: the confirmation code, coach and seat. */
+export function TicketTiles({ plan }: { plan: PlanRecord }) {
+  const { confirmationCode, coachNumber, seat } = plan;
+  if (!confirmationCode && !coachNumber && !seat) return null;
+  return (
+    <View style={styles.row}>
+      {confirmationCode ? <Tile label="Confirmation" value={confirmationCode} isCopyable /> : null}
+      {coachNumber ? <Tile label="Coach" value={coachNumber} /> : null}
+      {seat ? <Tile label="Seat" value={seat} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
+  tile: { flexGrow: 1, flexBasis: 130, gap: SPACING.xs, padding: ROW_PADDING },
+  valueRow: { flexDirection: "row", alignItems: "center", gap: 6 },
+  value: { flexShrink: 1 },
+});
