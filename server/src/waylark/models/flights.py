@@ -55,7 +55,7 @@ class TrackedFlight(FlightFacts, table=True):
     """One physical flight, shared by every plan that names it."""
 
     __tablename__ = "tracked_flights"
-    __table_args__ = (UniqueConstraint("carrier_code", "flight_number", "date", "dep_airport"),)
+    __table_args__ = (UniqueConstraint("date", "dep_airport", "carrier_code", "flight_number"),)
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     carrier_code: str
@@ -125,6 +125,5 @@ class LiveActivityDevice(SQLModel, table=True):
     # The content last sent. None when no activity is running.
     content: dict[str, Any] | None = Field(default=None, sa_type=JSONB)
     started_at: dt.datetime | None = None
-    is_started_after_boarding: bool = False
     start_due_at: dt.datetime | None = None
     next_check_at: dt.datetime | None = Field(default=None, index=True)

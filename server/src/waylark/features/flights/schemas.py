@@ -42,7 +42,7 @@ class RefundNotice(ApiModel):
 
 class LiveActivityEnd(ApiModel):
     airport: str
-    time_ms: int
+    time_ms: int | None = None
     utc_offset_minutes: int
     note: str
     tone: ActivityTone
@@ -50,8 +50,7 @@ class LiveActivityEnd(ApiModel):
 
 class LiveActivityStage(ApiModel):
     label: str
-    # The same fact without a countdown, for a surface that cannot run one.
-    summary: str
+    summary: str = Field(description="One or two words, for a surface without a countdown")
     tone: ActivityTone
     countdown_to_ms: int | None = None
     gate: str | None = None
