@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useNow } from "@/hooks/use-now";
 import { createStylesHook } from "@/hooks/use-theme";
-import { formatRelativeTime } from "@/libs/format/durations";
+import { formatAge } from "@/libs/format/durations";
 import { RADII, SPACING, type Tone } from "@/libs/theme";
 import type { IconName } from "@/libs/theme/icons";
 
@@ -28,9 +28,7 @@ interface FeedRowProps {
 
 export function FeedRow({ icon, tone, title, body, time, isUnread, ...props }: FeedRowProps) {
   const styles = useStyles();
-  const now = useNow();
-  // The server's clock can be ahead of the phone's, and an event is never in the future.
-  const age = formatRelativeTime(new Date(Math.min(Date.parse(time), now.getTime())), now);
+  const age = formatAge(time, useNow());
   const label = [isUnread && "Unread", title, body, age].filter(Boolean).join(", ");
   const content = (
     <>

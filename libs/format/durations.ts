@@ -24,3 +24,8 @@ export function formatRelativeTime(instant: Instant, now: Instant): string {
   const text = formatDuration(distanceMs - (distanceMs % unitMs));
   return differenceMs > 0 ? `in ${text}` : `${text} ago`;
 }
+
+/** For a past event: one that a server clock puts after `now` is "just now", never "in 1m". */
+export function formatAge(instant: Instant, now: Instant): string {
+  return formatRelativeTime(new Date(Math.min(toTimestamp(instant), toTimestamp(now))), now);
+}

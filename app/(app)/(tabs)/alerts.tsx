@@ -1,5 +1,1 @@
-import { TabScreen } from "@/components/ui/screen";
-
-export default function AlertsRoute() {
-  return <TabScreen title="Alerts">{null}</TabScreen>;
-}
+export { AlertsScreen as default } from "@/components/alerts/alerts-screen";

@@ -47,6 +47,7 @@ class PriceWatch(UserRecord, table=True):
     checked_at: datetime | None = None
     # None when the last check found no exact match.
     current_price: Decimal | None = None
+    currency: str | None = None
     # The price paid, less the amounts claimed.
     baseline_price: Decimal | None = None
     no_claim_reason: str | None = None

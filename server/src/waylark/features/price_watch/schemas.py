@@ -22,7 +22,9 @@ class PriceWatchRecord(SyncRecord):
     checked_at: datetime | None = None
     current_price: Decimal | None = Field(None, description="Absent without an exact match")
     baseline_price: Decimal | None = Field(None, description="The price paid, less claims")
+    currency: str | None = None
     no_claim_reason: str | None = None
+    latest_alert_id: UUID | None = None
     history: list[PricePoint]
 
 

@@ -127,7 +127,7 @@ def follow_booking(
 
     fingerprint = watch.fingerprint
     if booking and booking.is_watchable:
-        watch.plan_id = booking.first_leg.id
+        watch.plan_id, watch.currency = booking.first_leg.id, booking.currency
         fingerprint = booking.calculate_fingerprint()
     is_new_product = fingerprint != watch.fingerprint
     if is_new_product:

@@ -1,0 +1,133 @@
+import { useForm, useStore } from "@tanstack/react-form";
+import { useState } from "react";
+
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { FieldRow } from "@/components/ui/field";
+import { bindField, submitForm } from "@/components/ui/form-binding";
+import { FormSheet } from "@/components/ui/form-sheet";
+import { SwitchRow } from "@/components/ui/list-row";
+import { ListSection } from "@/components/ui/list-section";
+import { SelectField } from "@/components/ui/select-field";
+import { Sheet } from "@/components/ui/sheet";
+import { TextField } from "@/components/ui/text-field";
+import { useRecordEditor } from "@/hooks/use-record-editor";
+import { useRecord } from "@/hooks/use-records";
+import type { TravelCreditRecord } from "@/libs/api/generated";
+import { buildCreditSchema, formatAmountInput } from "@/libs/credits/credit-form";
+import { goBack } from "@/libs/navigation";
+import { getDeviceCurrency, searchCurrencies } from "@/libs/reference/currencies";
+import { getDeviceTimezone } from "@/libs/time/zones";
+import { showUndoToast } from "@/libs/toast";
+
+import { CreditCodeField, CreditExpiryField } from "./credit-fields";
+
+function findCurrencyOptions(query: string) {
+  return searchCurrencies(query).map(({ code, name }) => ({
+    value: code,
+    label: code,
+    detail: name,
+  }));
+}
+
+function getDefaultValues(credit: TravelCreditRecord | null) {
+  const usedAmount = formatAmountInput(credit?.usedAmount ?? "0");
+  return {
+    airlineName: credit?.airlineName ?? "",
+    amount: formatAmountInput(credit?.amount ?? ""),
+    usedAmount: usedAmount === "0" ? "" : usedAmount,
+    currency: credit?.currency ?? getDeviceCurrency(),
+    code: credit?.code ?? "",
+    expiresOn: credit?.expiresOn ?? "",
+  };
+}
+
+function CreditForm({ credit }: { credit: TravelCreditRecord | null }) {
+  const { createRecord, updateRecord, deleteRecord, restoreRecord } = useRecordEditor();
+  const [initialCredit] = useState(credit);
+  const form = useForm({
+    defaultValues: getDefaultValues(initialCredit),
+    validators: {
+      onSubmit: ({ value, formApi }) => formApi.parseValuesWithSchema(buildCreditSchema(value)),
+    },
+    async onSubmit({ value }) {
+      const fields = buildCreditSchema(value).parse(value);
+      if (initialCredit)
+        await updateRecord("travelCredits", initialCredit.id, fields, initialCredit);
+      else await createRecord("travelCredits", { ...fields, timezone: getDeviceTimezone() });
+    },
+  });
+  const isDirty = useStore(form.store, (state) => !state.isDefaultValue);
+  const amount = useStore(form.store, (state) => state.values.amount);
+
+  async function deleteCredit(creditId: string) {
+    await deleteRecord("travelCredits", creditId);
+    showUndoToast("Credit deleted", () => void restoreRecord("travelCredits", creditId));
+    goBack();
+  }
+
+  return (
+    <FormSheet
+      title={credit ? "Travel credit" : "New credit"}
+      isDirty={isDirty}
+      onSave={() => submitForm(form)}
+    >
+      <form.Field name="airlineName">
+        {(field) => <TextField label="Airline" autoCapitalize="words" {...bindField(field)} />}
+      </form.Field>
+      <FieldRow>
+        <form.Field name="amount">
+          {(field) => <TextField label="Amount" inputMode="decimal" {...bindField(field)} />}
+        </form.Field>
+        <form.Field name="currency">
+          {(field) => (
+            <SelectField label="Currency" options={findCurrencyOptions} {...bindField(field)} />
+          )}
+        </form.Field>
+      </FieldRow>
+      <form.Field name="code">{(field) => <CreditCodeField {...bindField(field)} />}</form.Field>
+      <form.Field name="expiresOn">
+        {(field) => <CreditExpiryField {...bindField(field)} />}
+      </form.Field>
+      {credit && (
+        <>
+          <form.Field name="usedAmount">
+            {(field) => (
+              <>
+                <TextField
+                  label="Used so far"
+                  placeholder="0"
+                  inputMode="decimal"
+                  {...bindField(field)}
+                />
+                <ListSection>
+                  <SwitchRow
+                    title="I’ve used all of it"
+                    value={amount !== "" && field.state.value === amount}
+                    onChange={(isUsed) => field.handleChange(isUsed ? amount : "")}
+                  />
+                </ListSection>
+              </>
+            )}
+          </form.Field>
+          <Button
+            variant="destructive"
+            label="Delete credit"
+            onPress={() => void deleteCredit(credit.id)}
+          />
+        </>
+      )}
+    </FormSheet>
+  );
+}
+
+/** Without `creditId`, it adds a credit. */
+export function CreditSheet({ creditId }: { creditId?: string }) {
+  const { data: credit, isPending } = useRecord("travelCredits", creditId);
+  if (credit || !creditId) return <CreditForm credit={credit ?? null} />;
+  return (
+    <Sheet title="Travel credit">
+      {!isPending && <EmptyState icon="ticket" title="This credit was deleted" />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,142 @@
+import { openURL } from "expo-linking";
+import { router } from "expo-router";
+import { useEffect } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { EmptyState, ErrorState } from "@/components/ui/empty-state";
+import { MenuButton } from "@/components/ui/icon-button";
+import { DetailScreen } from "@/components/ui/screen";
+import { SkeletonList } from "@/components/ui/skeleton";
+import { useAlertActions } from "@/hooks/use-alert-actions";
+import { useNow } from "@/hooks/use-now";
+import { useRecordEditor } from "@/hooks/use-record-editor";
+import { useRecord } from "@/hooks/use-records";
+import { useSyncStatus } from "@/hooks/use-sync-status";
+import type { PlanRecord, PriceAlertRecord } from "@/libs/api/generated";
+import { formatDay } from "@/libs/format/dates";
+import { isAlertOpen } from "@/libs/price-watch/alert-status";
+import type { MenuAction } from "@/libs/services/controls";
+import { SPACING } from "@/libs/theme";
+import { showErrorToast } from "@/libs/toast";
+
+import { ClaimedAlert, ClosedAlert } from "./claim-outcome";
+import { ClaimSteps } from "./claim-steps";
+import { ClaimSummary } from "./claim-summary";
+
+// Below this height, measured in units of the text size, pinned buttons would hide the steps.
+const MIN_HEIGHT_FOR_FOOTER = 720;
+
+function openLink(url: string): void {
+  openURL(url).catch(() => showErrorToast("Couldn’t open the website."));
+}
+
+function formatSubtitle({ carrierCode, flightNumber, date }: PlanRecord): string {
+  const flight = carrierCode && flightNumber && `${carrierCode} ${flightNumber}`;
+  return [flight, formatDay(date, "weekday")].filter(Boolean).join(" · ");
+}
+
+function ClaimActions({ alert }: { alert: PriceAlertRecord }) {
+  const { closeAlert } = useAlertActions(alert);
+  const { providerUrl } = alert;
+  return (
+    <View style={styles.actions}>
+      {providerUrl ? (
+        <Button
+          label={`Open ${alert.providerName}`}
+          trailingIcon="arrowUpRight"
+          onPress={() => openLink(providerUrl)}
+        />
+      ) : null}
+      <Button
+        variant={providerUrl ? "secondary" : "primary"}
+        label="Mark as claimed"
+        onPress={() => router.push(`/sheets/claim?alertId=${alert.id}`)}
+      />
+      <View style={styles.closeActions}>
+        <Button variant="muted" label="Not worth it" onPress={() => void closeAlert("declined")} />
+        <Button variant="muted" label="Dismiss" onPress={() => void closeAlert("dismissed")} />
+      </View>
+    </View>
+  );
+}
+
+function ClaimDetail({ alert }: { alert: PriceAlertRecord }) {
+  const now = useNow();
+  const { data: plan } = useRecord("plans", alert.planId);
+  const { updateRecord } = useRecordEditor();
+  const { height, fontScale } = useWindowDimensions();
+  const { id, status, providerUrl } = alert;
+
+  useEffect(() => {
+    if (status === "new") void updateRecord("priceAlerts", id, { status: "viewed" });
+  }, [id, status, updateRecord]);
+
+  const menuActions: MenuAction[] = [];
+  if (plan) {
+    const onPress = () => router.push(`/plans/${plan.id}`);
+    menuActions.push({ title: "View booking", icon: "luggage", onPress });
+  }
+  if (providerUrl) {
+    // Providers move their booking pages, and the home page always exists.
+    const onPress = () => openLink(new URL(providerUrl).origin);
+    menuActions.push({ title: `${alert.providerName} home page`, icon: "globe", onPress });
+  }
+  const isOpen = isAlertOpen(alert, now);
+  const hasFooter = height / fontScale >= MIN_HEIGHT_FOR_FOOTER;
+
+  return (
+    <DetailScreen
+      title={alert.title}
+      subtitle={plan ? formatSubtitle(plan) : undefined}
+      actions={menuActions.length > 0 && <MenuButton label="Claim options" actions={menuActions} />}
+      footer={isOpen && hasFooter && <ClaimActions alert={alert} />}
+    >
+      {isOpen ? (
+        <>
+          <ClaimSummary alert={alert} />
+          <ClaimSteps alert={alert} confirmationCode={plan?.confirmationCode} now={now} />
+          {!hasFooter && <ClaimActions alert={alert} />}
+        </>
+      ) : status === "claimed" ? (
+        <ClaimedAlert alert={alert} />
+      ) : (
+        <ClosedAlert alert={alert} now={now} />
+      )}
+    </DetailScreen>
+  );
+}
+
+export function ClaimScreen({ alertId }: { alertId: string }) {
+  const { data: alert, isPending, isError, refetch } = useRecord("priceAlerts", alertId);
+  const { firstSync, syncNow } = useSyncStatus();
+  if (alert) return <ClaimDetail alert={alert} />;
+
+  return (
+    <DetailScreen title="Price drop">
+      {isError ? (
+        <ErrorState onRetry={() => void refetch()} />
+      ) : isPending || firstSync === "loading" ? (
+        <SkeletonList />
+      ) : (
+        // A tapped push can arrive before the pull that brings its alert.
+        <EmptyState
+          icon="trendDown"
+          title="This alert isn’t here yet"
+          message="It will show up as soon as this phone has synced."
+          action={{ label: "Try again", onPress: () => void syncNow() }}
+        />
+      )}
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: SPACING.sm },
+  closeActions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-evenly",
+    marginBottom: -SPACING.sm,
+  },
+});

@@ -1,0 +1,85 @@
+import { View } from "react-native";
+
+import { Banner } from "@/components/ui/banner";
+import { DetailRow } from "@/components/ui/detail-row";
+import { ROW_PADDING } from "@/components/ui/divider";
+import { ListSection } from "@/components/ui/list-section";
+import { SectionHeader } from "@/components/ui/section-header";
+import { Text } from "@/components/ui/text";
+import { createStylesHook } from "@/hooks/use-theme";
+import type { PriceAlertRecord } from "@/libs/api/generated";
+import { formatDay, formatInstant } from "@/libs/format/dates";
+import { formatAge } from "@/libs/format/durations";
+import { formatCount } from "@/libs/format/text";
+import { RADII, SPACING } from "@/libs/theme";
+
+interface ClaimStepsProps {
+  alert: PriceAlertRecord;
+  confirmationCode?: string | null;
+  now: Date;
+}
+
+export function ClaimSteps({ alert, confirmationCode, now }: ClaimStepsProps) {
+  const styles = useStyles();
+  const footer = [
+    `Price checked ${formatAge(alert.checkedAt, now)}.`,
+    alert.rulesReviewedOn && `Rules reviewed ${formatDay(alert.rulesReviewedOn, "year")}.`,
+    "Waylark never changes your booking.",
+  ];
+
+  return (
+    <>
+      <SectionHeader title="How to claim it" />
+      <View>
+        {alert.note ? (
+          <Banner tone="warning" title="Before you start" message={alert.note} />
+        ) : null}
+        <ListSection>
+          {alert.steps.map((step, index) => (
+            <View key={step} accessible style={styles.step}>
+              <View style={styles.number}>
+                <Text variant="detail" weight="bold" color="action" maxFontSizeMultiplier={1.3}>
+                  {index + 1}
+                </Text>
+              </View>
+              <Text style={styles.stepText}>{step}</Text>
+            </View>
+          ))}
+        </ListSection>
+      </View>
+      <ListSection footer={footer.filter(Boolean).join(" ")}>
+        {confirmationCode ? (
+          <DetailRow label="Confirmation" value={confirmationCode} isCopyable />
+        ) : null}
+        <DetailRow
+          label="Claim by"
+          value={`${formatInstant(alert.expiresAt, alert.timezone)} local time`}
+        />
+        {alert.creditValidityMonths ? (
+          <DetailRow
+            label="Credit lasts"
+            value={`Up to ${formatCount(alert.creditValidityMonths, "month")}`}
+          />
+        ) : null}
+      </ListSection>
+    </>
+  );
+}
+
+const useStyles = createStylesHook(({ tints }) => ({
+  step: {
+    flexDirection: "row",
+    gap: SPACING.md,
+    paddingHorizontal: ROW_PADDING,
+    paddingVertical: 10,
+  },
+  number: {
+    width: 26,
+    height: 26,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.pill,
+    backgroundColor: tints.action,
+  },
+  stepText: { flex: 1, paddingTop: 2 },
+}));
