@@ -23,6 +23,7 @@ function printAddresses({ apiUrl, smtpPort }: StackAddresses, expoPort: string):
   Logins           pro@waylark.example, free@waylark.example, empty@waylark.example
   Password         waylark-dev
   Send an email    npm run dev:forward -- FILE (samples are in server/dev/sample_emails)
+  Outbound mail    ${apiUrl}/dev/mail (codes and invites)
 `);
 }
 

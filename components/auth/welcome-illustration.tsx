@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from "react";
-import { Image, View, type ViewStyle } from "react-native";
+import { Image, useWindowDimensions, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GateChip } from "@/components/ui/gate-chip";
@@ -10,6 +10,9 @@ import { Text } from "@/components/ui/text";
 import { createStylesHook } from "@/hooks/use-theme";
 import { formatTime } from "@/libs/format/dates";
 import { RADII, SPACING } from "@/libs/theme";
+
+// On a shorter screen the third row would push the sign-in link out of view.
+const FULL_LAYOUT_HEIGHT = 780;
 
 interface ExampleRowProps {
   type: ComponentProps<typeof PlanTypeIcon>["type"];
@@ -39,9 +42,10 @@ function ExampleRow({ type, title, detail, trailing, style }: ExampleRowProps) {
 
 export function WelcomeIllustration() {
   const styles = useStyles();
-  const topPadding = { paddingTop: useSafeAreaInsets().top + SPACING.xl };
+  const isCompact = useWindowDimensions().height < FULL_LAYOUT_HEIGHT;
+  const topPadding = { paddingTop: useSafeAreaInsets().top + SPACING.md };
   return (
-    <GradientCard style={[styles.hero, topPadding]}>
+    <GradientCard style={[styles.hero, topPadding, isCompact && styles.compactHero]}>
       <View style={styles.brand}>
         <Image aria-hidden source={require("@/assets/images/mark.png")} style={styles.mark} />
         <Text variant="title" color="onAccent">
@@ -51,7 +55,7 @@ export function WelcomeIllustration() {
       <View
         accessible
         role="img"
-        aria-label="An example trip with a flight, a hotel that got cheaper and a dinner"
+        aria-label="An example trip with a flight and a hotel that got cheaper"
         style={styles.rows}
       >
         <ExampleRow
@@ -63,17 +67,19 @@ export function WelcomeIllustration() {
         />
         <ExampleRow
           type="hotel"
-          title="Casa do Miradouro"
+          title="Hotel Mirante"
           detail="Price dropped"
           trailing={<Tag label="€48 back" tone="success" />}
           style={styles.rightRow}
         />
-        <ExampleRow
-          type="restaurant"
-          title="Dinner in Alfama"
-          detail={`Friday · ${formatTime("20:00")}`}
-          style={styles.centerRow}
-        />
+        {!isCompact && (
+          <ExampleRow
+            type="restaurant"
+            title="Dinner in Alfama"
+            detail={`Friday · ${formatTime("20:00")}`}
+            style={styles.centerRow}
+          />
+        )}
       </View>
     </GradientCard>
   );
@@ -90,6 +96,7 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     borderBottomLeftRadius: 36,
     borderBottomRightRadius: 36,
   },
+  compactHero: { gap: SPACING.md, paddingBottom: SPACING.xl },
   brand: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACING.sm },
   mark: { width: 40, height: 40 },
   rows: { gap: 10 },

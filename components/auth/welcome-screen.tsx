@@ -50,6 +50,6 @@ export function WelcomeScreen() {
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { backgroundColor: colors.page },
   content: { flexGrow: 1 },
-  body: { gap: 10, paddingHorizontal: SPACING.xl, paddingTop: 28 },
-  message: { marginBottom: SPACING.lg },
+  body: { gap: 10, paddingHorizontal: SPACING.xl, paddingTop: SPACING.xl },
+  message: { marginBottom: SPACING.sm },
 }));

@@ -4,8 +4,10 @@ import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { TabScreen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
 import { useAccount } from "@/hooks/use-account";
 import { useAppearance } from "@/hooks/use-appearance";
+import { useAssistantTokens } from "@/hooks/use-assistant-tokens";
 import { useCopyToClipboard } from "@/hooks/use-copy-to-clipboard";
 import { useServices } from "@/hooks/use-services";
 import { useSession } from "@/hooks/use-session";
@@ -16,14 +18,25 @@ import { formatCount } from "@/libs/format/text";
 import { APPEARANCE_OPTIONS } from "./appearance-screen";
 import { ProfileCard } from "./profile-card";
 
+function describeSubscription({ tier, subscriptionProductId }: Account): string {
+  if (tier === "free") return "Free";
+  if (subscriptionProductId?.endsWith("yearly")) return "Yearly";
+  return subscriptionProductId?.endsWith("monthly") ? "Monthly" : "Pro";
+}
+
 function ConnectionsSection({ account }: { account: Account }) {
   const copyToClipboard = useCopyToClipboard();
+  const { data: assistantTokens } = useAssistantTokens();
   return (
     <ListSection>
       <ListRow
         icon="mailForward"
         title="Forwarding address"
-        subtitle={account.forwardingAddress}
+        subtitle={
+          <Text variant="detail" color="secondary" numberOfLines={1} ellipsizeMode="middle">
+            {account.forwardingAddress}
+          </Text>
+        }
         accessibilityLabel={`Copy forwarding address, ${account.forwardingAddress}`}
         trailing={<Icon name="copy" color="action" />}
         onPress={() => copyToClipboard(account.forwardingAddress, "Address copied")}
@@ -53,6 +66,7 @@ function ConnectionsSection({ account }: { account: Account }) {
         icon="sparkles"
         iconColor="purple"
         title="AI connections"
+        value={assistantTokens && String(assistantTokens.length || "None")}
         onPress={() => router.push("/settings/assistants")}
       />
     </ListSection>
@@ -79,7 +93,7 @@ function PreferencesSection({ account }: { account: Account }) {
       <ListRow
         icon="badge"
         title="Subscription"
-        value={account.tier === "pro" ? "Pro" : "Free"}
+        value={describeSubscription(account)}
         onPress={() => router.push("/settings/subscription")}
       />
     </ListSection>

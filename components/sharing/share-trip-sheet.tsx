@@ -65,7 +65,11 @@ function TripSharing({ trip, userId }: { trip: TripRecord; userId: string }) {
             key={member.userId}
             leading={<Avatar name={member.displayName} />}
             title={member.userId === userId ? `${member.displayName} (you)` : member.displayName}
-            subtitle={member.email}
+            subtitle={
+              <Text variant="detail" color="secondary" numberOfLines={1} ellipsizeMode="middle">
+                {member.email}
+              </Text>
+            }
             trailing={renderMemberAccessory(member)}
           />
         ))}

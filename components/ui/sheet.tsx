@@ -77,7 +77,8 @@ function SheetHeader({ title, close, action }: SheetHeaderProps) {
         {title}
       </Text>
       <View style={styles.trailing}>
-        {action && <HeaderButton {...action} weight="semibold" />}
+        {/* The empty view balances the close button, which centers the title. */}
+        {action ? <HeaderButton {...action} weight="semibold" /> : <View style={styles.button} />}
       </View>
     </View>
   );

@@ -1,14 +1,10 @@
 from email.message import EmailMessage
 
-import structlog
-
 from dev.fakes.store import FakeStore
-
-logger = structlog.get_logger()
 
 
 class FakeMailSender:
-    """Records and logs messages instead of delivering them."""
+    """Records messages instead of delivering them."""
 
     def __init__(self, store: FakeStore) -> None:
         self._store = store
@@ -20,7 +16,6 @@ class FakeMailSender:
             "body": message.get_content(),
         }
         self._store.append_item("mail", record)
-        logger.warning("email_recorded_not_sent", **record)
 
     def list_messages(self, recipient: str | None = None) -> list[dict[str, str]]:
         messages = self._store.list_items("mail")

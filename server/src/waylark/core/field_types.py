@@ -39,6 +39,13 @@ def normalize_code(value: Any) -> Any:
     return "".join(value.split()).upper() if isinstance(value, str) else value
 
 
+def normalize_email(value: str) -> str:
+    # In a To header, an RFC 2047 encoded word would be decoded into another address.
+    if "=?" in value:
+        raise ValueError('must not contain "=?"')
+    return value.lower()
+
+
 def validate_year(value: dt.date) -> dt.date:
     if not MIN_YEAR <= value.year <= MAX_YEAR:
         raise ValueError(f"year must be between {MIN_YEAR} and {MAX_YEAR}")
@@ -66,7 +73,7 @@ def validate_currency(value: str) -> str:
 Name = Annotated[str, constrain_text(80, min_length=1)]
 ShortText = Annotated[str, constrain_text(200)]
 LongText = Annotated[str, constrain_text(5000)]
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+EmailAddress = Annotated[EmailStr, AfterValidator(normalize_email)]
 
 LocalDate = Annotated[dt.date, AfterValidator(validate_year)]
 LocalTime = Annotated[

@@ -5,6 +5,7 @@ from sqlalchemy import text
 from sqlmodel import SQLModel
 
 from tests.support.accounts import PASSWORD, create_invite, get_error_code, list_notice_titles
+from waylark.features.assistants.tokens import create_token
 from waylark.features.attachments.storage import get_content_path
 from waylark.models.users import Tier
 
@@ -48,18 +49,22 @@ def test_deletion_requires_the_password(sign_up, fields):
     assert traveler.send_pull().status_code == 200
 
 
-def test_deletion_leaves_no_row_that_holds_the_users_data(pro_traveler, engine, run_scans):
+def test_deletion_leaves_no_row_that_holds_the_users_data(pro_traveler, runtime, run_scans):
     trip_id = pro_traveler.create_trip()
     plan_id = pro_traveler.create_flight(trip_id, **PRICED_BOOKING)
     pro_traveler.upload_attachment(plan_id)
     pro_traveler.register_device()
     run_scans()
+    with runtime.begin_transaction() as transaction:
+        create_token(transaction, pro_traveler.id, "Laptop", can_read_trips=True)
+    pasted_email = {"text": "Confirmation 88213 for Casa do Miradouro"}
+    assert pro_traveler.send_request("POST", "/imports", json=pasted_email).is_success
     create_invite(pro_traveler, trip_id, "mia@example.com")
 
     assert delete_account(pro_traveler).status_code == 204
 
-    for value in (pro_traveler.id, pro_traveler.email, trip_id, plan_id):
-        assert list_tables_containing(engine, value) == []
+    for value in (pro_traveler.id, pro_traveler.email, trip_id, plan_id, "Miradouro"):
+        assert list_tables_containing(runtime.engine, value) == []
 
 
 def test_deletion_removes_the_files_of_owned_trips(

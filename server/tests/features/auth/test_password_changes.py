@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.accounts import EMAIL, PASSWORD, get_error_code
 from tests.support.traveler import Traveler
+from waylark.features.assistants.tokens import authenticate_token, create_token
 
 NEW_PASSWORD = "a brand new password"
 
@@ -78,6 +79,18 @@ def test_reset_of_an_unverified_account_verifies_it_and_replaces_its_calendar_ur
 
     assert account["isEmailVerified"] is True
     assert account["calendarUrl"] != registrant.account["calendarUrl"]
+
+
+def test_reset_of_an_unverified_account_revokes_its_assistant_tokens(
+    client, runtime, sign_up, request_reset_code
+):
+    registrant = sign_up()
+    with runtime.begin_transaction() as transaction:
+        _, secret = create_token(transaction, registrant.id, "Laptop", can_read_trips=True)
+
+    send_reset(client, request_reset_code())
+
+    assert authenticate_token(runtime, secret) is None
 
 
 def test_reset_of_a_verified_account_keeps_its_calendar_url(

@@ -47,6 +47,22 @@ def test_invite_sends_an_email_a_notice_and_a_push(
     assert [push["title"] for push in integrations.push_sender.list_pushes(push_id)] == expected
 
 
+@pytest.mark.parametrize("is_verified", [True, False])
+def test_email_names_the_inviters_address_only_when_it_is_verified(
+    create_traveler, list_sent_emails, is_verified
+):
+    owner = create_traveler(is_verified=is_verified)
+
+    create_invite(owner, owner.create_trip(), RECIPIENT_EMAIL)
+
+    assert (owner.email in list_sent_emails(RECIPIENT_EMAIL)[0]["body"]) is is_verified
+
+
+@pytest.mark.parametrize("email", ["mia", "a@example.com, b@example.com", "=?utf-8?q?b?=@a.com"])
+def test_malformed_address_is_refused(traveler, trip_id, email):
+    assert send_invite(traveler, trip_id, email).json()["fields"][0]["path"] == "email"
+
+
 def test_accepting_shares_the_trip_and_closes_the_invite(traveler, trip_id, recipient, invite_id):
     plan_id = traveler.create_plan(trip_id)
 

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlmodel import select
 
 from waylark.features.accounts.service import build_account, get_user
+from waylark.features.assistants.tokens import list_tokens
 from waylark.features.common.runtime import Transaction
 from waylark.features.sync.pull import SNAPSHOT, pull_changes
 from waylark.features.sync.schemas import PullRequest
@@ -34,6 +35,15 @@ def build_export(transaction: Transaction, user_id: UUID) -> dict[str, Any]:
         "sessions": [
             {"createdAt": user_session.created_at, "lastUsedAt": user_session.last_used_at}
             for user_session in user_sessions
+        ],
+        "assistantConnections": [
+            {
+                "label": token.label,
+                "scopes": token.scopes,
+                "createdAt": token.created_at,
+                "lastUsedAt": token.last_used_at,
+            }
+            for token in list_tokens(transaction, user_id)
         ],
         **{collection.value: records[collection.value] for collection in Collection},
     }

@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 
+from authlib.oauth2.claims import ClaimsOption
 from authlib.oidc.core import CodeIDToken
 from joserfc import jwt
 from joserfc.errors import InvalidKeyIdError, JoseError
@@ -23,7 +24,7 @@ def verify_id_token(
     provider: IdentityProvider, id_token: str, nonce: str, now: datetime
 ) -> ProviderIdentity:
     """Check the signature, issuer, audience, expiry and nonce."""
-    options = {
+    options: dict[str, ClaimsOption] = {
         "iss": {"essential": True, "values": provider.issuers},
         "aud": {"essential": True, "values": provider.client_ids},
     }

@@ -21,6 +21,7 @@ from waylark.features.auth.sessions import revoke_user_sessions
 from waylark.features.auth.verification import mark_email_verified
 from waylark.features.common.runtime import Runtime, Transaction
 from waylark.features.outbound_mail.service import EmailContent, queue_email
+from waylark.models.assistants import AssistantToken
 from waylark.models.credentials import CodePurpose, EmailCode
 from waylark.models.users import User, UserSession
 
@@ -63,6 +64,7 @@ def reset_password(
 def claim_unverified_account(transaction: Transaction, user: User) -> None:
     """Someone else may have registered the address, so the tokens that they could hold end."""
     user.calendar_token = generate_calendar_token()
+    transaction.session.exec(delete(AssistantToken).where(col(AssistantToken.user_id) == user.id))
     mark_email_verified(transaction, user)
 
 

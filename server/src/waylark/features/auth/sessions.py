@@ -2,7 +2,8 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlmodel import col, delete
+from sqlalchemy import bindparam
+from sqlmodel import col, delete, select, update
 
 from waylark.core.errors import AuthenticationError
 from waylark.core.settings import Settings
@@ -13,6 +14,8 @@ ALGORITHM = "HS256"
 # Measured from the last use, so that a session outlasts any offline trip.
 SESSION_IDLE_TIMEOUT = timedelta(days=365)
 LAST_USE_RESOLUTION = timedelta(days=1)
+
+SESSION_QUERY = select(UserSession).where(UserSession.id == bindparam("session_id"))
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
@@ -35,16 +38,22 @@ def authenticate_session(runtime: Runtime, token: str) -> UserSession:
     except jwt.InvalidTokenError as error:
         raise AuthenticationError("session token is invalid") from error
 
-    with runtime.begin_transaction() as transaction:
-        user_session = transaction.session.get(UserSession, UUID(claims["sid"]))
-        if user_session is None:
+    # Every request runs this, so it uses a plain row and no transaction.
+    session_id = UUID(claims["sid"])
+    now = runtime.clock.get_current_time()
+    with runtime.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        row = connection.execute(SESSION_QUERY, {"session_id": session_id}).first()
+        if row is None:
             raise AuthenticationError("session was revoked")
-        idle_duration = transaction.now - user_session.last_used_at
-        if idle_duration > SESSION_IDLE_TIMEOUT:
+        if now - row.last_used_at > SESSION_IDLE_TIMEOUT:
             raise AuthenticationError("session has expired")
-        if idle_duration > LAST_USE_RESOLUTION:
-            user_session.last_used_at = transaction.now
-        return user_session
+        if now - row.last_used_at > LAST_USE_RESOLUTION:
+            connection.execute(
+                update(UserSession)
+                .where(col(UserSession.id) == session_id)
+                .values(last_used_at=now)
+            )
+    return UserSession(**row._asdict())
 
 
 def revoke_session(transaction: Transaction, session_id: UUID) -> None:

@@ -91,11 +91,12 @@ def close_invite(
 
 
 def build_invite_email(inviter: User, trip: Trip, recipient: str) -> EmailContent:
+    # Anyone can sign up with any address, so an unverified one is not presented as the sender.
+    sender = inviter.display_name + (f" ({inviter.email})" if inviter.email_verified_at else "")
     return EmailContent(
         subject=f"{inviter.display_name} invited you to {trip.name}",
         body=(
-            f"{inviter.display_name} ({inviter.email}) invited you to the trip “{trip.name}” "
-            "on Waylark.\n\n"
+            f"{sender} invited you to the trip “{trip.name}” on Waylark.\n\n"
             f"To join, open the Waylark app and sign in or create an account with {recipient}. "
             "Once your email is verified, the invite is at the top of Trips.\n\n"
             "If you don’t know the sender, you can ignore this email.\n"

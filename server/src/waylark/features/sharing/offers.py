@@ -1,5 +1,7 @@
 """Keeps what recipients see of their invites in step with the invites and their trips."""
 
+from typing import Any
+
 from sqlmodel import col, select
 
 from waylark.features.common.runtime import Transaction
@@ -47,7 +49,7 @@ def refresh_offer(transaction: Transaction, invite: Invite, trip: Trip) -> None:
             withdraw_offer(transaction, offer)
         return
 
-    trip_fields = {
+    trip_fields: dict[str, Any] = {
         "trip_name": trip.name,
         "start_date": trip.start_date,
         "end_date": trip.end_date,
