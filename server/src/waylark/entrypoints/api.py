@@ -1,3 +1,4 @@
+import gc
 from importlib.metadata import version
 
 import socketio
@@ -69,4 +70,7 @@ def create_app(runtime: Runtime) -> FastAPI:
 
 
 def create_production_app() -> FastAPI:
-    return create_app(create_production_runtime())
+    app = create_app(create_production_runtime())
+    # A large pull triggers full garbage collections, which need not scan what start-up loaded.
+    gc.freeze()
+    return app

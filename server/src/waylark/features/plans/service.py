@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select, update
 
 from waylark.core.errors import ConflictError, PermissionDeniedError
@@ -38,6 +39,11 @@ FIELD_GROUPS = {
 # Changing one of these can exceed a trip's limits or change which leg holds the price.
 STRUCTURAL_FIELDS = frozenset(
     {"trip_id", "status", "booking_id", "deleted_at", "price_paid", *FIELD_GROUPS["schedule"]}
+)
+
+TRIP_ID_QUERY = select(Plan.trip_id).where(Plan.id == bindparam("plan_id"))
+PLAN_QUERY = (
+    select(Plan).where(Plan.id == bindparam("plan_id")).execution_options(populate_existing=True)
 )
 
 
@@ -101,11 +107,11 @@ def lock_plan(
 ) -> tuple[Plan, dict[UUID, Trip]]:
     """Lock the plan's trip and the trip that it moves to, then read the plan, deleted or not."""
     session = transaction.session
-    trip_id = session.exec(select(Plan.trip_id).where(Plan.id == plan_id)).one_or_none()
+    trip_id = session.exec(TRIP_ID_QUERY, params={"plan_id": plan_id}).one_or_none()
     if trip_id is None:
         raise create_plan_not_found_error(plan_id)
     trips = lock_trips(transaction, [trip_id, target_trip_id or trip_id], user_id)
-    plan = session.get_one(Plan, plan_id, populate_existing=True)
+    plan = session.exec(PLAN_QUERY, params={"plan_id": plan_id}).one()
     if plan.trip_id != trip_id:
         # Another transaction moved the plan while this one waited for the lock.
         return lock_plan(transaction, plan_id, user_id, target_trip_id)

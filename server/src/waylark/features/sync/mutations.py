@@ -17,6 +17,10 @@ from waylark.models.sync import AppliedMutation
 from waylark.models.trips import Source
 from waylark.models.users import UserSession
 
+INSERT_MUTATION_ID = (
+    insert(AppliedMutation).on_conflict_do_nothing().returning(col(AppliedMutation.id))
+)
+
 
 def apply_mutation(
     transaction: Transaction, user_session: UserSession, mutation: schemas.Mutation
@@ -33,13 +37,8 @@ def apply_mutation(
 
 def record_mutation_id(transaction: Transaction, user_id: UUID, mutation_id: UUID) -> bool:
     """Return False for a replay. A concurrent replay waits here for the first attempt."""
-    inserted_id = transaction.session.scalar(
-        insert(AppliedMutation)
-        .values(user_id=user_id, id=mutation_id, applied_at=transaction.now)
-        .on_conflict_do_nothing()
-        .returning(col(AppliedMutation.id))
-    )
-    return inserted_id is not None
+    row = {"user_id": user_id, "id": mutation_id, "applied_at": transaction.now}
+    return transaction.session.connection().scalar(INSERT_MUTATION_ID, row) is not None
 
 
 def apply_change(transaction: Transaction, edit: Edit, change: schemas.Change) -> None:

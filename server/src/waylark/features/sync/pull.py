@@ -5,26 +5,20 @@ from dataclasses import dataclass, field
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_
-from sqlmodel import col, select
+from sqlalchemy import Connection
+from sqlmodel import select
 
 from waylark.core.errors import AuthenticationError
 from waylark.features.accounts.service import build_account, get_user
 from waylark.features.common.runtime import Transaction
-from waylark.features.plans.schemas import PlanRecord
+from waylark.features.sync import pull_queries
 from waylark.features.sync.schemas import PullRequest, PullResponse, RemovedRecord
 from waylark.features.sync.user_collections import USER_COLLECTION_TABLES
-from waylark.features.trips.access import select_visible_trips
 from waylark.features.trips.records import build_trip_records
-from waylark.models.attachments import Attachment
-from waylark.models.plans import Plan
-from waylark.models.sync import Collection, Tombstone, UserVersion
+from waylark.models.sync import Collection
 
 # The version that stands for "send everything".
 SNAPSHOT = 0
-
-PLAN_COLUMN_NAMES = [*PlanRecord.model_fields, "deleted_at"]
-PLAN_QUERY = select(*(getattr(Plan, name) for name in PLAN_COLUMN_NAMES))
 
 
 @dataclass
@@ -38,10 +32,12 @@ class ChangeSet:
 
 def pull_changes(transaction: Transaction, user_id: UUID, request: PullRequest) -> PullResponse:
     # All queries see one snapshot, so that a plan that moves is never in both trips or in none.
-    transaction.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    connection = transaction.session.connection(
+        execution_options={"isolation_level": "REPEATABLE READ"}
+    )
     changes = ChangeSet()
 
-    visible_trips = transaction.session.exec(select_visible_trips(user_id)).all()
+    visible_trips = connection.execute(pull_queries.VISIBLE_TRIPS, {"user_id": user_id}).all()
     known_versions = request.trip_versions
     changed_trips = [trip for trip in visible_trips if trip.version != known_versions.get(trip.id)]
     base_versions = {
@@ -49,12 +45,12 @@ def pull_changes(transaction: Transaction, user_id: UUID, request: PullRequest) 
         for trip in changed_trips
     }
     if changed_trips:
-        changes.upserts[Collection.TRIPS] = build_trip_records(transaction, changed_trips)
-        collect_plans(transaction, base_versions, changes)
+        changes.upserts[Collection.TRIPS] = build_trip_records(connection, changed_trips)
+        collect_plans(connection, base_versions, changes)
         collect_attachments(transaction, user_id, base_versions, changes)
-        collect_tombstones(transaction, base_versions, changes)
+        collect_tombstones(connection, base_versions, changes)
 
-    user_version = transaction.session.get(UserVersion, user_id)
+    user_version = connection.execute(pull_queries.USER_VERSION, {"user_id": user_id}).first()
     if user_version is None:
         raise AuthenticationError(f"user {user_id} no longer exists")
     user_base_version = choose_base_version(
@@ -83,24 +79,18 @@ def choose_base_version(known_version: int | None, version: int, purged_version:
     return known_version
 
 
-def match_changed_rows(
-    table: type[Plan | Attachment | Tombstone], base_versions: dict[UUID, int]
-) -> ColumnElement[bool]:
-    return or_(
-        *(
-            and_(col(table.trip_id) == trip_id, col(table.version) > base_version)
-            for trip_id, base_version in base_versions.items()
-        )
-    )
+def bind_versions(base_versions: dict[UUID, int]) -> dict[str, Any]:
+    return {"trip_ids": list(base_versions), "versions": list(base_versions.values())}
 
 
 def collect_plans(
-    transaction: Transaction, base_versions: dict[UUID, int], changes: ChangeSet
+    connection: Connection, base_versions: dict[UUID, int], changes: ChangeSet
 ) -> None:
     # Plain rows, because building ORM objects is most of the cost of a large trip.
-    query = PLAN_QUERY.where(match_changed_rows(Plan, base_versions))
-    for row in transaction.session.connection().execute(query).all():
-        plan = dict(zip(PLAN_COLUMN_NAMES, row, strict=True))
+    result = connection.execute(pull_queries.CHANGED_PLANS, bind_versions(base_versions))
+    column_names = list(result.keys())
+    for row in result.all():
+        plan = dict(zip(column_names, row, strict=True))
         if plan["deleted_at"] is None:
             changes.upserts[Collection.PLANS].append(plan)
         elif base_versions[plan["trip_id"]] != SNAPSHOT:
@@ -110,12 +100,10 @@ def collect_plans(
 def collect_attachments(
     transaction: Transaction, user_id: UUID, base_versions: dict[UUID, int], changes: ChangeSet
 ) -> None:
-    query = (
-        select(Attachment, Plan.deleted_at)
-        .join(Plan, col(Plan.id) == Attachment.plan_id)
-        .where(match_changed_rows(Attachment, base_versions))
+    rows = transaction.session.exec(
+        pull_queries.CHANGED_ATTACHMENTS, params=bind_versions(base_versions)
     )
-    for attachment, plan_deleted_at in transaction.session.exec(query):
+    for attachment, plan_deleted_at in rows:
         if plan_deleted_at is None and attachment.is_visible_to(user_id):
             changes.upserts[Collection.ATTACHMENTS].append(attachment)
         elif base_versions[attachment.trip_id] != SNAPSHOT:
@@ -123,10 +111,10 @@ def collect_attachments(
 
 
 def collect_tombstones(
-    transaction: Transaction, base_versions: dict[UUID, int], changes: ChangeSet
+    connection: Connection, base_versions: dict[UUID, int], changes: ChangeSet
 ) -> None:
-    query = select(Tombstone).where(match_changed_rows(Tombstone, base_versions))
-    for tombstone in transaction.session.exec(query):
+    tombstones = connection.execute(pull_queries.CHANGED_TOMBSTONES, bind_versions(base_versions))
+    for tombstone in tombstones:
         if base_versions[tombstone.trip_id] != SNAPSHOT:
             changes.add_removal(tombstone.collection, tombstone.record_id)
 

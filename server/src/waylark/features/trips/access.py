@@ -3,6 +3,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
+from sqlalchemy import BindParameter, bindparam
 from sqlmodel import col, select, update
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -10,8 +11,19 @@ from waylark.core.errors import NotFoundError, PermissionDeniedError
 from waylark.features.common.runtime import Transaction
 from waylark.models.trips import Trip, TripMember
 
+# Every edit runs these, so they are built once.
+MEMBER_IDS_QUERY = select(TripMember.user_id).where(TripMember.trip_id == bindparam("trip_id"))
+# A plain UPDATE, because SELECT FOR UPDATE deadlocks with inserts that refer to the trip.
+INCREMENT_VERSION = (
+    update(Trip)
+    .where(col(Trip.id) == bindparam("trip_id"))
+    .values(version=Trip.version + 1)
+    .returning(Trip)
+    .execution_options(populate_existing=True, synchronize_session=False)
+)
 
-def select_visible_trips(user_id: UUID) -> SelectOfScalar[Trip]:
+
+def select_visible_trips(user_id: UUID | BindParameter[UUID]) -> SelectOfScalar[Trip]:
     return (
         select(Trip)
         .join(TripMember)
@@ -28,8 +40,7 @@ def get_visible_trip(transaction: Transaction, trip_id: UUID, user_id: UUID) -> 
 
 
 def list_member_ids(transaction: Transaction, trip_id: UUID) -> list[UUID]:
-    query = select(TripMember.user_id).where(TripMember.trip_id == trip_id)
-    return list(transaction.session.exec(query))
+    return list(transaction.session.exec(MEMBER_IDS_QUERY, params={"trip_id": trip_id}))
 
 
 def lock_trip(
@@ -43,14 +54,7 @@ def lock_trip(
     if trip_id in transaction.locked_trip_ids:
         trip = transaction.session.get(Trip, trip_id)
     else:
-        # A plain UPDATE, because SELECT FOR UPDATE deadlocks with inserts that refer to the trip.
-        trip = transaction.session.scalar(
-            update(Trip)
-            .where(col(Trip.id) == trip_id)
-            .values(version=Trip.version + 1)
-            .returning(Trip)
-            .execution_options(populate_existing=True)
-        )
+        trip = transaction.session.scalar(INCREMENT_VERSION, {"trip_id": trip_id})
         transaction.locked_trip_ids.add(trip_id)
     member_ids = list_member_ids(transaction, trip_id)
     if trip is None or user_id not in member_ids or (trip.deleted_at and not include_deleted):

@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+from sqlalchemy import bindparam
 from sqlmodel import col, func, select
 
 from waylark.core.errors import InvalidInputError
@@ -11,14 +12,15 @@ MAX_PLAN_COUNT = 2000
 MAX_MEMBER_COUNT = 50
 MAX_TRIP_DURATION = timedelta(days=731)
 
+PLAN_EXTENT_QUERY = select(
+    func.count(), func.min(Plan.date), func.max(func.greatest(Plan.date, Plan.end_date))
+).where(Plan.trip_id == bindparam("trip_id"), col(Plan.deleted_at).is_(None))
+
 
 def check_trip_limits(transaction: Transaction, trip: Trip) -> None:
     """Raise when the trip, with this transaction's changes, has too many plans or days."""
-    last_plan_date = func.max(func.greatest(Plan.date, Plan.end_date))
     plan_count, first_date, last_date = transaction.session.exec(
-        select(func.count(), func.min(Plan.date), last_plan_date).where(
-            Plan.trip_id == trip.id, col(Plan.deleted_at).is_(None)
-        )
+        PLAN_EXTENT_QUERY, params={"trip_id": trip.id}
     ).one()
     if plan_count > MAX_PLAN_COUNT:
         raise InvalidInputError(

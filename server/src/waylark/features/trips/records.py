@@ -1,39 +1,44 @@
 from collections import defaultdict
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy import ARRAY, Connection, Row, Uuid, any_, bindparam
 from sqlmodel import col, select
 
-from waylark.features.common.runtime import Transaction
-from waylark.features.trips.schemas import PendingInviteSummary, TripMemberSummary, TripRecord
+from waylark.features.trips.schemas import TripRecord
 from waylark.models.invites import Invite, InviteStatus
-from waylark.models.trips import Trip, TripMember
+from waylark.models.trips import TripMember
 from waylark.models.users import User
 
+ANY_TRIP_ID = any_(bindparam("trip_ids", type_=ARRAY(Uuid)))
+MEMBERS_QUERY = (
+    select(TripMember.trip_id, TripMember.user_id, User.display_name, User.email)
+    .join(User)
+    .where(col(TripMember.trip_id) == ANY_TRIP_ID)
+    .order_by(col(TripMember.joined_at))
+)
+PENDING_INVITES_QUERY = (
+    select(Invite.trip_id, Invite.id, Invite.email)
+    .where(col(Invite.trip_id) == ANY_TRIP_ID, Invite.status == InviteStatus.PENDING)
+    .order_by(col(Invite.created_at))
+)
 
-def build_trip_records(transaction: Transaction, trips: Sequence[Trip]) -> list[TripRecord]:
-    trip_ids = [trip.id for trip in trips]
 
-    members: dict[UUID, list[TripMemberSummary]] = defaultdict(list)
-    for trip_id, user_id, display_name, email in transaction.session.exec(
-        select(TripMember.trip_id, User.id, User.display_name, User.email)
-        .join(User)
-        .where(col(TripMember.trip_id).in_(trip_ids))
-        .order_by(col(TripMember.joined_at))
-    ):
-        members[trip_id].append(
-            TripMemberSummary(user_id=user_id, display_name=display_name, email=email)
-        )
-
-    invites: dict[UUID, list[PendingInviteSummary]] = defaultdict(list)
-    for invite in transaction.session.exec(
-        select(Invite)
-        .where(col(Invite.trip_id).in_(trip_ids), Invite.status == InviteStatus.PENDING)
-        .order_by(col(Invite.created_at))
-    ):
-        invites[invite.trip_id].append(PendingInviteSummary.model_validate(invite))
-
+def build_trip_records(
+    connection: Connection, trips: Sequence[Row[*tuple[Any, ...]]]
+) -> list[TripRecord]:
+    parameters = {"trip_ids": [trip.id for trip in trips]}
+    members = group_by_trip(connection.execute(MEMBERS_QUERY, parameters).all())
+    invites = group_by_trip(connection.execute(PENDING_INVITES_QUERY, parameters).all())
     return [
-        TripRecord(**trip.model_dump(), members=members[trip.id], pending_invites=invites[trip.id])
+        TripRecord(**trip._asdict(), members=members[trip.id], pending_invites=invites[trip.id])
         for trip in trips
     ]
+
+
+def group_by_trip(rows: Sequence[Row[*tuple[Any, ...]]]) -> dict[UUID, list[Any]]:
+    rows_by_trip_id = defaultdict(list)
+    for row in rows:
+        rows_by_trip_id[row.trip_id].append(row)
+    return rows_by_trip_id
