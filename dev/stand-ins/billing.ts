@@ -1,8 +1,19 @@
+import { getErrorStatus } from "@/libs/api/errors";
 import { client } from "@/libs/api/generated/client.gen";
 import type { Billing } from "@/libs/services/billing";
 
 const REFUSED_STATUS = 402;
 const CANCELLED_STATUS = 409;
+
+async function callStore<Body extends object>(action: string, body?: object): Promise<Body> {
+  const response = await client.post({
+    url: `/dev/billing/${action}`,
+    security: [{ scheme: "bearer", type: "http" }],
+    body,
+    throwOnError: true,
+  });
+  return response.data as Body;
+}
 
 /** A store whose answers come from the dev server's control routes. */
 export const fakeBilling: Billing = {
@@ -12,23 +23,15 @@ export const fakeBilling: Billing = {
   ],
 
   async purchase(productId) {
-    const response = await client.instance.post<{ receipt: string }>(
-      "/dev/billing/purchase",
-      { productId },
-      {
-        validateStatus: (status) =>
-          status < 300 || [REFUSED_STATUS, CANCELLED_STATUS].includes(status),
-      },
-    );
-    if (response.status === REFUSED_STATUS) return { status: "refused" };
-    if (response.status === CANCELLED_STATUS) return { status: "cancelled" };
-    return { status: "purchased", receipt: response.data.receipt };
+    try {
+      const { receipt } = await callStore<{ receipt: string }>("purchase", { productId });
+      return { status: "purchased", receipt };
+    } catch (error) {
+      if (getErrorStatus(error) === REFUSED_STATUS) return { status: "refused" };
+      if (getErrorStatus(error) === CANCELLED_STATUS) return { status: "cancelled" };
+      throw error;
+    }
   },
 
-  async restore() {
-    const response = await client.instance.post<{ receipt?: string | null }>(
-      "/dev/billing/restore",
-    );
-    return response.data.receipt ?? null;
-  },
+  restore: async () => (await callStore<{ receipt: string | null }>("restore")).receipt,
 };

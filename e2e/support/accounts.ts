@@ -33,3 +33,22 @@ export function createAccount({
 export function getSeededAccount(name: "free" | "pro" | "empty"): Promise<TestAccount> {
   return authenticate("POST /auth/sign-in", { email: `${name}@waylark.example` });
 }
+
+/** Buys a year in the fake store and redeems the receipt. Updates `account` in place. */
+export async function upgradeToPro(account: TestAccount): Promise<TestAccount> {
+  const body = await callApi("POST /dev/billing/purchase", {
+    account,
+    body: { productId: "pro_yearly" },
+  });
+  await callApi("POST /subscription/receipt", { account, body });
+  const response = await callApi<{ account: Account }>("POST /sync/pull", {
+    account,
+    body: { tripVersions: {}, userVersion: 0 },
+  });
+  return Object.assign(account, response.account);
+}
+
+/** Ends the subscription that `upgradeToPro` or the paywall bought. */
+export async function expireSubscription(account: TestAccount): Promise<void> {
+  await callApi("POST /dev/billing/expire", { account });
+}

@@ -3,6 +3,8 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
+MCP_PATH = "/mcp"
+
 
 @asynccontextmanager
 async def serve_mcp(app: FastAPI) -> AsyncIterator[None]:
