@@ -606,7 +606,7 @@ def upgrade() -> None:
         "assistant_records",
         sa.Column("token_id", sa.Uuid(), nullable=False),
         sa.Column("record_id", sa.Uuid(), nullable=False),
-        sa.Column("input_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("written_fields", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(["token_id"], ["assistant_tokens.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("token_id", "record_id"),
     )
@@ -786,6 +786,7 @@ def upgrade() -> None:
         sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("booking_id", sa.Uuid(), nullable=False),
         sa.Column("review_fields", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("start_time", sa.Time(), nullable=True),
         sa.Column("timezone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
