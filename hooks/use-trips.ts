@@ -37,3 +37,11 @@ export function useTrips() {
 export function findTrip(trips: TripWithPlans[], tripId?: string): TripWithPlans | undefined {
   return trips.find(({ trip }) => trip.id === tripId);
 }
+
+export function findPlan(trips: TripWithPlans[], planId: string) {
+  for (const source of trips) {
+    const plan = source.plans.find(({ id }) => id === planId);
+    if (plan) return { plan, source };
+  }
+  return undefined;
+}

@@ -9,12 +9,11 @@ import { IconCircle, PLAN_TYPE_ICONS } from "@/components/ui/icon-circle";
 import { Tag } from "@/components/ui/tag";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { HOLD_DURATION_MS } from "@/hooks/use-plan-drag";
 import { SPACING } from "@/libs/theme";
 import type { PlanRowDescription } from "@/libs/timeline/describe-plan-row";
 
 import { TimeColumn } from "./time-column";
-
-export const HOLD_DURATION_MS = 350;
 
 const ACCESSIBILITY_ACTIONS = [{ name: "moveToDay", label: "Move to day" }];
 // Below this width, in units of the text size, the icon shrinks to leave room for the title.

@@ -7,8 +7,8 @@ import { PlanTypeIcon } from "@/components/ui/icon-circle";
 import { Text } from "@/components/ui/text";
 import { useFlightStatuses } from "@/hooks/use-flight-statuses";
 import type { PlanRecord } from "@/libs/api/generated";
+import { joinFacts } from "@/libs/format/text";
 import { SPACING } from "@/libs/theme";
-import { joinFacts } from "@/libs/timeline/describe-event";
 import { describeNextEvent, findNextEvent } from "@/libs/trips/next-plan";
 
 export function NextPlanCard({ plans, now }: { plans: PlanRecord[]; now: Date }) {

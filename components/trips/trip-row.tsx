@@ -4,8 +4,8 @@ import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Tag } from "@/components/ui/tag";
 import { Text } from "@/components/ui/text";
+import { joinFacts } from "@/libs/format/text";
 import { SPACING } from "@/libs/theme";
-import { joinFacts } from "@/libs/timeline/describe-event";
 import type { TagContent } from "@/libs/timeline/plan-tags";
 import { formatCountdown, formatTripSummary, type TripWithPlans } from "@/libs/trips/trip-summary";
 

@@ -31,3 +31,10 @@ export function normalizeSearchText(text: string): string {
     .replace(/[\s_/-]+/g, " ")
     .trim();
 }
+
+export type Fact = string | false | null | undefined;
+
+/** Joins the `facts` that are present: "TP 218 · Seat 12A". */
+export function joinFacts(facts: Fact[], separator = " · "): string {
+  return facts.filter(Boolean).join(separator);
+}

@@ -1,10 +1,11 @@
 import type { PlanRecord } from "@/libs/api/generated";
 import { formatDay } from "@/libs/format/dates";
 import { formatDuration } from "@/libs/format/durations";
+import { joinFacts } from "@/libs/format/text";
 import { getTimezoneCity } from "@/libs/reference/timezones";
 import { countDaysBetween } from "@/libs/time/days";
 
-import { countNights, joinFacts } from "./describe-event";
+import { countNights } from "./describe-event";
 import type { DayHeaderItem } from "./types";
 
 function formatZoneName(timezone: string): string {

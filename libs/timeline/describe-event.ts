@@ -2,22 +2,16 @@ import type { FlightStatusRecord, PlanRecord } from "@/libs/api/generated";
 import { getArrival, getDeparture } from "@/libs/flights/flight-ends";
 import { formatDay } from "@/libs/format/dates";
 import { formatDuration } from "@/libs/format/durations";
-import { formatCount } from "@/libs/format/text";
+import { type Fact, formatCount, joinFacts } from "@/libs/format/text";
 import { countDaysBetween } from "@/libs/time/days";
 
 import { getDestinationName, isLeg } from "./legs";
 import type { Layover, PlanEvent, PlanPhase } from "./types";
 
-type Fact = string | false | null | undefined;
-
 const PHASE_LABELS: Partial<Record<PlanRecord["type"], Record<PlanPhase, string>>> = {
   hotel: { start: "Check in", end: "Check out" },
   car: { start: "Pick up", end: "Return" },
 };
-
-export function joinFacts(facts: Fact[], separator = " · "): string {
-  return facts.filter(Boolean).join(separator);
-}
 
 /** Returns "Check in", "Return" and the like, for the types whose two rows share a title. */
 export function getPhaseLabel({ plan, phase }: PlanEvent): string | undefined {

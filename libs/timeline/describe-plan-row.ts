@@ -1,9 +1,10 @@
 import type { FlightStatusRecord, PlanRecord } from "@/libs/api/generated";
 import { describeFlight, type FlightDescription } from "@/libs/flights/describe-flight";
 import { formatDay, formatTime } from "@/libs/format/dates";
+import { joinFacts } from "@/libs/format/text";
 import { countDaysBetween } from "@/libs/time/days";
 
-import { getEventDetail, getEventTitle, getPhaseLabel, joinFacts } from "./describe-event";
+import { getEventDetail, getEventTitle, getPhaseLabel } from "./describe-event";
 import { getEndEvent } from "./events";
 import { isLeg } from "./legs";
 import {

@@ -14,6 +14,12 @@ import {
 
 import { formatTripDates, getTripEndDay, isTripPast, listConfirmedPlans } from "./trip-dates";
 
+export const ASSISTANT_TAG: TagContent = {
+  label: "Added by your assistant",
+  tone: "action",
+  icon: "sparkles",
+};
+
 export interface TripWithPlans {
   trip: TripRecord;
   plans: PlanRecord[];
@@ -82,9 +88,7 @@ export function getTripTag(
     getUrgentDeadlineTag(plans, now);
   if (attentionTag) return attentionTag;
   if (listConfirmedPlans(plans).some(({ needsReview }) => needsReview)) return REVIEW_TAG;
-  if (trip.source === "assistant") {
-    return { label: "Added by your assistant", tone: "action", icon: "sparkles" };
-  }
+  if (trip.source === "assistant") return ASSISTANT_TAG;
   if (trip.members.length > 1) {
     const label = formatCount(trip.members.length, "traveler");
     return { label, tone: "secondary", icon: "people" };
