@@ -1,6 +1,5 @@
 import type { DataStore } from "@/db/data-store";
 import type { RecordEdit } from "@/db/editor";
-import { summarizeOutbox } from "@/db/outbox";
 import type { NoticeRecord } from "@/libs/api/generated";
 import { showErrorToast, showToast } from "@/libs/toast";
 
@@ -12,10 +11,9 @@ import { useServices } from "./use-services";
 /** Waits until the server has accepted the move: a refused one returns the plans to this trip. */
 async function deleteEmptiedTrip(dataStore: DataStore, tripId: string): Promise<void> {
   const { database, reader, editor } = dataStore;
-  await dataStore.requestSync();
-  const { pendingCount } = await database.runQuery(summarizeOutbox);
+  if (!(await dataStore.requestSync())) return;
   const plans = await database.runQuery((sql) => reader.listRecords(sql, "plans", { tripId }));
-  if (pendingCount === 0 && plans.length === 0) await editor.deleteRecord("trips", tripId);
+  if (plans.length === 0) await editor.deleteRecord("trips", tripId);
 }
 
 /** Returns null once the suggested trip, or the plans to move, are gone. */

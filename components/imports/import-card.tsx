@@ -9,12 +9,8 @@ import { Tag } from "@/components/ui/tag";
 import { Text } from "@/components/ui/text";
 import type { InboundEmailRecord, PlanRecord } from "@/libs/api/generated";
 import { formatDay } from "@/libs/format/dates";
-import {
-  describeImport,
-  formatImportAge,
-  getImportSource,
-  getImportTitle,
-} from "@/libs/imports/describe-import";
+import { formatAge } from "@/libs/format/durations";
+import { describeImport, getImportSource, getImportTitle } from "@/libs/imports/describe-import";
 import { SPACING } from "@/libs/theme";
 
 const MAX_PLAN_LINE_COUNT = 4;
@@ -34,7 +30,7 @@ export function ImportCard({ email, plans, now }: ImportCardProps) {
       <View style={styles.status}>
         <Tag label={label} tone={tone} icon={icon} />
         <Text variant="detail" color="secondary">
-          {formatImportAge(email, now)}
+          {formatAge(email.receivedAt, now)}
         </Text>
       </View>
       <View style={styles.row}>

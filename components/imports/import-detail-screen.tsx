@@ -18,9 +18,9 @@ import { useServices } from "@/hooks/use-services";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 import { getErrorMessage } from "@/libs/api/errors";
 import { deleteImport, type InboundEmailRecord, type PlanRecord } from "@/libs/api/generated";
+import { formatAge } from "@/libs/format/durations";
 import {
   describeImport,
-  formatImportAge,
   getImportSource,
   getImportTitle,
   listImportedPlans,
@@ -94,7 +94,7 @@ function ImportDetail({ email, plans }: { email: InboundEmailRecord; plans: Plan
           {getImportTitle(email)}
         </Text>
         <Text variant="callout" color="secondary">
-          {getImportSource(email)} · {formatImportAge(email, now)}
+          {getImportSource(email)} · {formatAge(email.receivedAt, now)}
         </Text>
       </View>
       <Card role="status" style={styles.status}>

@@ -1,5 +1,4 @@
 import type { InboundEmailRecord, PlanRecord } from "@/libs/api/generated";
-import { formatRelativeTime } from "@/libs/format/durations";
 import { formatCount } from "@/libs/format/text";
 import type { Tone } from "@/libs/theme";
 import type { IconName } from "@/libs/theme/icons";
@@ -103,10 +102,4 @@ export function describeImport(email: InboundEmailRecord, plans: PlanRecord[]): 
     };
   }
   return OUTCOME_DESCRIPTIONS[email.outcome];
-}
-
-export function formatImportAge(email: InboundEmailRecord, now: Date): string {
-  // The server's clock can be ahead of the phone's.
-  const receivedAt = new Date(Math.min(Date.parse(email.receivedAt), now.getTime()));
-  return formatRelativeTime(receivedAt, now);
 }

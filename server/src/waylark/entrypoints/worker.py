@@ -1,11 +1,12 @@
 from celery import Celery
-from celery.signals import setup_logging
+from celery.signals import setup_logging, worker_init
 from sqlalchemy.exc import OperationalError
 
 from waylark.features.accounts.tasks import TASKS as ACCOUNT_TASKS
 from waylark.features.common.runtime import Runtime
 from waylark.features.common.tasks import TaskDefinition
 from waylark.features.email_import.tasks import TASKS as EMAIL_IMPORT_TASKS
+from waylark.features.email_import.tasks import load_import_tables
 from waylark.features.flights.tasks import TASKS as FLIGHT_TASKS
 from waylark.features.outbound_mail.tasks import TASKS as OUTBOUND_MAIL_TASKS
 from waylark.features.price_watch.tasks import TASKS as PRICE_WATCH_TASKS
@@ -33,6 +34,12 @@ SHUTDOWN_GRACE_SECONDS = 5
 @setup_logging.connect
 def keep_logging_configuration(**_arguments: object) -> None:
     """Celery leaves logging alone when this signal has a receiver."""
+
+
+@worker_init.connect
+def load_shared_tables(**_arguments: object) -> None:
+    """Runs before the pool forks, so that its processes inherit the tables."""
+    load_import_tables()
 
 
 def create_worker(runtime: Runtime) -> Celery:

@@ -81,3 +81,12 @@ def test_booking_past_a_trip_limit_fails_without_a_partial_trip(import_result, t
 
     assert email["failure"] == "trip_limit"
     assert traveler.list_records("trips") == []
+
+
+def test_name_that_the_traveler_chose_is_never_replaced(import_result, traveler):
+    import_result(build_leg("LIS-BOS", 20, 2))
+    traveler.update_record("trips", traveler.list_records("trips")[0]["id"], name="Honeymoon")
+
+    import_result(build_leg("BOS-LIS", 13, 1), build_leg("LIS-BOS", 20, 2))
+
+    assert describe_trips(traveler) == [("Honeymoon", "2027-05-13", "2027-05-20")]

@@ -1,8 +1,8 @@
+import time
 from datetime import timedelta
 from uuid import UUID
 
 import structlog
-from celery.exceptions import SoftTimeLimitExceeded
 from sqlmodel import col, delete, select
 
 from waylark.core.errors import InvalidInputError
@@ -11,13 +11,17 @@ from waylark.features.common.runtime import Runtime
 from waylark.features.common.tasks import TaskDefinition
 from waylark.features.email_import.inbox import IMPORT_TASK, delete_email
 from waylark.features.email_import.processing import claim_message, complete_import, fail_import
-from waylark.features.email_parsing.pipeline import parse_email, parse_pasted_text
+from waylark.features.email_parsing.pipeline import (
+    load_reference_tables,
+    parse_email,
+    parse_pasted_text,
+)
 from waylark.models.inbound_emails import ImportFailure, InboundEmail, StoredMessage
 from waylark.models.provider_states import ProviderCancellation
 
 logger = structlog.get_logger()
 
-TIME_LIMIT_SECONDS = 30
+PARSE_TIMEOUT_SECONDS = 30
 MAX_ATTEMPT_COUNT = 3
 BATCH_SIZE = 500
 MESSAGE_RETENTION = timedelta(days=30)
@@ -28,11 +32,13 @@ TRIP_LIMIT_CODES = ("too_many_plans", "trip_too_long")
 
 def load_import_tables() -> None:
     """Load the lazy tables, which would otherwise delay each worker process's first import."""
+    load_reference_tables()
     list_timezones()
 
 
 def import_message(runtime: Runtime, email_id: str) -> None:
     """An unexpected exception leaves the message queued, and the recovery scan retries it."""
+    deadline = time.monotonic() + PARSE_TIMEOUT_SECONDS
     with runtime.begin_transaction() as transaction:
         message = claim_message(transaction, UUID(email_id))
         if message is None:
@@ -42,12 +48,12 @@ def import_message(runtime: Runtime, email_id: str) -> None:
         abandon_import(runtime, message, ImportFailure.UNREADABLE)
         return
 
-    try:
-        if message.content is None:
-            parsed_email = parse_pasted_text(message.text, received_at)
-        else:
-            parsed_email = parse_email(message.content, received_at)
-    except SoftTimeLimitExceeded:
+    if message.content is None:
+        parsed_email = parse_pasted_text(message.text, received_at)
+    else:
+        parsed_email = parse_email(message.content, received_at)
+    # The parser never raises, so it reports Celery's interruption as an unreadable message.
+    if time.monotonic() >= deadline:
         abandon_import(runtime, message, ImportFailure.TIMED_OUT)
         return
 
@@ -103,7 +109,7 @@ def purge_expired_messages(runtime: Runtime) -> None:
 
 
 TASKS = [
-    TaskDefinition(IMPORT_TASK, import_message, time_limit_seconds=TIME_LIMIT_SECONDS),
+    TaskDefinition(IMPORT_TASK, import_message, time_limit_seconds=PARSE_TIMEOUT_SECONDS + 1),
     TaskDefinition("email_import.requeue_messages", requeue_due_messages, interval_seconds=15),
     TaskDefinition(PURGE_TASK, purge_expired_messages, interval_seconds=3600),
 ]

@@ -34,12 +34,16 @@ class PlanWriter:
     ) -> None:
         self._transaction = transaction
         self._edit = Edit(user_id, transaction.now)
-        self._incoming_plans = incoming_plans
+        self.incoming_plans = incoming_plans
         self._earlier_cancellations = load_cancellations(transaction, user_id)
         # Every plan that the message is about, changed or not.
         self.plans: dict[UUID, Plan] = {}
         self.created_plan_ids: set[UUID] = set()
-        self.updated_plan_ids: set[UUID] = set()
+        self._updated_plan_ids: set[UUID] = set()
+
+    def list_written_plans(self) -> list[Plan]:
+        plan_ids = self.created_plan_ids | self._updated_plan_ids
+        return [plan for plan in self.plans.values() if plan.id in plan_ids]
 
     def apply_booking(self, match: BookingMatch, trip_id: UUID | None) -> None:
         """`trip_id` receives the new plans, and is None only when there are none."""
@@ -75,7 +79,7 @@ class PlanWriter:
             incoming,
             [
                 *list_trip_plans(self._transaction, trip_id),
-                *(plan.fields for plan in self._incoming_plans),
+                *(plan.fields for plan in self.incoming_plans),
             ],
         )
         merge = merging.merge_new_plan(incoming, timezone)
@@ -123,7 +127,7 @@ class PlanWriter:
             changes["review_fields"] = sorted(review_fields)
         if changes:
             update_plan(self._transaction, self._edit, plan.id, PlanChanges(**changes))
-            self.updated_plan_ids.add(plan.id)
+            self._updated_plan_ids.add(plan.id)
 
     def _save_state(self, plan: Plan, merge: merging.Merge) -> None:
         session = self._transaction.session

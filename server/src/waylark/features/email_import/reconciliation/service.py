@@ -19,11 +19,13 @@ from waylark.features.email_import.reconciliation.known_plans import KnownPlan, 
 from waylark.features.email_import.reconciliation.matching import BookingMatch, match_bookings
 from waylark.features.email_import.reconciliation.plan_writer import PlanWriter
 from waylark.features.email_import.reconciliation.trip_assignment import (
+    DateRange,
     OverlappingTrips,
     find_overlapping_trips,
     find_plan_range,
     fit_trip_dates,
     get_date_range,
+    rename_generated_trip,
 )
 from waylark.features.email_parsing.result import ParsedEmail
 from waylark.features.plans.schemas import PlanChanges
@@ -82,15 +84,9 @@ def reconcile_email(
     )
 
     plans = sorted(writer.plans.values(), key=lambda plan: plan.starts_at)
-    written_ids = writer.created_plan_ids | writer.updated_plan_ids
     for trip in trips.values():
-        written_plans = [
-            plan
-            for plan in plans
-            if plan.trip_id == trip.id and plan.id in written_ids and plan.is_active
-        ]
-        if written_plans and trip.owner_id == user_id:
-            fit_trip_dates(transaction, trip, previous_ranges.get(trip.id), written_plans)
+        if trip.owner_id == user_id:
+            adjust_trip(transaction, trip, previous_ranges.get(trip.id), writer)
     if default_trip:
         created_plans = [plan for plan in plans if plan.id in writer.created_plan_ids]
         report_assignment(transaction, default_trip, created_plans, overlapping_trips)
@@ -142,6 +138,19 @@ def create_trip_for_plans(
     return create_trip(transaction, Edit(user_id, transaction.now), uuid4(), changes, Source.EMAIL)
 
 
+def adjust_trip(
+    transaction: Transaction, trip: Trip, previous_range: DateRange | None, writer: PlanWriter
+) -> None:
+    plans = [
+        plan for plan in writer.list_written_plans() if plan.trip_id == trip.id and plan.is_active
+    ]
+    if plans:
+        fit_trip_dates(transaction, trip, previous_range, plans)
+    if previous_range and any(plan.id in writer.created_plan_ids for plan in plans):
+        name = name_trip(writer.incoming_plans)
+        rename_generated_trip(transaction, trip, name, set(writer.plans))
+
+
 def report_assignment(
     transaction: Transaction,
     trip: Trip,
@@ -157,10 +166,10 @@ def report_assignment(
 def classify_outcome(writer: PlanWriter) -> ImportOutcome:
     if not writer.plans:
         return ImportOutcome.UNMATCHED_CANCELLATION
-    written_ids = writer.created_plan_ids | writer.updated_plan_ids
-    if not written_ids:
+    written_plans = writer.list_written_plans()
+    if not written_plans:
         return ImportOutcome.UNCHANGED
-    if not any(writer.plans[plan_id].is_active for plan_id in written_ids):
+    if not any(plan.is_active for plan in written_plans):
         return ImportOutcome.CANCELLED
-    is_all_new = written_ids == writer.created_plan_ids
+    is_all_new = len(written_plans) == len(writer.created_plan_ids)
     return ImportOutcome.ADDED if is_all_new else ImportOutcome.UPDATED

@@ -8,12 +8,13 @@ from uuid import UUID
 from sqlmodel import col, func, select
 
 from waylark.features.common.runtime import Transaction
+from waylark.features.plans.queries import list_trip_plans
 from waylark.features.sync.conflicts import Edit
 from waylark.features.trips.access import select_visible_trips
 from waylark.features.trips.schemas import TripChanges
 from waylark.features.trips.service import update_trip
 from waylark.models.plans import Plan, PlanStatus
-from waylark.models.trips import Trip
+from waylark.models.trips import Source, Trip
 
 
 @dataclass(frozen=True)
@@ -94,3 +95,18 @@ def fit_trip_dates(
     if (start_date, end_date) != (trip.start_date, trip.end_date):
         changes = TripChanges(start_date=start_date, end_date=end_date)
         update_trip(transaction, Edit(trip.owner_id, transaction.now), trip.id, changes)
+
+
+def rename_generated_trip(
+    transaction: Transaction, trip: Trip, name: str, described_plan_ids: set[UUID]
+) -> None:
+    """Replace a generated name once one message describes the whole trip.
+
+    A trip that began with only a return flight is named after the traveler's home until then.
+    """
+    is_named_by_traveler = trip.field_edits.get("name", {}).get("session_id") is not None
+    if trip.source is not Source.EMAIL or is_named_by_traveler or trip.name == name:
+        return
+    if all(plan.id in described_plan_ids for plan in list_trip_plans(transaction, trip.id)):
+        edit = Edit(trip.owner_id, transaction.now)
+        update_trip(transaction, edit, trip.id, TripChanges(name=name))
