@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy.dialects.postgresql import JSONB
@@ -24,6 +25,10 @@ class AssistantToken(SQLModel, table=True):
     created_at: datetime
     last_used_at: datetime | None = None
 
+    @property
+    def can_read_trips(self) -> bool:
+        return AssistantScope.READ in self.scopes
+
 
 class AssistantRecord(SQLModel, table=True):
     """A trip or plan that a token created, which the token may therefore read and change."""
@@ -32,5 +37,6 @@ class AssistantRecord(SQLModel, table=True):
 
     token_id: UUID = Field(foreign_key="assistant_tokens.id", ondelete="CASCADE", primary_key=True)
     record_id: UUID = Field(primary_key=True)
-    # A hash of the input that created the record, by which a retry is recognized.
-    input_hash: str
+    # What the token wrote, as JSON by field name. A retry is recognized by it, and a token without
+    # the read scope sees no other details.
+    written_fields: dict[str, Any] = Field(sa_type=JSONB)

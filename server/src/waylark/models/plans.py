@@ -90,6 +90,8 @@ class Plan(EditableRecord, PlanDetails, table=True):
     booking_id: UUID = Field(index=True)
     # camelCase names of the fields that the traveler should check.
     review_fields: list[str] = Field(default_factory=list, sa_type=JSONB)
+    # The number of saves. Unlike `version`, it keeps rising when the plan moves to another trip.
+    revision: int = 0
 
     # The local values are authoritative; `starts_at` and `ends_at` are derived from them.
     date: dt.date

@@ -122,6 +122,7 @@ def save_plan(transaction: Transaction, trip: Trip, plan: Plan) -> None:
     plan.starts_at, plan.ends_at = derive_instants(plan)
     validate_plan(plan)
     plan.version = trip.version
+    plan.revision += 1
     transaction.session.add(plan)
     transaction.mark_plans_changed([plan])
 
