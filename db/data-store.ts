@@ -7,6 +7,7 @@ import { createSyncTransport } from "@/libs/api/transport";
 import type { Services } from "@/libs/services";
 
 import { type ChangeSet, createDatabase } from "./database";
+import { createDocumentFiles } from "./document-files";
 import { createRecordEditor } from "./editor";
 import { CAPABILITIES_VALUE, writeValue } from "./key-values";
 import { migrateDatabase } from "./migrate";
@@ -80,17 +81,26 @@ export async function openDataStore(options: DataStoreOptions) {
     },
   });
   await session.restoreSession();
+  const editor = createRecordEditor({
+    database,
+    createId,
+    getNow,
+    onEdit: () => void engine?.requestPush(),
+  });
 
   return {
     atoms,
     database,
     reader,
     session,
-    editor: createRecordEditor({
+    editor,
+    documentFiles: createDocumentFiles({
+      apiUrl: services.apiUrl,
+      fileStore: services.fileStore,
       database,
-      createId,
-      getNow,
-      onEdit: () => void engine?.requestPush(),
+      editor,
+      reader,
+      getToken: () => atoms.get(sessionAtom).token,
     }),
 
     requestPull: async () => (await engine?.requestPull()) ?? false,

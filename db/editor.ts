@@ -184,6 +184,9 @@ export function createRecordEditor({ database, createId, getNow, onEdit }: Edito
       });
     },
 
+    canRestoreRecord: (collection: EditableCollection, id: string): boolean =>
+      deletedRecords.has(getRecordKey(collection, id)),
+
     /** Undoes a `deleteRecord` call made since the app started. */
     async restoreRecord(collection: EditableCollection, id: string): Promise<void> {
       const baseRecord = deletedRecords.get(getRecordKey(collection, id));

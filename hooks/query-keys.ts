@@ -9,6 +9,5 @@ export const localQueryKeys = {
   value: ({ scope, key }: ValueAddress) => ["values", scope, key] as const,
   outbox: ["outbox"] as const,
   storedFileIds: ["storedFileIds"] as const,
-  fileDownload: (id: string) => ["fileDownload", id] as const,
   fileUri: (id: string) => ["fileUri", id] as const,
 };

@@ -1,6 +1,44 @@
-import { SectionHeader } from "@/components/ui/section-header";
-import type { PlanRecord } from "@/libs/api/generated";
+import { router } from "expo-router";
 
-export function PlanDocuments(_props: { plan: PlanRecord }) {
-  return <SectionHeader title="Documents" />;
+import { IconCircle } from "@/components/ui/icon-circle";
+import { ListRow } from "@/components/ui/list-row";
+import { ListSection } from "@/components/ui/list-section";
+import { SectionHeader } from "@/components/ui/section-header";
+import { useRecords } from "@/hooks/use-records";
+import type { PlanRecord } from "@/libs/api/generated";
+import { listPlanDocuments } from "@/libs/documents/document-kinds";
+
+import { DocumentList } from "./document-list";
+
+/** The Documents section of Plan Detail. */
+export function PlanDocuments({ plan }: { plan: PlanRecord }) {
+  const { data: tripAttachments } = useRecords("attachments", { tripId: plan.tripId });
+  if (!tripAttachments) return null;
+  const attachments = listPlanDocuments(tripAttachments, plan.id);
+  const addAction = {
+    accessibilityLabel: "Add document",
+    onPress: () => router.push(`/sheets/add-document?planId=${plan.id}`),
+  };
+
+  if (attachments.length > 0) {
+    return (
+      <>
+        <SectionHeader title="Documents" action={{ label: "Add", ...addAction }} />
+        <DocumentList attachments={attachments} />
+      </>
+    );
+  }
+  return (
+    <>
+      <SectionHeader title="Documents" />
+      <ListSection>
+        <ListRow
+          title={plan.type === "flight" ? "Add a boarding pass" : "Add a ticket or file"}
+          subtitle="It opens even without a connection."
+          leading={<IconCircle icon="paperclip" />}
+          {...addAction}
+        />
+      </ListSection>
+    </>
+  );
 }

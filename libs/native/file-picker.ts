@@ -12,7 +12,7 @@ const IMAGE_OPTIONS: ImagePicker.ImagePickerOptions = {
 };
 
 async function pickDocument(): Promise<PickResult> {
-  const result = await getDocumentAsync({ type: ["application/pdf", "image/*"] });
+  const result = await getDocumentAsync();
   const asset = result.assets?.[0];
   if (!asset) return { status: "cancelled" };
   return {

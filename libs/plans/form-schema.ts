@@ -1,13 +1,13 @@
 // Mirrors the server's plan rules, because a refusal can arrive hours after an offline edit.
 import { z } from "zod";
 
-import { getCodeMessage } from "@/libs/api/errors";
 import type { PlanType } from "@/libs/api/generated";
 import { formatNumber } from "@/libs/format/text";
 import { getCurrency } from "@/libs/reference/currencies";
-import { countDaysBetween, isValidDay, isValidTime } from "@/libs/time/days";
+import { isValidDay, isValidTime } from "@/libs/time/days";
 import { derivePlanInstants } from "@/libs/time/plan-instants";
 import { isValidTimezone } from "@/libs/time/zones";
+import { getTripLimitError } from "@/libs/trips/limits";
 
 import { parseFlightCode } from "./flight-code";
 import {
@@ -21,8 +21,6 @@ import {
   toSchedule,
 } from "./form-values";
 
-const MAX_PLAN_COUNT = 2000;
-const MAX_TRIP_DAY_COUNT = 731;
 const MAX_PRICE = 10 ** 12;
 
 type FieldErrors = Partial<Record<StringFieldName, string>>;
@@ -148,16 +146,6 @@ export function getDurationMs(values: PlanFormValues): number | null {
   return Date.parse(endsAt) - Date.parse(startsAt);
 }
 
-function isSpanTooLong(days: (string | null | undefined)[]): boolean {
-  const sortedDays = days.filter((day): day is string => Boolean(day)).sort();
-  return countDaysBetween(sortedDays[0] ?? "", sortedDays.at(-1) ?? "") > MAX_TRIP_DAY_COUNT;
-}
-
-/** The server ignores an end day that precedes the start day, as after crossing the date line. */
-function listPlanDays({ date, endDate }: { date: string; endDate?: string | null }): string[] {
-  return endDate && endDate > date ? [date, endDate] : [date];
-}
-
 function checkSchedule(values: PlanFormValues, context: PlanFormContext): FieldErrors {
   const durationMs = getDurationMs(values);
   if (durationMs === null) return {};
@@ -166,16 +154,15 @@ function checkSchedule(values: PlanFormValues, context: PlanFormContext): FieldE
     return { [values.endTime ? "endTime" : "endDate"]: message };
   }
 
-  const trip = context.trips.find(({ id }) => id === values.tripId);
+  const { date, endDate } = toSchedule(values);
+  const trip = context.trips.find(({ id }) => id === values.tripId) ?? { startDate: date };
   const otherPlans = context.plans.filter(
     ({ id, tripId }) => tripId === values.tripId && id !== context.initialPlan?.id,
   );
-  if (otherPlans.length >= MAX_PLAN_COUNT) return { date: getCodeMessage("too_many_plans") };
-
-  const tripDays = [trip?.startDate, trip?.endDate, ...otherPlans.flatMap(listPlanDays)];
-  const message = `${getCodeMessage("trip_too_long")} Check the year.`;
-  if (isSpanTooLong([...tripDays, values.date])) return { date: message };
-  return isSpanTooLong([...tripDays, ...listPlanDays(values)]) ? { endDate: message } : {};
+  const startError = getTripLimitError(trip, [...otherPlans, { date }]);
+  if (startError) return { date: startError };
+  const endError = getTripLimitError(trip, [...otherPlans, { date, endDate }]);
+  return endError ? { endDate: endError } : {};
 }
 
 export function createPlanFormSchema(context: PlanFormContext) {

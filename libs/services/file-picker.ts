@@ -11,6 +11,6 @@ export type PickResult =
   { status: "picked"; file: PickedFile } | { status: "cancelled" } | { status: "denied" };
 
 export interface FilePicker {
-  /** Lets the user choose one PDF or image. */
+  /** Lets the user choose one file or photo. */
   pickFile(source: FileSource): Promise<PickResult>;
 }

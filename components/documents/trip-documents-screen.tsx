@@ -1,0 +1,77 @@
+import { router } from "expo-router";
+import { Fragment, useState } from "react";
+
+import { RecordPlaceholder } from "@/components/plans/record-placeholder";
+import { EmptyState } from "@/components/ui/empty-state";
+import { IconButton } from "@/components/ui/icon-button";
+import { PickerModal } from "@/components/ui/picker-modal";
+import { DetailScreen } from "@/components/ui/screen";
+import { SectionHeader } from "@/components/ui/section-header";
+import { useRecord, useRecords } from "@/hooks/use-records";
+import { listPlanDocuments } from "@/libs/documents/document-kinds";
+import { formatDay } from "@/libs/format/dates";
+import { sortByStart } from "@/libs/plans/bookings";
+
+import { DocumentList } from "./document-list";
+
+export function TripDocumentsScreen({ tripId }: { tripId: string }) {
+  const tripQuery = useRecord("trips", tripId);
+  const plansQuery = useRecords("plans", { tripId });
+  const attachmentsQuery = useRecords("attachments", { tripId });
+  const [isChoosingPlan, setIsChoosingPlan] = useState(false);
+  const { data: trip } = tripQuery;
+  const { data: attachments } = attachmentsQuery;
+
+  if (!trip || !attachments || !plansQuery.data) {
+    return (
+      <DetailScreen title="Documents">
+        <RecordPlaceholder noun="trip" queries={[tripQuery, plansQuery, attachmentsQuery]} />
+      </DetailScreen>
+    );
+  }
+
+  const plans = sortByStart(plansQuery.data);
+  const groups = plans
+    .map((plan) => ({ plan, documents: listPlanDocuments(attachments, plan.id) }))
+    .filter(({ documents }) => documents.length > 0);
+  const addDocumentAction = { label: "Add document", onPress: () => setIsChoosingPlan(true) };
+  const addPlanAction = {
+    label: "Add a plan first",
+    onPress: () => router.push(`/sheets/plan?tripId=${tripId}`),
+  };
+
+  return (
+    <DetailScreen
+      title="Documents"
+      subtitle={trip.name}
+      actions={groups.length > 0 && <IconButton icon="add" {...addDocumentAction} />}
+    >
+      {groups.length === 0 && (
+        <EmptyState
+          icon="folder"
+          title="No documents yet"
+          message="Attach boarding passes, tickets and visas to your plans. They open even without a connection."
+          action={plans.length > 0 ? addDocumentAction : addPlanAction}
+        />
+      )}
+      {groups.map(({ plan, documents }) => (
+        <Fragment key={plan.id}>
+          <SectionHeader title={plan.title} detail={formatDay(plan.date, "weekday")} isCompact />
+          <DocumentList attachments={documents} />
+        </Fragment>
+      ))}
+      {isChoosingPlan && (
+        <PickerModal
+          title="Which plan is it for?"
+          options={plans.map(({ id, title, date }) => ({
+            value: id,
+            label: title,
+            detail: formatDay(date, "weekday"),
+          }))}
+          onSelect={(planId) => router.push(`/sheets/add-document?planId=${planId}`)}
+          onClose={() => setIsChoosingPlan(false)}
+        />
+      )}
+    </DetailScreen>
+  );
+}
