@@ -22,6 +22,7 @@ const VALUE_PARSERS: Record<string, (text: string) => number> = {
   freeCancelUntil: Date.parse,
   pricePaid: Number,
   amount: Number,
+  usedAmount: Number,
 };
 
 function serializeValue(field: string, value: unknown): string {

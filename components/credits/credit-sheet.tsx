@@ -16,19 +16,12 @@ import { useRecord } from "@/hooks/use-records";
 import type { TravelCreditRecord } from "@/libs/api/generated";
 import { buildCreditSchema, formatAmountInput } from "@/libs/credits/credit-form";
 import { goBack } from "@/libs/navigation";
-import { getDeviceCurrency, searchCurrencies } from "@/libs/reference/currencies";
+import { findCurrencyOptions } from "@/libs/plans/picker-options";
+import { getDeviceCurrency } from "@/libs/reference/currencies";
 import { getDeviceTimezone } from "@/libs/time/zones";
 import { showUndoToast } from "@/libs/toast";
 
 import { CreditCodeField, CreditExpiryField } from "./credit-fields";
-
-function findCurrencyOptions(query: string) {
-  return searchCurrencies(query).map(({ code, name }) => ({
-    value: code,
-    label: code,
-    detail: name,
-  }));
-}
 
 function getDefaultValues(credit: TravelCreditRecord | null) {
   const usedAmount = formatAmountInput(credit?.usedAmount ?? "0");

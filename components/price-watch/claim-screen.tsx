@@ -15,6 +15,7 @@ import { useRecord } from "@/hooks/use-records";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 import type { PlanRecord, PriceAlertRecord } from "@/libs/api/generated";
 import { formatDay } from "@/libs/format/dates";
+import { formatFlightCode } from "@/libs/plans/flight-code";
 import { isAlertOpen } from "@/libs/price-watch/alert-status";
 import type { MenuAction } from "@/libs/services/controls";
 import { SPACING } from "@/libs/theme";
@@ -31,9 +32,8 @@ function openLink(url: string): void {
   openURL(url).catch(() => showErrorToast("Couldn’t open the website."));
 }
 
-function formatSubtitle({ carrierCode, flightNumber, date }: PlanRecord): string {
-  const flight = carrierCode && flightNumber && `${carrierCode} ${flightNumber}`;
-  return [flight, formatDay(date, "weekday")].filter(Boolean).join(" · ");
+function formatSubtitle(plan: PlanRecord): string {
+  return [formatFlightCode(plan), formatDay(plan.date, "weekday")].filter(Boolean).join(" · ");
 }
 
 function ClaimActions({ alert }: { alert: PriceAlertRecord }) {

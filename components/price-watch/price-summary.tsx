@@ -12,6 +12,7 @@ import type { PlanRecord, PriceAlertRecord, PriceWatchRecord } from "@/libs/api/
 import { formatDay } from "@/libs/format/dates";
 import { formatAge } from "@/libs/format/durations";
 import { compareAmounts, formatMoney, subtractAmounts } from "@/libs/format/money";
+import { findPricedLeg } from "@/libs/plans/bookings";
 import { isAlertOpen } from "@/libs/price-watch/alert-status";
 import { formatRecoverable } from "@/libs/price-watch/describe-alert";
 import { SPACING } from "@/libs/theme";
@@ -54,7 +55,7 @@ export function PriceSummary({ legs, type, watch }: PriceSummaryProps) {
   const latestAlert = alerts.find((alert) => alert.id === watch.latestAlertId);
   const openAlert = latestAlert && isAlertOpen(latestAlert, now) ? latestAlert : undefined;
   const tone = openAlert ? "success" : "action";
-  const pricePaid = legs.find((leg) => leg.pricePaid)?.pricePaid ?? baselinePrice;
+  const pricePaid = findPricedLeg(legs)?.pricePaid ?? baselinePrice;
   const baselineLabel = compareAmounts(baselinePrice, pricePaid) < 0 ? "After claims" : "You paid";
   const [firstPoint] = history;
 

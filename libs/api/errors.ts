@@ -28,6 +28,7 @@ const ERROR_MESSAGES: ErrorMessages = {
   owner_only: "Only the trip's owner can do that.",
   move_not_allowed: "Only the trip's owner or the person who added the plan can move it.",
   end_before_start: "The end can't be before the start.",
+  amount_too_large: "The amount is more than the total.",
   too_many_plans: "A trip can have up to 2,000 plans.",
   too_many_members: "A trip can have up to 50 people.",
   too_many_senders: "You can allow up to 20 senders. Remove one first.",

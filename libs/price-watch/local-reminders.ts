@@ -2,6 +2,7 @@ import { subHours } from "date-fns/subHours";
 
 import type { LocalReminderItem, PlanRecord } from "@/libs/api/generated";
 import { formatInstant } from "@/libs/format/dates";
+import { sortByStart } from "@/libs/plans/bookings";
 import type { Notifications, ScheduledNotification } from "@/libs/services/notifications";
 
 import { isSuggestion } from "./watch-state";
@@ -21,7 +22,7 @@ function getReminderTime({ freeCancelUntil }: LocalReminderItem): Date {
 }
 
 function buildReminder(legs: PlanRecord[]): LocalReminder | undefined {
-  const [firstLeg] = [...legs].sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt));
+  const [firstLeg] = sortByStart(legs);
   const [freeCancelUntil] = legs
     .flatMap((leg) => leg.freeCancelUntil ?? [])
     .sort((a, b) => Date.parse(a) - Date.parse(b));

@@ -94,6 +94,22 @@ def test_companions_plan_with_the_same_booking_id_is_not_a_leg(
     assert len(list_open_alerts()) == 1
 
 
+def test_saving_after_one_leg_is_cancelled_is_not_promised(
+    traveler, trip_id, book_flight, quote_price, list_open_alerts
+):
+    outbound_id = book_flight()
+    return_id = traveler.create_flight(
+        trip_id, bookingId=outbound_id, fareClass="Main Cabin", **RETURN_LEG
+    )
+    traveler.update_record("plans", outbound_id, status="cancelled")
+
+    quote_price(return_id, "150")
+
+    [alert] = list_open_alerts()
+    assert (alert["planId"], alert["isEstimate"]) == (return_id, True)
+    assert alert["note"].startswith("Part of this booking is gone.")
+
+
 def test_cancellation_ends_the_watch_and_its_alert(
     traveler, book_flight, quote_price, get_watch, list_open_alerts
 ):

@@ -5,7 +5,8 @@ from decimal import Decimal
 from typing import Any
 
 from waylark.features.price_watch.booking import Booking
-from waylark.features.price_watch.claim_options import ClaimOption, NoClaim, choose_claim_option
+from waylark.features.price_watch.claim_options import ClaimOption, NoClaim
+from waylark.features.price_watch.claim_routes import choose_claim_option
 from waylark.features.price_watch.providers.table import render_steps
 from waylark.features.price_watch.rules import (
     calculate_recoverable,

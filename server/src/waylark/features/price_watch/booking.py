@@ -50,6 +50,8 @@ class Booking:
     # Zero and "" when no leg has a price.
     price_paid: Decimal
     currency: str
+    # True when another leg was cancelled or deleted, which `price_paid` may still include.
+    has_removed_legs: bool = False
 
     @property
     def first_leg(self) -> Plan:
@@ -132,8 +134,8 @@ def build_booking(plans: list[Plan]) -> Booking | None:
     legs = sorted((plan for plan in plans if plan.is_active), key=lambda leg: leg.starts_at)
     if not legs:
         return None
-    # The price moves only between the legs of one trip, so a cancelled leg can still hold it.
+    # The price moves only between the legs of one trip, so a removed leg can still hold it.
     for plan in (*legs, *plans):
         if plan.price_paid and plan.currency:
-            return Booking(tuple(legs), plan.price_paid, plan.currency)
+            return Booking(tuple(legs), plan.price_paid, plan.currency, len(legs) < len(plans))
     return Booking(tuple(legs), Decimal(0), "")

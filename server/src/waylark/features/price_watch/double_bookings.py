@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import or_
+from sqlalchemy import bindparam, or_
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 
@@ -12,7 +12,7 @@ from waylark.features.common.runtime import Transaction
 from waylark.features.notices.service import create_notice
 from waylark.features.price_watch.booking import build_booking
 from waylark.features.price_watch.names import is_same_name, split_words
-from waylark.features.price_watch.queries import list_pro_user_ids, select_own_plans
+from waylark.features.price_watch.queries import OWN_PLANS_QUERY, list_pro_user_ids
 from waylark.features.price_watch.wording import format_deadline
 from waylark.features.push.service import PushMessage, queue_user_pushes
 from waylark.models.notices import Notice, NoticeKind
@@ -23,6 +23,26 @@ from waylark.models.push import PushCategory
 REBOOKED_TYPES = (PlanType.HOTEL, PlanType.CAR)
 TITLE = "You have two bookings"
 
+# The bounds are inclusive, because a plan with a start time and no end has no duration.
+CANDIDATES_QUERY = OWN_PLANS_QUERY.where(
+    col(Plan.created_by).in_(bindparam("user_ids")),
+    col(Plan.type).in_(REBOOKED_TYPES),
+    col(Plan.status) == PlanStatus.CONFIRMED,
+    col(Plan.deleted_at).is_(None),
+    col(Plan.ends_at) >= bindparam("range_start"),
+    col(Plan.starts_at) <= bindparam("range_end"),
+)
+KNOWN_PAIRS_QUERY = (
+    select(DoubleBooking, Notice)
+    .outerjoin(Notice, col(Notice.id) == DoubleBooking.notice_id)
+    .where(
+        or_(
+            col(DoubleBooking.first_plan_id).in_(bindparam("plan_ids")),
+            col(DoubleBooking.second_plan_id).in_(bindparam("plan_ids")),
+        )
+    )
+)
+
 
 def refresh_double_bookings(transaction: Transaction, changed_plans: list[Plan]) -> None:
     plans = [plan for plan in changed_plans if plan.type in REBOOKED_TYPES and plan.created_by]
@@ -31,16 +51,8 @@ def refresh_double_bookings(transaction: Transaction, changed_plans: list[Plan])
     pairs = {
         (first.id, second.id): (first, second) for first, second in find_pairs(transaction, plans)
     }
-    plan_ids = [plan.id for plan in plans]
     known_rows = transaction.session.exec(
-        select(DoubleBooking, Notice)
-        .outerjoin(Notice, col(Notice.id) == DoubleBooking.notice_id)
-        .where(
-            or_(
-                col(DoubleBooking.first_plan_id).in_(plan_ids),
-                col(DoubleBooking.second_plan_id).in_(plan_ids),
-            )
-        )
+        KNOWN_PAIRS_QUERY, params={"plan_ids": [plan.id for plan in plans]}
     )
     for row, notice in known_rows.all():
         pair = pairs.pop((row.first_plan_id, row.second_plan_id), None)
@@ -50,24 +62,22 @@ def refresh_double_bookings(transaction: Transaction, changed_plans: list[Plan])
             continue
         if pair is None:
             notice.deleted_at = transaction.now
-        else:
-            notice.body = describe_double_booking(pair[0], transaction.now)
-        transaction.save_user_record(notice)
+            transaction.save_user_record(notice)
+        elif (body := describe_double_booking(pair[0], transaction.now)) != notice.body:
+            notice.body = body
+            transaction.save_user_record(notice)
     for first, second in pairs.values():
         announce_double_booking(transaction, first, second)
 
 
 def find_pairs(transaction: Transaction, changed_plans: list[Plan]) -> Iterator[tuple[Plan, Plan]]:
     """Yield the overlapping pairs with one of `changed_plans`, the earlier booking first."""
-    candidates = transaction.session.exec(
-        select_own_plans().where(
-            col(Plan.created_by).in_({plan.created_by for plan in changed_plans}),
-            col(Plan.type).in_(REBOOKED_TYPES),
-            Plan.status == PlanStatus.CONFIRMED,
-            Plan.ends_at > max(transaction.now, min(plan.starts_at for plan in changed_plans)),
-            Plan.starts_at < max(plan.ends_at for plan in changed_plans),
-        )
-    ).all()
+    parameters = {
+        "user_ids": list({plan.created_by for plan in changed_plans}),
+        "range_start": max(transaction.now, min(plan.starts_at for plan in changed_plans)),
+        "range_end": max(plan.ends_at for plan in changed_plans),
+    }
+    candidates = transaction.session.exec(CANDIDATES_QUERY, params=parameters).all()
     changed_ids = {plan.id for plan in changed_plans}
     for plan in candidates:
         if plan.id in changed_ids:

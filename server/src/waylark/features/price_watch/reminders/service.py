@@ -23,6 +23,7 @@ SEND_TASK = "reminders.send_due"
 LEAD_TIME = timedelta(hours=48)
 BATCH_SIZE = 200
 TITLE = "Free cancellation ends soon"
+INSERT_REMINDERS = insert(CancellationReminder).on_conflict_do_nothing()
 
 
 def schedule_reminders(transaction: Transaction, plans: list[Plan]) -> None:
@@ -40,7 +41,7 @@ def schedule_reminders(transaction: Transaction, plans: list[Plan]) -> None:
         and plan.free_cancel_until - LEAD_TIME > transaction.now
     ]
     if rows:
-        transaction.session.exec(insert(CancellationReminder).on_conflict_do_nothing(), params=rows)
+        transaction.session.exec(INSERT_REMINDERS, params=rows)
 
 
 def send_due_reminders(runtime: Runtime) -> None:

@@ -5,7 +5,8 @@ import pytest
 from pydantic import ValidationError
 
 from waylark.features.price_watch.booking import Booking
-from waylark.features.price_watch.claim_options import NoClaim, choose_claim_option
+from waylark.features.price_watch.claim_options import NoClaim
+from waylark.features.price_watch.claim_routes import choose_claim_option
 from waylark.features.price_watch.providers.schemas import Fee, RuleTable
 from waylark.features.price_watch.providers.table import (
     find_provider,
