@@ -75,6 +75,11 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     filePicker: { pickFile: jest.fn(async () => ({ status: "cancelled" })) },
     fileStore: createFileStore(),
     identity: { providers: [], requestCredential: jest.fn(async () => null) },
+    liveActivity: {
+      showActivity: jest.fn(async () => {}),
+      endActivity: jest.fn(async () => {}),
+      addTokenListener: jest.fn(() => () => {}),
+    },
     notifications: createFakeNotifications(),
     openDatabase: createDatabaseOpener(),
     secureStore: createSecureStore(),

@@ -5,6 +5,7 @@ import { dialogs } from "./dialogs";
 import { filePicker } from "./file-picker";
 import { fileStore } from "./file-store";
 import { registerSystemFont } from "./fonts";
+import { liveActivity } from "./live-activity";
 import { MapView } from "./map";
 import { Menu } from "./menu";
 import { notifications } from "./notifications";
@@ -23,6 +24,7 @@ export const browserServices = {
   dialogs,
   filePicker,
   fileStore,
+  liveActivity,
   notifications,
   openDatabase,
   secureStore,

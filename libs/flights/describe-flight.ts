@@ -1,17 +1,14 @@
 import type { FlightStatusRecord, PlanRecord } from "@/libs/api/generated";
 import { formatTime } from "@/libs/format/dates";
 import { formatDuration, formatRelativeTime } from "@/libs/format/durations";
+import { joinFacts } from "@/libs/format/text";
 import { getAirport } from "@/libs/reference/airports";
-import type { Tone } from "@/libs/theme";
 import { type Instant, toTimestamp } from "@/libs/time/zones";
 
-import {
-  type FlightEnd,
-  getArrival,
-  getDeparture,
-  LATE_THRESHOLD_MS,
-  MINUTE_MS,
-} from "./flight-ends";
+import { describeFlightEnd, type FlightTone, isLate } from "./describe-flight-end";
+import { type FlightEnd, getArrival, getDeparture, MINUTE_MS } from "./flight-ends";
+
+const DAY_MS = 24 * 60 * MINUTE_MS;
 
 export type FlightState =
   | "scheduled"
@@ -25,8 +22,6 @@ export type FlightState =
   | "cancelled"
   | "diverted"
   | "stale";
-
-export type FlightTone = Extract<Tone, "secondary" | "action" | "success" | "warning" | "danger">;
 
 interface FlightSummary {
   state: FlightState;
@@ -47,6 +42,8 @@ export interface FlightDescription extends FlightSummary {
   arrival: FlightEnd;
   /** From 0 to 1, and only between takeoff and landing. */
   progress?: number;
+  /** "Lands in 7h 25m", on the last day before takeoff. Afterwards `sentence` says it. */
+  landingCountdown?: string;
 }
 
 interface Flight {
@@ -77,17 +74,8 @@ export function describeFlight(
     departure,
     arrival,
     progress: isArriving && status?.status !== "landed" ? getProgress(flight) : undefined,
+    landingCountdown: isCancelled || isArriving ? undefined : describeLandingCountdown(flight),
   };
-}
-
-/** Returns "45m late", "10m early" or "On time". */
-export function formatPunctuality({ delayMs }: FlightEnd): string {
-  if (Math.abs(delayMs) < MINUTE_MS) return "On time";
-  return `${formatDuration(Math.abs(delayMs))} ${delayMs > 0 ? "late" : "early"}`;
-}
-
-export function isLate({ delayMs }: FlightEnd): boolean {
-  return delayMs >= LATE_THRESHOLD_MS;
 }
 
 function summarizeFlight(flight: Flight): FlightSummary {
@@ -108,7 +96,7 @@ function summarizeFlight(flight: Flight): FlightSummary {
   if (status.checkedAt && isStale(flight)) {
     const age = formatRelativeTime(status.checkedAt, nowMs);
     const sentence = describeNextStep(flight);
-    const detail = `No update since ${age} · Times may have changed`;
+    const detail = `Last updated ${age} · Times may have changed`;
     return { state: "stale", tone: "warning", label: `Updated ${age}`, sentence, detail };
   }
   return status.status === "departed" ? summarizeAirborne(flight) : summarizeDeparture(flight);
@@ -128,15 +116,15 @@ function summarizeDiversion(flight: Flight): FlightSummary {
     tone: "danger",
     label: "Diverted",
     sentence: destination ? `Diverted to ${destination}` : "Flight diverted",
-    detail: joinFacts(progressText, "Ask the airline how you continue"),
+    detail: joinFacts([progressText, "Ask the airline how you continue"]),
   };
 }
 
 function summarizeLanding({ status, arrival }: Flight): FlightSummary {
   const sentence = describeLanding(arrival);
-  const detail = formatPunctuality(arrival);
+  const detail = describeFlightEnd(arrival).note;
   if (status?.connectionPlanId) {
-    const connectionDetail = joinFacts(detail, "Connect to your next flight");
+    const connectionDetail = joinFacts([detail, "Connect to your next flight"]);
     const label = "Connecting";
     return { state: "connecting", tone: "action", label, sentence, detail: connectionDetail };
   }
@@ -146,7 +134,7 @@ function summarizeLanding({ status, arrival }: Flight): FlightSummary {
 
 function summarizeAirborne(flight: Flight): FlightSummary {
   const { arrival } = flight;
-  const detail = joinFacts("In flight", formatPunctuality(arrival));
+  const detail = joinFacts(["In flight", describeFlightEnd(arrival).note]);
   return {
     state: "inFlight",
     tone: isLate(arrival) ? "danger" : "success",
@@ -160,11 +148,11 @@ function summarizeDeparture(flight: Flight): FlightSummary {
   const { status, departure } = flight;
   const sentence = describeNextStep(flight);
   const gateNote = status?.previousGate ? `Gate was ${status.previousGate}` : undefined;
-  const isDelayed = isLate(departure) || (status?.status === "delayed" && !status.estDep);
+  const isDelayed = isLate(departure) || departure.condition === "untimedDelay";
   const delayLabel = isLate(departure) ? `Delayed ${formatDuration(departure.delayMs)}` : "Delayed";
   const onTimeLabel = departure.isRescheduled ? "Rescheduled" : "On time";
   const punctuality = isDelayed ? delayLabel : onTimeLabel;
-  const detail = joinFacts(punctuality, gateNote);
+  const detail = joinFacts([punctuality, gateNote]);
 
   if (status?.status === "boarding") {
     return {
@@ -172,7 +160,7 @@ function summarizeDeparture(flight: Flight): FlightSummary {
       tone: "action",
       label: "Boarding",
       sentence: "Boarding now",
-      detail: joinFacts(sentence, gateNote ?? punctuality),
+      detail: joinFacts([sentence, gateNote ?? punctuality]),
     };
   }
   if (isDelayed) return { state: "delayed", tone: "danger", label: delayLabel, sentence, detail };
@@ -207,6 +195,12 @@ function describeNextStep(flight: Flight): string {
   return `${isArriving ? "Lands" : "Departs"} in ${countdown}`;
 }
 
+function describeLandingCountdown({ arrival, nowMs }: Flight): string | undefined {
+  const remainingMs = (arrival.expected?.timestamp ?? nowMs) - nowMs;
+  const isToday = remainingMs >= MINUTE_MS && remainingMs < DAY_MS;
+  return isToday ? `Lands in ${formatDuration(remainingMs)}` : undefined;
+}
+
 function describeLanding({ expected }: FlightEnd): string {
   return expected ? `Landed at ${formatTime(expected.time)}` : "Landed";
 }
@@ -216,8 +210,4 @@ function getProgress({ departure, arrival, nowMs }: Flight): number | undefined 
   const endMs = arrival.expected?.timestamp;
   if (!startMs || !endMs || endMs <= Math.max(startMs, nowMs)) return undefined;
   return Math.max(0, (nowMs - startMs) / (endMs - startMs));
-}
-
-function joinFacts(...facts: (string | undefined)[]): string {
-  return facts.filter(Boolean).join(" · ");
 }

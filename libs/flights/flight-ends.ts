@@ -13,6 +13,7 @@ export interface FlightEndTime extends LocalTime {
 /** The departure or the arrival. */
 export interface FlightEnd {
   airportCode?: string;
+  condition: "unconfirmed" | "confirmed" | "untimedDelay" | "diverted";
   /** The best known time, local to the airport. Undefined when nobody gave one. */
   expected?: FlightEndTime;
   /** The booked "HH:MM", only when `expected` differs from it. */
@@ -37,7 +38,16 @@ interface EndSources {
   gate: string;
 }
 
-function buildFlightEnd(sources: Nullable<EndSources>, timezone: string): FlightEnd {
+function getCondition(status?: FlightStatusRecord): FlightEnd["condition"] {
+  if (!status?.status) return "unconfirmed";
+  return status.status === "delayed" && !status.estDep ? "untimedDelay" : "confirmed";
+}
+
+function buildFlightEnd(
+  sources: Nullable<EndSources>,
+  timezone: string,
+  condition: FlightEnd["condition"],
+): FlightEnd {
   const bookedAt = sources.bookedTime ? sources.bookedAt : undefined;
   const scheduledAt = sources.scheduledAt ?? bookedAt;
   const expectedAt = sources.estimatedAt ?? scheduledAt;
@@ -47,6 +57,7 @@ function buildFlightEnd(sources: Nullable<EndSources>, timezone: string): Flight
 
   return {
     airportCode: sources.airportCode ?? undefined,
+    condition,
     expected: expectedAt
       ? { ...toLocalTime(expectedAt, timezone), timestamp: toTimestamp(expectedAt) }
       : undefined,
@@ -68,7 +79,7 @@ export function getDeparture(plan: PlanRecord, status?: FlightStatusRecord): Fli
     terminal: status?.terminal,
     gate: status?.gate,
   };
-  return buildFlightEnd(sources, plan.timezone);
+  return buildFlightEnd(sources, plan.timezone, getCondition(status));
 }
 
 export function getArrival(plan: PlanRecord, status?: FlightStatusRecord): FlightEnd {
@@ -81,8 +92,9 @@ export function getArrival(plan: PlanRecord, status?: FlightStatusRecord): Fligh
     terminal: status?.arrTerminal,
     gate: status?.arrGate,
   };
-  const isBookedAirport = sources.airportCode === plan.arrAirport;
-  const bookedTimezone = isBookedAirport ? plan.endTimezone : undefined;
-  const timezone = bookedTimezone ?? getAirport(sources.airportCode)?.timezone ?? plan.timezone;
-  return buildFlightEnd(isBookedAirport ? sources : { ...sources, bookedTime: null }, timezone);
+  if (status?.isDiverted) {
+    const airportTimezone = getAirport(sources.airportCode)?.timezone ?? plan.timezone;
+    return buildFlightEnd({ ...sources, bookedTime: null }, airportTimezone, "diverted");
+  }
+  return buildFlightEnd(sources, plan.endTimezone ?? plan.timezone, getCondition(status));
 }

@@ -4,6 +4,7 @@ import { NativeDateTimePicker } from "./date-time-picker";
 import { dialogs } from "./dialogs";
 import { filePicker } from "./file-picker";
 import { fileStore } from "./file-store";
+import { liveActivity } from "./live-activity";
 import { NativeMap } from "./map";
 import { NativeMenu } from "./menu";
 import { notifications } from "./notifications";
@@ -27,6 +28,7 @@ export const nativeServices = {
   dialogs,
   filePicker,
   fileStore,
+  liveActivity,
   notifications,
   openDatabase,
   secureStore,

@@ -7,6 +7,7 @@ import type { Dialogs } from "./dialogs";
 import type { FilePicker } from "./file-picker";
 import type { FileStore } from "./file-store";
 import type { Identity } from "./identity";
+import type { LiveActivity } from "./live-activity";
 import type { Notifications } from "./notifications";
 import type { SecureStore } from "./secure-store";
 import type { SystemAppearance } from "./system-appearance";
@@ -22,6 +23,7 @@ export interface Services {
   filePicker: FilePicker;
   fileStore: FileStore;
   identity: Identity;
+  liveActivity: LiveActivity;
   notifications: Notifications;
   openDatabase: OpenDatabase;
   secureStore: SecureStore;
