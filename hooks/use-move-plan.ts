@@ -50,7 +50,10 @@ export function useMovePlan(source: TripWithPlans) {
     return true;
   }
 
-  async function moveToDay(plan: PlanRecord, target: MoveTarget): Promise<boolean> {
+  async function moveToDay(planId: string, target: MoveTarget): Promise<boolean> {
+    // A companion can delete the plan during a drag.
+    const plan = source.plans.find(({ id }) => id === planId);
+    if (!plan) return false;
     const edits = buildMoveEdits(plan, source.plans, target);
     if (edits.length === 0) return false;
     if (target.day === plan.date) return saveWithUndo(edits, "Order changed");

@@ -4,7 +4,6 @@ import { Gesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import type { PlanRecord } from "@/libs/api/generated";
 import { playHaptic } from "@/libs/haptics";
 import { findDropTarget, getAutoScrollSpeed, type DropTarget } from "@/libs/timeline/drop-target";
 import { findIndexAtOffset } from "@/libs/timeline/list-geometry";
@@ -46,7 +45,7 @@ function locatePointer(list: List, { items }: Timeline, pointerY: number) {
 export function usePlanDrag(
   listRef: RefObject<List | null>,
   timeline: Timeline,
-  onDrop: (plan: PlanRecord, target: DropTarget) => Promise<unknown>,
+  onDrop: (planId: string, target: DropTarget) => Promise<unknown>,
 ) {
   const [drag, setDrag] = useState<PlanDrag>();
   const pointerY = useSharedValue(0);
@@ -85,7 +84,7 @@ export function usePlanDrag(
 
   // The gap stays open until the confirmation and the save are done.
   const saveDrop = useEffectEvent(async () => {
-    if (drag) await onDrop(drag.event.plan, drag.target);
+    if (drag) await onDrop(drag.event.plan.id, drag.target);
     setDrag(undefined);
   });
   const isDropped = drag?.isDropped;

@@ -4,6 +4,7 @@ import type { RowContext } from "@/libs/timeline/describe-plan-row";
 
 import { useFlightStatuses } from "./use-flight-statuses";
 import { useNow } from "./use-now";
+import { useOfflineDocuments } from "./use-offline-documents";
 import { useOpenSavings } from "./use-open-savings";
 import { useSyncStatus } from "./use-sync-status";
 
@@ -12,7 +13,7 @@ export function useRowContext(): RowContext {
   const now = useNow();
   const flightStatuses = useFlightStatuses();
   const savings = useOpenSavings();
-  const offlinePlanIds = useMemo(() => new Set<string>(), []);
+  const offlinePlanIds = useOfflineDocuments().planIds;
   const { pendingRecordIds } = useSyncStatus();
 
   return useMemo(

@@ -40,7 +40,7 @@ function DayChoice({ plan, source }: { plan: PlanRecord; source: TripWithPlans }
 
   async function movePlan() {
     setIsMoving(true);
-    if (await moveToDay(plan, { day: selectedDay })) goBack();
+    if (await moveToDay(plan.id, { day: selectedDay })) goBack();
     else setIsMoving(false);
   }
 

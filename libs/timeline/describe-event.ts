@@ -3,6 +3,7 @@ import { getArrival, getDeparture } from "@/libs/flights/flight-ends";
 import { formatDay } from "@/libs/format/dates";
 import { formatDuration } from "@/libs/format/durations";
 import { type Fact, formatCount, joinFacts } from "@/libs/format/text";
+import { formatFlightCode } from "@/libs/plans/flight-code";
 import { countDaysBetween } from "@/libs/time/days";
 
 import { getDestinationName, isLeg } from "./legs";
@@ -28,7 +29,7 @@ export function getEventTitle({ plan, phase }: PlanEvent, status?: FlightStatusR
   return plan.type === "flight" ? `Land in ${destination}` : `Arrive at ${destination}`;
 }
 
-export function formatPlanDuration(plan: PlanRecord): string | undefined {
+function formatPlanDuration(plan: PlanRecord): string | undefined {
   if (!plan.startTime || !plan.endTime) return undefined;
   return formatDuration(Date.parse(plan.endsAt) - Date.parse(plan.startsAt));
 }
@@ -50,7 +51,7 @@ function listStartFacts(plan: PlanRecord): Fact[] {
   const seat = plan.seat && `Seat ${plan.seat}`;
   switch (plan.type) {
     case "flight":
-      return [joinFacts([plan.carrierCode, plan.flightNumber], " ") || formatPlanDuration(plan)];
+      return [formatFlightCode(plan) || formatPlanDuration(plan)];
     case "train":
       return [seat || joinFacts([plan.operatorName, plan.trainNumber], " ")];
     case "hotel":

@@ -5,9 +5,10 @@ import type { PlanEvent } from "./types";
 
 /** A cancelled plan keeps one row, so that it is neither lost nor mistaken for a live booking. */
 export function hasEndEvent(plan: PlanRecord): boolean {
-  if (plan.status === "cancelled" || !plan.endDate) return false;
-  if (plan.type === "car") return plan.endDate !== plan.date || Boolean(plan.endTime);
-  return (isLeg(plan) || plan.type === "hotel") && plan.endDate !== plan.date;
+  if (plan.status === "cancelled") return false;
+  const endsOnAnotherDay = (plan.endDate ?? plan.date) !== plan.date;
+  if (plan.type === "car") return endsOnAnotherDay || Boolean(plan.endTime);
+  return (isLeg(plan) || plan.type === "hotel") && endsOnAnotherDay;
 }
 
 export function getStartEvent(plan: PlanRecord): PlanEvent {

@@ -5,7 +5,7 @@ import { formatDay, formatTime } from "@/libs/format/dates";
 import { joinFacts } from "@/libs/format/text";
 import type { Tone } from "@/libs/theme";
 import { countDaysBetween } from "@/libs/time/days";
-import { toLocalTime } from "@/libs/time/zones";
+import { toInstant, toLocalTime } from "@/libs/time/zones";
 import { getPhaseLabel } from "@/libs/timeline/describe-event";
 import { listPlanEvents, sortDayEvents } from "@/libs/timeline/events";
 import { isLeg } from "@/libs/timeline/legs";
@@ -13,11 +13,15 @@ import type { PlanEvent } from "@/libs/timeline/types";
 
 import { listConfirmedPlans } from "./trip-dates";
 
-// A plan that has no end, such as a check-in, stays current for this long after its time.
+// A timed plan other than a leg stays current for this long after its time.
 const GRACE_PERIOD_MS = 30 * 60_000;
 const DAY_MS = 86_400_000;
 
 type FlightStatuses = ReadonlyMap<string, FlightStatusRecord>;
+
+function getDayEndTimestamp({ day, timezone }: PlanEvent): number {
+  return Date.parse(toInstant(day, "23:59", timezone));
+}
 
 function getExpiryTimestamp(event: PlanEvent, statuses: FlightStatuses): number {
   const { plan, phase, time, timestamp } = event;
@@ -28,8 +32,10 @@ function getExpiryTimestamp(event: PlanEvent, statuses: FlightStatuses): number 
     return getArrival(plan, status).expected?.timestamp ?? Math.max(endsAtMs, timestamp);
   }
   if (plan.type === "train") return endsAtMs;
+  // Check-in time is only an opening time, so a check-in stays current for the rest of its day.
+  if (plan.type === "hotel" && phase === "start") return getDayEndTimestamp(event);
   if (time) return timestamp + GRACE_PERIOD_MS;
-  return phase === "start" ? timestamp + DAY_MS : endsAtMs;
+  return getDayEndTimestamp(event);
 }
 
 /** An untimed event can happen until its day ends, so that day's timed events come first. */
@@ -51,8 +57,13 @@ export function findNextEvent(
   const [earliest] = events;
   if (earliest?.plan.type !== "hotel" || earliest.phase === "end") return earliest;
   // A check-in that opens before the arrival comes after the transport, as on the timeline.
-  return sortDayEvents(events.filter(({ day }) => day === earliest.day)).find(
-    (event) => event === earliest || isLeg(event.plan),
+  const dayEvents = events.filter(({ day }) => day === earliest.day);
+  const isOpen = earliest.timestamp + GRACE_PERIOD_MS < now.getTime();
+  // Nothing says whether the traveler has checked in, so an open check-in yields to a timed plan.
+  const nextTimedEvent = isOpen && dayEvents.find((event) => event !== earliest && event.time);
+  return (
+    nextTimedEvent ||
+    sortDayEvents(dayEvents).find((event) => event === earliest || isLeg(event.plan))
   );
 }
 
