@@ -4,6 +4,7 @@ from functools import cached_property
 
 from waylark.features.email_parsing.entities.dates import DateReference, DateToken, find_dates
 from waylark.features.email_parsing.entities.prices import find_prices
+from waylark.features.email_parsing.entities.time_columns import label_time_columns
 from waylark.features.email_parsing.entities.times import TimeToken, find_times
 from waylark.features.email_parsing.text.columns import serialize_columns
 from waylark.features.email_parsing.text.grid import TextGrid
@@ -25,7 +26,8 @@ class Document:
         self.language = detect_language(self.grid.words)
         self.prices = find_prices(self.grid.text)
         self.dates = find_dates(self.grid, reference, self.language)
-        self.times = find_times(self.grid, self.dates, self.prices, self.language)
+        times = find_times(self.grid, self.dates, self.prices, self.language)
+        self.times = label_time_columns(self.grid, times)
 
     @cached_property
     def schedule_dates(self) -> list[DateToken]:

@@ -1,7 +1,6 @@
 """Runs the stages on one source, and decides whether the result is a booking."""
 
 from dataclasses import dataclass, field
-from datetime import timedelta
 
 from waylark.features.email_parsing.details.codes import (
     LABEL_RANKS,
@@ -14,7 +13,7 @@ from waylark.features.email_parsing.details.names import find_provider
 from waylark.features.email_parsing.details.payment import add_totals
 from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.entities.dates import DateReference
-from waylark.features.email_parsing.intent import Intent, read_intent
+from waylark.features.email_parsing.intent import Intent, is_booking, read_intent
 from waylark.features.email_parsing.layouts.selection import extract_drafts, score_plan_types
 from waylark.features.email_parsing.limits import MAX_PLANS, enforce_size_limit
 from waylark.features.email_parsing.message.sources import Source
@@ -55,7 +54,7 @@ def extract_booking(source: Source) -> Extraction:
     if not plans:
         return Extraction(source, cancelled_codes=_read_cancelled_codes(documents[0], intent))
     _add_missing_codes(documents, plans)
-    if not markup_plans and not _is_booking(documents, plans, intent):
+    if not markup_plans and not is_booking(documents, plans, intent):
         return Extraction(source)
 
     has_replacement = any(plan.status == "cancelled" for plan in plans) and any(
@@ -81,7 +80,13 @@ def _read_printed_plans(document: Document, intent: Intent) -> list[ParsedPlan]:
     enforce_size_limit(len(drafts), MAX_PLANS)
     if drafts:
         add_details(document, drafts)
-    return [draft.plan for draft in drafts]
+    return [draft.plan for draft in drafts if not _is_offer(draft.plan, drafts[0].plan)]
+
+
+def _is_offer(plan: ParsedPlan, main_plan: ParsedPlan) -> bool:
+    """Return True for a hotel or a car that is advertised for the dates of the real booking."""
+    has_own_code = plan.confirmation_code != main_plan.confirmation_code
+    return plan.type != main_plan.type and not has_own_code and not plan.address
 
 
 def _score_plans(plans: list[ParsedPlan]) -> float:
@@ -107,34 +112,6 @@ def _add_missing_codes(documents: list[Document], plans: list[ParsedPlan]) -> No
     for plan in incomplete_plans:
         if mention := choose_code(mentions, plan.type):
             set_code(plan, mention)
-
-
-def _is_booking(documents: list[Document], plans: list[ParsedPlan], intent: Intent) -> bool:
-    """Tell a booking from an offer, a survey or a receipt that also has dates and places."""
-    reference, plan = documents[0].reference, plans[0]
-    last_day = max(filter(None, (plan.end_date or plan.date for plan in plans)))
-    is_over = reference.is_sent_date and last_day < reference.day - timedelta(days=1)
-    has_code = any(
-        plan.confirmation_code and "confirmationCode" not in plan.review_fields for plan in plans
-    )
-    if intent.has_other_subject or (is_over and (intent.has_other_terms or not has_code)):
-        return False
-    if plan.type == "restaurant":
-        # A food order also has a restaurant and a time, but no party.
-        has_platform = bool(documents[0].grid.list_terms(Concept.DINING_BRAND))
-        if not (plan.traveler_count or has_platform):
-            return False
-    elif plan.type == "activity":
-        if not (plan.confirmation_code or intent.has_booking_subject or len(documents) > 1):
-            return False
-    elif has_code:
-        return True
-    has_booking_terms = any(document.grid.list_terms(Concept.BOOKING) for document in documents)
-    is_attached_leg = len(documents) > 1 and plan.type in ("flight", "train")
-    is_update = intent.is_cancellation or intent.is_change
-    return (
-        has_booking_terms or has_code or is_update or is_attached_leg
-    ) and not intent.has_other_terms
 
 
 def _has_new_itinerary(document: Document) -> bool:

@@ -6,7 +6,7 @@ from waylark.features.email_parsing.details.locations import ends_with_locality
 from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.text.grid import Segment, TextGrid
 from waylark.features.email_parsing.text.labels import is_label, read_text_value
-from waylark.features.email_parsing.text.spans import Span, list_between
+from waylark.features.email_parsing.text.spans import Span, find_next, list_between
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
 STREET_PATTERN = re.compile(
@@ -45,7 +45,8 @@ def find_address(document: Document, start: int) -> Span | None:
     if labelled and (is_labelled_address or first is None or first.end == labelled.end):
         first, address_start = grid.get_segment(labelled.start), labelled.start
     elif first:
-        address_start = first.start
+        label = find_next(grid.list_terms(Concept.ADDRESS), first.start)
+        address_start = label.end + 1 if label and label.start == first.start else first.start
     else:
         return None
     end = first.end
@@ -104,9 +105,8 @@ def _is_address_line(document: Document, line: Segment) -> bool:
     has_postal_code = "," in line.text and POSTAL_CODE_PATTERN.search(line.text)
     if not has_street and not has_postal_code and not _precedes_postal_line(grid, line):
         return False
-    has_schedule = list_between(document.times, line.start, line.end) or list_between(
-        document.prices, line.start, line.end
-    )
+    entities = (document.dates, document.times, document.prices)
+    has_schedule = any(list_between(spans, line.start, line.end) for spans in entities)
     previous = grid.segments[line.index - 1]
     return not has_schedule and not FOOTER_PATTERN.search(
         grid.folded, max(previous.start, line.start - 80), line.end

@@ -4,8 +4,12 @@ import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 
+from waylark.core.cities import find_city
 from waylark.features.email_parsing.document import Document
-from waylark.features.email_parsing.entities.flight_numbers import find_flight_mentions
+from waylark.features.email_parsing.entities.flight_numbers import (
+    find_airline_mentions,
+    find_flight_mentions,
+)
 from waylark.features.email_parsing.layouts.drafts import Draft, flag_field
 from waylark.features.email_parsing.result import ParsedPlan, PlanTypeName
 from waylark.features.email_parsing.text.grid import Term, TextGrid
@@ -24,14 +28,15 @@ LABEL_RANKS = {
     Concept.CONFIRMATION_CODE: 0,
     Concept.ORDER_CODE: 2,
     Concept.GENERIC_CODE: 3,
-    Concept.TICKET_NUMBER: 5,
+    Concept.TICKET_NUMBER: 7,
 }
 CODE_PATTERN = re.compile(
-    r"(?<![\w@.+/-])(?:\d{3,4}(?:[ .]\d{3,4}){2}|[A-Za-z0-9]{1,24}(?:[-/_][A-Za-z0-9]{1,24}){0,5})(?![\w@]|[.,:]\w)"
+    r"(?<![\w@.+/-])(?:\d{3,4}(?:[ .]\d{3,4}){2,3}|[A-Za-z0-9]{1,24}(?:[-/_][A-Za-z0-9]{1,24}){0,5})(?![\w@]|[.,:]\w)"
 )
 # What may stand between a label and its code: "is", "(s)", "AMADEUS:", "AF/", "No."
 FILLER_PATTERN = re.compile(
-    r"(?:[ :#.°()\[\]=\"'-]|(?:is|ist|est|es|e|ar|s|no|nr|n|lautet)\b|[a-z0-9]{2}/(?=\w{6}\b)|[a-z]{4,10}: ){0,8}"
+    r"(?:[ :#.°()\[\]=\"'-]|(?:is|ist|est|es|e|ar|s|no|nr|n|lautet)\b|[a-z0-9]{2}/(?=\w{6}\b)"
+    r"|(?:amadeus|sabre|galileo|worldspan|airline):){0,8}"
 )
 GROUPED_DIGITS_PATTERN = re.compile(r"[\d .]+")
 RECORD_LOCATOR_PATTERN = re.compile(r"[A-Z0-9]{6,7}")
@@ -53,33 +58,40 @@ class CodeMention(Span):
 
 def find_codes(document: Document) -> list[CodeMention]:
     grid = document.grid
-    mentions = []
+    airlines = find_airline_mentions(grid)
+    flights = find_flight_mentions(document)
+    mentions = [
+        code
+        for code in _find_unlabelled_codes(document)
+        if not overlaps_any(flights, code.start, code.end)
+    ]
     for label in grid.list_terms(*LABEL_RANKS):
         rank = min(rank for concept, rank in LABEL_RANKS.items() if concept in label.concepts)
-        if match := next(_iterate_label_codes(document, label, rank), None):
-            code = match[0]
-            if GROUPED_DIGITS_PATTERN.fullmatch(code):
-                code = code.replace(" ", "").replace(".", "")
-            if rank == LABEL_RANKS[Concept.GENERIC_CODE]:
-                rank += _count_doubts(grid, label, match.start())
-            mentions.append(CodeMention(*match.span(), code, rank))
-    mentions += _find_unlabelled_codes(document)
-    flights = find_flight_mentions(document)
-    return sorted(
-        (
-            code
-            for code in mentions
-            if code.rank == 0 or not overlaps_any(flights, code.start, code.end)
-        ),
-        key=get_start,
-    )
+        match = next(_iterate_label_codes(document, label, rank), None)
+        if match is None or (rank and overlaps_any(flights, *match.span())):
+            continue
+        # An agency prints the airline's own code beside the airline's name.
+        if (
+            len(match[0]) == 6
+            and grid.text.startswith(" (", match.end())
+            and list_between(airlines, match.end(), match.end() + 3)
+        ):
+            rank = 0
+        elif rank == LABEL_RANKS[Concept.GENERIC_CODE]:
+            rank += _count_doubts(grid, label, match)
+        is_grouped = GROUPED_DIGITS_PATTERN.fullmatch(match[0])
+        code = re.sub(r"\D", "", match[0]) if is_grouped else match[0]
+        mentions.append(CodeMention(*match.span(), code, rank))
+    return sorted(mentions, key=get_start)
 
 
-def _count_doubts(grid: TextGrid, label: Term, code_start: int) -> int:
+def _count_doubts(grid: TextGrid, label: Term, code: re.Match[str]) -> int:
     """Count the signs that a word such as "booking" is not the label of the code after it."""
     line = grid.get_segment(label.start)
     label_text = grid.folded[label.start : label.end]
-    is_heading_only = line.end < code_start and not line.text.endswith((":", "#"))
+    is_heading_only = (
+        line.end < code.start() and not line.text.endswith((":", "#")) and code[0].isalpha()
+    )
     is_vague = len(label_text) <= 2 or label_text in ("number", "code")
     return is_heading_only + is_vague + (len(line.text) > MAX_LABEL_LINE_LENGTH)
 
@@ -123,13 +135,18 @@ def assign_codes(mentions: list[CodeMention], drafts: list[Draft]) -> None:
             best = _find_own_code(rivals, draft, drafts) or best
             if not has_several_types and not _is_interleaved(rivals, drafts):
                 best = rivals[0]
-                flag_field(plan, "confirmation_code")
+                if best.rank == 0:
+                    flag_field(plan, "confirmation_code")
         set_code(plan, best)
 
 
 def set_code(plan: ParsedPlan, mention: CodeMention) -> None:
     plan.confirmation_code = mention.code
-    if mention.rank > LABEL_RANKS[Concept.GENERIC_CODE]:
+    is_ticket = mention.rank == LABEL_RANKS[Concept.TICKET_NUMBER] and plan.type in (
+        "train",
+        "activity",
+    )
+    if mention.rank > LABEL_RANKS[Concept.GENERIC_CODE] and not is_ticket:
         flag_field(plan, "confirmation_code")
 
 
@@ -208,7 +225,7 @@ def _is_letter_code(grid: TextGrid, match: re.Match[str], label: Term, rank: int
     is_followed_by_capitals = re.match(r" [A-Z]{2}", grid.text[match.end() : match.end() + 3])
     if rank == 0 and has_colon and not segment.text.isupper():
         return True
-    is_word = overlaps_any(grid.terms, *match.span())
+    is_word = overlaps_any(grid.terms, *match.span()) or (not has_colon and find_city(match[0]))
     if is_word:
         return False
     is_own_line = segment.text.strip("# ") == match[0]

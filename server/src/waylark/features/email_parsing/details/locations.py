@@ -41,6 +41,8 @@ US_TIMEZONES = {
 }
 # The other zones of these countries have the same clock time, or almost no inhabitants.
 MAIN_TIMEZONES = {"DE": "Europe/Berlin", "NZ": "Pacific/Auckland", "MY": "Asia/Kuala_Lumpur"}
+# Each of these is also the name of some city.
+GENERIC_PLACE_NAMES = frozenset({"airport", "central", "centro", "downtown", "university", "union"})
 MAX_CITY_WORDS = 3
 MAX_TEXT_LENGTH = 300
 # Inside a longer name, only a city this large is more likely than a coincidence.
@@ -107,7 +109,8 @@ def _split_parts(text: str) -> list[str]:
 
 def _find_city(parts: list[str], country: str | None, region: str | None) -> City | None:
     def list_matches(name: str) -> list[City]:
-        return [city for city in list_cities(name, country) if region in (None, city.region)]
+        cities = [] if name.lower() in GENERIC_PLACE_NAMES else list_cities(name, country)
+        return [city for city in cities if region in (None, city.region)]
 
     # The first part of an address is the street, which is often named after another city.
     localities = parts[1:] or parts

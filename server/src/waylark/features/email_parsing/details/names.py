@@ -9,20 +9,19 @@ from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.entities.flight_numbers import find_airline_mentions
 from waylark.features.email_parsing.text.labels import read_text_value
 from waylark.features.email_parsing.text.spans import Span, find_next, list_between
-from waylark.features.email_parsing.vocabulary.concepts import Concept
+from waylark.features.email_parsing.vocabulary.concepts import BRAND_CONCEPTS, Concept
 from waylark.features.email_parsing.vocabulary.tables import get_brand_name
 
-BRAND_CONCEPTS = (
-    Concept.SELLER_BRAND,
-    Concept.HOTEL_BRAND,
-    Concept.CAR_BRAND,
-    Concept.RAIL_BRAND,
-    Concept.DINING_BRAND,
-    Concept.EVENT_BRAND,
-)
 SENTENCE_CONCEPTS = frozenset(
     {Concept.BOOKING, Concept.CONFIRMATION_CODE, Concept.GENERIC_CODE, Concept.NAME_PREFIX}
-    | {Concept.NAME_SUFFIX, Concept.CHECK_IN, Concept.CHECK_OUT, Concept.TOTAL, Concept.PHONE}
+    | {
+        Concept.NAME_SUFFIX,
+        Concept.CHECK_IN,
+        Concept.CHECK_OUT,
+        Concept.TOTAL,
+        Concept.GRAND_TOTAL,
+        Concept.PHONE,
+    }
 )
 NAME_END_PATTERN = re.compile(r" [|(#–-]|[!,]| on \w{3}|(?<=\w{3})\.(?: |$)| No\.| for \d")
 GREETING_PATTERN = re.compile(
@@ -132,7 +131,7 @@ def _is_name(document: Document, span: Span) -> bool:
     words = text.split()
     is_sentence = sum(word.islower() and len(word) > 3 for word in words) > max(len(words) * 0.7, 2)
     is_seller = any(
-        term.concepts & set(BRAND_CONCEPTS) and term.end - term.start == len(text) for term in terms
+        term.concepts & BRAND_CONCEPTS and term.end - term.start == len(text) for term in terms
     )
     is_generic = sum(term.end - term.start + 1 for term in terms) >= len(text) and not any(
         Concept.HOTEL_BRAND in term.concepts for term in terms

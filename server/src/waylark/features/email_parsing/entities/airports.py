@@ -10,13 +10,15 @@ from waylark.core.airports import Airport, find_airport
 from waylark.features.email_parsing.text.folding import fold_text
 from waylark.features.email_parsing.text.grid import TextGrid
 from waylark.features.email_parsing.text.phrases import PhraseIndex
-from waylark.features.email_parsing.text.spans import Span, get_start, overlaps_any
+from waylark.features.email_parsing.text.spans import Span, get_start, list_between, overlaps_any
 from waylark.features.email_parsing.vocabulary.tables import VOCABULARY_DIRECTORY
 
 CODE_PATTERN = re.compile(r"(?<![\w/])[A-Z]{3}(?!\w)|(?<=[A-Z]{3}/)[A-Z]{3}(?!\w)")
 ROUTE_SEPARATOR = r" ?(?:[-–—>→➔➝✈/]{1,2}|to) ?"
 ROUTE_BEFORE_PATTERN = re.compile(rf"\b[A-Z]{{3}}{ROUTE_SEPARATOR}\Z")
 ROUTE_AFTER_PATTERN = re.compile(rf"{ROUTE_SEPARATOR}[A-Z]{{3}}\b")
+TIME_BEFORE_PATTERN = re.compile(r"\d:\d\d(?: ?[AP]M)? \Z")
+TIME_AFTER_PATTERN = re.compile(r" \d\d?:\d\d")
 GENERIC_NAME_PATTERN = re.compile(r"\b(?:airport|international|intl|regional|municipal|field)\b")
 # These are the codes of small airfields, and far more often something else in a booking.
 ABBREVIATIONS = frozenset(
@@ -49,7 +51,9 @@ def find_airport_mentions(grid: TextGrid, excluded: Sequence[Span]) -> list[Airp
         for start, end, airports in _load_table().names.match_phrases(grid.words)
         if grid.text[start].isupper()
     ]
-    codes = (code for code in _find_codes(grid) if not overlaps_any(names, code.start, code.end))
+    codes = (
+        code for code in _find_codes(grid, names) if not overlaps_any(names, code.start, code.end)
+    )
     mentions: list[AirportMention] = []
     for mention in sorted([*names, *codes], key=get_start):
         if overlaps_any(excluded, mention.start, mention.end):
@@ -61,7 +65,7 @@ def find_airport_mentions(grid: TextGrid, excluded: Sequence[Span]) -> list[Airp
     return _resolve_cities(mentions)
 
 
-def _find_codes(grid: TextGrid) -> Iterator[AirportMention]:
+def _find_codes(grid: TextGrid, names: list[AirportMention]) -> Iterator[AirportMention]:
     text = grid.text
     for match in CODE_PATTERN.finditer(text):
         start, end = match.span()
@@ -76,20 +80,18 @@ def _find_codes(grid: TextGrid) -> Iterator[AirportMention]:
             or ROUTE_BEFORE_PATTERN.search(text, max(start - 8, 0), start)
             or ROUTE_AFTER_PATTERN.match(text, end)
             or _is_beside_time(text, start, end)
+            or any(airport in name.airports for name in list_between(names, start - 25, end + 3))
         )
         if is_code:
             yield AirportMention(start, end, (airport,), has_code=True)
 
 
 def _is_beside_time(text: str, start: int, end: int) -> bool:
-    return (
-        bool(re.match(r" \d\d?:\d\d", text[end : end + 6]))
-        and not text[start - 2].isupper()
-        or bool(
-            re.search(r"\d:\d\d(?: ?[AP]M)? \Z", text[max(start - 9, 0) : start])
-            and not text[end : end + 2].strip()[:1].isupper()
-        )
-    )
+    """Return True for `DEN 09:35` and `09:35 DEN`, but not for `09:35 DEN HAAG`."""
+    before, after = text[max(start - 10, 0) : start], text[end : end + 6]
+    if TIME_AFTER_PATTERN.match(after):
+        return not before[-2:].isupper()
+    return TIME_BEFORE_PATTERN.search(before) is not None and not after[:3].isupper()
 
 
 def _merge_mentions(

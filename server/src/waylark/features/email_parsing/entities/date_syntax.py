@@ -17,26 +17,29 @@ from waylark.features.email_parsing.vocabulary.tables import LANGUAGES
 LETTERS_PATTERN = re.compile(r"[a-z]{3,}")
 ORDINAL = r"(?:st|nd|rd|th|er|o|°|:e|\.)?"
 RANGE_WORD = r" ?(?:-|to|au|al|a|bis|t/m|tot|till) ?"
-NOT_A_TIME = r"(?![\d:]|[.,h]\d| ?[ap]\.?m\b| ?(?:h|uhr|kg)\b)"
+NOT_A_TIME = r"(?!\d|[:.,h]\d| ?[ap]\.?m\b| ?(?:h|uhr|kg)\b)"
+# A comma may follow the day without a space: `May 3,2027`.
+NOT_A_DAY = r"(?!\d|[:.h]\d| ?[ap]\.?m\b| ?(?:h|uhr|kg)\b)"
 DAY_BEFORE_PATTERN = re.compile(
     rf"(?<![\d$€£])(?<!\d[:.,/])(?:(?P<first_day>\d\d?){ORDINAL}{RANGE_WORD})?"
     rf"(?P<day>\d\d?){ORDINAL}(?P<gap>[-/\s]?)(?:de |of )?\Z"
 )
 DAY_AFTER_PATTERN = re.compile(
-    rf"\.?(?P<gap>[-/\s]?)(?P<day>\d\d?)(?:st|nd|rd|th)?{NOT_A_TIME.replace('.,h', '.h')}(?![a-z])"
+    rf"\.?(?P<gap>[-/\s]?)(?P<day>\d\d?)(?:st|nd|rd|th)?{NOT_A_DAY}(?![a-z])"
     rf"(?: ?- ?(?P<last_day>\d\d?)(?:st|nd|rd|th)?{NOT_A_TIME}(?![a-z]| [a-z]{{3}}|[-/]\d))?"
 )
-LONG_YEAR_PATTERN = re.compile(r"\.?,?\s?[-/]?(?:del? )?(20\d\d)(?![\d:]|[.,]\d\d\b)")
+LONG_YEAR_PATTERN = re.compile(r"\.?,?\s?[-/]?(?:del? )?(20\d\d)(?!\d|[.,:]\d\d\b(?![:.]\d))")
 SHORT_YEAR_PATTERN = re.compile(rf"\.?(?P<gap>,? ?'|[-/ ]|, |)(?P<year>\d\d){NOT_A_TIME}")
+LEADING_YEAR_PATTERN = re.compile(r"(?<![\w#])(?<![a-z#] )(20\d\d)\.?[ /-]\Z")
 YEAR_FIRST_PATTERN = re.compile(r"(?<![\d/.-])(20\d\d)[-/.年] ?(\d\d?)[-/.月] ?(\d\d?)(?!\d)日?")
 YEAR_LAST_PATTERN = re.compile(
     r"(?<![\d/])(?<!\d[.:])(\d\d?)(?P<separator>[-/.]) ?(\d\d?)(?P=separator)"
     r"(?: ?(20\d\d)|(\d\d))(?![\d/]|[.:]\d)"
 )
 NO_YEAR_PATTERN = re.compile(r"(?<![\d/.:])(\d\d?)(?:/(\d\d?)|\.(\d\d?)\.)(?![\d/])")
-FOLLOWING_TIME_PATTERN = re.compile(r"[\s,-]{1,3}(?:[a-z]{1,4} )?\d\d?[:h]\d\d")
+FOLLOWING_TIME_PATTERN = re.compile(r"[\s,•·|-]{1,3}(?:[a-z]{1,4} )?\d\d?[:h]\d\d")
 WEEKDAY_BEFORE_PATTERN = re.compile(
-    r"(?<![a-z])([a-z]{2,10})(?:-feira)?\.?,?\s?(?:- |the |den |le |, )?\Z"
+    r"(?<![a-z0-9])([a-z]{3,10}|[a-z]{2}(?![\n\t\v]))(?:-feira)?\.?,?\s?(?:[-·•] |the |den |le |, )?\Z"
 )
 WEEKDAY_AFTER_PATTERN = re.compile(r",? \(?([a-z]{3,10})\)?(?![ ,.]{0,3}\w)")
 # These abbreviations are also English words, so they need more context to be a month.
@@ -113,7 +116,7 @@ def _match_named_dates(folded: str, reference_year: int) -> Iterator[DateMatch]:
             after = None
         matches = []
         if after:
-            matches = _read_month_first(folded, word, after, months[word[0]])
+            matches = _read_month_first(folded, word, after, months[word[0]], search_start)
         elif before:
             matches = _read_day_first(folded, word, before, months[word[0]], reference_year)
         if matches:
@@ -144,11 +147,14 @@ def _is_month_first(
 
 
 def _read_month_first(
-    folded: str, word: re.Match[str], after: re.Match[str], month: int
+    folded: str, word: re.Match[str], after: re.Match[str], month: int, min_start: int
 ) -> list[DateMatch]:
     year_match = LONG_YEAR_PATTERN.match(folded, after.end())
     year = int(year_match[1]) if year_match else None
     end = year_match.end() if year_match else after.end()
+    if year is None and (leading := LEADING_YEAR_PATTERN.search(folded, min_start, word.start())):
+        readings = _create_readings(int(leading[1]), month, int(after["day"]))
+        return [DateMatch(leading.start(), after.end("day"), readings)]
     readings = _create_readings(year, month, int(after["day"]))
     if not after["last_day"]:
         return [DateMatch(word.start(), end, readings)]

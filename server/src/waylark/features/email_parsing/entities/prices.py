@@ -23,13 +23,14 @@ CURRENCIES_BY_SYMBOL = {
 SHARED_SYMBOLS = ("$", "¥", "kr", "Kr")
 SYMBOLS = sorted([*CURRENCIES_BY_SYMBOL, *SHARED_SYMBOLS], key=len, reverse=True)
 CURRENCY_PATTERN = re.compile(
-    rf"(?<![A-Za-z])(?:{CURRENCY_CODES}|{'|'.join(map(re.escape, SYMBOLS))})(?![A-Za-z])"
+    rf"(?<![A-Za-z])(?<![A-Z]\d)(?:{CURRENCY_CODES}|{'|'.join(map(re.escape, SYMBOLS))})(?![A-Za-z])"
 )
 AMOUNT = (
     r"(?P<amount>\d{1,3}(?:[ .,'’]\d{3}|,\d\d(?=,\d{3})){1,4}(?:[.,]\d\d?)?|\d{1,9}(?:[.,]\d\d?)?)"
 )
 AMOUNT_AFTER_PATTERN = re.compile(
-    rf"\)?[.:]?\s?[$€£¥]?\s?{AMOUNT}(?![\d:]|[.,/]\d)(?: ?(?P<code>{CURRENCY_CODES})\b(?! ?\d))?"
+    rf"\)?[.:]?\s?[$€£¥]?\s?{AMOUNT}(?![\d:]|[.,/]\d|(?<!\d\d)[A-Z])"
+    rf"(?: ?(?P<code>{CURRENCY_CODES})\b(?! ?\d))?"
 )
 AMOUNT_BEFORE_PATTERN = re.compile(rf"(?<![\w.,:/]){AMOUNT}(?:[,.:]-)?\s?\Z")
 THREE_DECIMAL_CURRENCIES = frozenset({"KWD", "BHD", "OMR", "JOD", "TND"})

@@ -18,7 +18,9 @@ LABELLED_NUMBER_PATTERN = re.compile(
     r"[.°: #]{0,4}\s?(?P<number>[A-Z]{0,2}\d{1,5})(?![\w:]|[.,]\d)"
 )
 NAME_PATTERN = re.compile(r"[^\W\d_a-zß-ÿ][^\W\d]*(?:[ ,.'’()&-]{1,3}[^\W\d]+){0,7}[.)]?")
-ROUTE_SEPARATOR_PATTERN = re.compile(r" (?:[-–—/]|to|TO|nach|naar|till|vers|à|a|para) |[→>➔]")
+ROUTE_SEPARATOR_PATTERN = re.compile(
+    r" (?:/|to|TO|nach|naar|till|vers|à|a|para) | ?(?:-?>|[→➔–—]) ?| - ?"
+)
 LABEL_CONCEPTS = SCHEDULE_LABELS | (
     {Concept.ORIGIN, Concept.DESTINATION, Concept.OUTBOUND, Concept.INBOUND, Concept.OTHER_TIME}
     | {Concept.TRAIN, Concept.RAIL_TRAVEL, Concept.RAIL_BRAND, Concept.SEAT, Concept.COACH}

@@ -4,15 +4,12 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import time, timedelta
-from itertools import cycle
 
 from waylark.features.email_parsing.entities.dates import SCHEDULE_LABELS, UNRELATED_DATE_LABELS
 from waylark.features.email_parsing.text.grid import Term, TextGrid
 from waylark.features.email_parsing.text.labels import find_label
 from waylark.features.email_parsing.text.spans import (
     Span,
-    group_nearby_spans,
-    list_between,
     mask_spans,
 )
 from waylark.features.email_parsing.vocabulary.concepts import Concept
@@ -24,11 +21,13 @@ TIME_PATTERN = re.compile(
     r"(?<![\d+#/])(?<!\d[:.,])(?<![a-su-z])(?<!gmt-)(?<!utc-)(?:"
     r"(?P<hour>\d\d?)(?:(?P<separator>[:.]| ?h ?|u)(?P<minute>\d\d)(?::\d\d)?|(?P<compact>\d\d))?"
     r"(?!\d|[.,/]\d)(?:(?:\s?(?P<meridiem>[ap])\.? ?m\b\.?|(?P<letter>[ap])\b)"
-    r"| ?(?P<unit>uhr|uur|hrs|hs|h|noon|midnight)\b)?"
+    r"| ?(?P<unit>uhr|uur|hours|hrs|hs|h|noon|midnight)\b)?"
     r"|(?<![a-z])(?P<word>noon|midday|midnight|midi|mediodia|mezzogiorno)\b)"
 )
-TIME_PREFIX_PATTERN = re.compile(r"\b(?:kl|klockan|om|ore|alle|um|las|as|a partir de)\.? \Z")
-OTHER_UNIT_PATTERN = re.compile(r" ?(?:m|min|mins|minutes|mn|kg|km|%|miles|std|hours?)\b| ?%")
+TIME_PREFIX_PATTERN = re.compile(
+    r"\b(?:kl|klockan|om|ore|alle|um|las|as|das|avant|apres|des|a partir de)\.? \Z"
+)
+OTHER_UNIT_PATTERN = re.compile(r" ?(?:m|min|mins|minutes|mn|kg|km|%|miles|std)\b| ?%")
 ADJACENT_DATE_PATTERN = re.compile(rf"{DATE_MASK}[ \t,-]{{1,3}}(?:at )?\Z")
 RANGE_PATTERN = re.compile(r" ?(?:-|to|until|till|and|bis|a|as|tot|alle|→)(?: kl\.?)? ?")
 DAY_OFFSET_PATTERN = re.compile(r"\s?\(?(?:[jd] ?)?(?:\+ ?([12])|(-1) ?d)(?![\d:.]| \d{3}| ?\(\d)")
@@ -39,11 +38,12 @@ UTC_OFFSET_HOURS = {
     **{"EET": 2, "EEST": 3, "OESZ": 3, "JST": 9, "AEST": 10, "AEDT": 11, "EDT": -4, "EST": -5},
     **{"CDT": -5, "CST": -6, "MDT": -6, "MST": -7, "PDT": -7, "PST": -8, "HST": -10, "BRT": -3},
 }
+DURATION_PATTERN = re.compile(r"\d ?(?:h|hrs?|hours?|m|mins?|minutes|std)(?![a-z])")
+# `2h15` is a time in these languages, and a duration in the others.
+LANGUAGES_WITH_H_TIMES = ("fr", "pt", "es", "nl")
 MAX_OFFSET_HOURS = 14
 MAX_GAP = 150
 MAX_LABEL_DISTANCE = 25
-MAX_HEADER_GAP = 24
-MAX_HEADER_COUNT = 10
 
 
 @dataclass(frozen=True, slots=True)
@@ -82,6 +82,13 @@ def find_times(
             continue
         # A label applies to the first time after it on its row, or to a range.
         is_spent = label is previous_label and not is_range_end and "\n" not in gap
+        if label and Concept.OTHER_TIME in label.concepts and span.start - label.end < MAX_GAP:
+            # In `Duration 2h 15m 08:50`, the label has its value already.
+            is_spent |= (
+                not is_range_end
+                and DURATION_PATTERN.search(text, label.start - 2, span.start) is not None
+                and grid.get_segment(label.start).end > span.start
+            )
         previous_label = label
         labels = label.concepts if label and not is_spent else frozenset()
         if is_range_end:
@@ -90,33 +97,7 @@ def find_times(
         offset = DAY_OFFSET_PATTERN.match(text, span.end)
         day_offset = int(offset[1] or offset[2]) if offset else None
         tokens.append(TimeToken(span.start, span.end, value, labels, day_offset, is_range_end))
-    return _apply_flattened_header(grid, tokens)
-
-
-def _apply_flattened_header(grid: TextGrid, tokens: list[TimeToken]) -> list[TimeToken]:
-    """Label the times under `Boarding Departure Arrival` in turn, when the columns are lost."""
-    labels = grid.list_terms(Concept.DEPARTURE, Concept.ARRIVAL, Concept.OTHER_TIME)
-    runs = [
-        run
-        for run in group_nearby_spans(labels, MAX_HEADER_GAP)
-        if len(run) > 2 and not list_between(tokens, run[0].start, run[-1].end)
-        if sum(Concept.OTHER_TIME in label.concepts for label in run) == len(run) - 2
-    ]
-    labelled = {}
-    for group in group_nearby_spans(tokens, MAX_GAP) if runs else []:
-        for run in runs[:MAX_HEADER_COUNT]:
-            below = list_between(group, run[-1].end, len(grid.text))
-            is_next = below and below[0].start - run[-1].end <= MAX_GAP
-            if (
-                is_next
-                and len(below) % len(run) == 0
-                and not any(time.labels - {Concept.EVENT_START} for time in below[1:])
-            ):
-                labelled |= {
-                    time: replace(time, labels=label.concepts)
-                    for time, label in zip(below, cycle(run))
-                }
-    return [labelled.get(token, token) for token in tokens]
+    return tokens
 
 
 def parse_first_time(folded: str) -> time | None:
@@ -162,22 +143,30 @@ def _has_prefix(text: str, match: re.Match[str]) -> bool:
 def _is_time(
     text: str, match: re.Match[str], language: str, has_colon_times: bool, is_labelled: bool
 ) -> bool:
+    """Accept a form that is also a duration, a decimal or a year only where a time is expected."""
     if match["meridiem"] or match["word"] or match["unit"] in ("uhr", "uur", "noon", "midnight"):
         return True
-    if OTHER_UNIT_PATTERN.match(text, match.end()) or text[match.end() :][:1].isalpha():
-        return match["separator"] == ":" and text[match.end() :][:6] == " hours"
-    if match["separator"] == ":" or (not match["compact"] and _has_prefix(text, match)):
+    if OTHER_UNIT_PATTERN.match(text, match.end()):
+        return False
+    if match["separator"] == ":":
         return True
+    if text[match.end() : match.end() + 1].isalpha():
+        return False
     follows_date = ADJACENT_DATE_PATTERN.search(text, max(match.start() - 8, 0), match.start())
+    is_expected = is_labelled or follows_date is not None
     if match["compact"]:
-        is_military = len(match["hour"]) == 2 and bool(follows_date or is_labelled or match["unit"])
-        return bool(match["letter"]) or is_military
+        return bool(match["letter"]) or (
+            len(match["hour"]) == 2 and (is_expected or bool(match["unit"]))
+        )
+    if _has_prefix(text, match):
+        return True
     if match["separator"] == ".":
-        return bool(follows_date or is_labelled or match["unit"]) or not has_colon_times
-    # `2h15` is a time in French and Portuguese, and a duration elsewhere.
-    uses_h = language in ("fr", "pt", "es", "nl") and match["unit"] != "hrs"
-    is_complete = bool(match["minute"]) and not has_colon_times
-    return uses_h and (bool(follows_date) or is_labelled or is_complete)
+        return is_expected or bool(match["unit"]) or not has_colon_times
+    if match["minute"] and not has_colon_times:
+        return True
+    return (
+        is_expected and language in LANGUAGES_WITH_H_TIMES and match["unit"] not in ("hrs", "hours")
+    )
 
 
 def _share_meridiem(

@@ -19,6 +19,7 @@ from waylark.features.email_parsing.layouts.legs import (
     assign_dates,
     assign_places,
     find_arrival_date,
+    find_departure_date,
     list_superseded_legs,
 )
 from waylark.features.email_parsing.text.grid import TextGrid
@@ -42,7 +43,9 @@ class FlightLeg(TimedFlight):
 
     @property
     def departure(self) -> datetime:
-        return datetime.combine(self.dates.departure.value, self.times.departure.value)
+        return datetime.combine(
+            find_departure_date(self.times, self.dates), self.times.departure.value
+        )
 
     @property
     def span(self) -> Span:
@@ -125,12 +128,13 @@ def _check_schedule(
     """Return the arrival date, and whether the duration suits the distance."""
     if times.arrival is None:
         return None, None
-    departure = datetime.combine(dates.departure.value, times.departure.value)
+    departure = datetime.combine(find_departure_date(times, dates), times.departure.value)
     arrival_date = find_arrival_date(times, dates)
     if origin is None or destination is None:
         is_overnight = times.arrival.value < times.departure.value
         return arrival_date or departure.date() + timedelta(days=is_overnight), None
-    if arrival_date is None:
+    # A `+1` may count from the start of the journey, so the distance is the better guide.
+    if arrival_date is None or dates.arrival is None:
         arrival_date = infer_arrival_date(origin, destination, departure, times.arrival.value)
     arrival = datetime.combine(arrival_date, times.arrival.value)
     return arrival_date, is_plausible_flight(origin, destination, departure, arrival)

@@ -90,7 +90,8 @@ def _choose_times(
     labelled = (index for index, time in enumerate(after[:2]) if Concept.DEPARTURE in time.labels)
     departure, *rest = after[next(labelled, 0) :]
     # A heading often repeats the departure time.
-    if len(rest) > 1 and rest[0].value == departure.value:
+    is_repeat = len(rest) > 1 and rest[0].value == departure.value
+    if is_repeat and grid.get_segment(rest[0].start).row != grid.get_segment(departure.start).row:
         departure, *rest = rest
     arrival = next((time for time in rest[:2] if Concept.ARRIVAL in time.labels), None)
     return _create_times(grid, departure, arrival or next(iter(rest), None))

@@ -17,17 +17,23 @@ from waylark.features.email_parsing.layouts.flight_times import (
     TimedFlight,
     list_timed_flights,
 )
-from waylark.features.email_parsing.layouts.legs import pair_times
+from waylark.features.email_parsing.layouts.legs import advance_connections, pair_times
 from waylark.features.email_parsing.limits import MAX_PLANS, enforce_size_limit
 from waylark.features.email_parsing.result import ParsedPlan
 from waylark.features.email_parsing.text.grid import TextGrid
-from waylark.features.email_parsing.text.spans import get_start, list_between, overlaps_any
+from waylark.features.email_parsing.text.spans import (
+    find_next,
+    get_start,
+    list_between,
+    overlaps_any,
+)
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
 # A group booking repeats each leg for each passenger.
 MAX_FLIGHT_MENTIONS = 10 * MAX_PLANS
 UNUSED_TIME_MARGIN = 120
 INVERSION_PENALTY = 3
+MAX_UNTIMED_DATE_GAP = 80
 
 
 def extract_flights(document: Document, is_cancellation: bool) -> list[Draft]:
@@ -44,17 +50,33 @@ def extract_flights(document: Document, is_cancellation: bool) -> list[Draft]:
         flights = [flight for flight in flights if flight.key in known_keys]
     times = [time for time in document.schedule_times if _is_flight_time(time, flights)]
     legs = _read_legs(document, flights, times)
+    if not legs:
+        return _extract_untimed_flights(document, flights) if is_cancellation else []
     current_legs = [leg for leg in legs if not leg.is_superseded] or legs
+    drafts = [_create_draft(leg, is_cancelled=False) for leg in current_legs]
+    advance_connections([draft.plan for draft in drafts], [leg.dates for leg in current_legs])
+    _flag_unread_parts(drafts[0].plan, legs, flights, times)
     current_keys = {leg.flight.key for leg in current_legs if leg.flight}
-    drafts = [
-        _create_draft(leg, is_cancelled=leg not in current_legs)
-        for leg in legs
-        if leg in current_legs
-        or (is_cancellation and leg.flight and leg.flight.key not in current_keys)
-    ]
-    if drafts:
-        _flag_unread_parts(drafts[0].plan, legs, flights, times)
+    replaced_legs = [leg for leg in legs if leg.flight and leg.flight.key not in current_keys]
+    if is_cancellation:
+        return [_create_draft(leg, is_cancelled=True) for leg in replaced_legs] + drafts
     return drafts
+
+
+def _extract_untimed_flights(document: Document, flights: list[FlightMention]) -> list[Draft]:
+    """Read "Flight TP 218 on 3 May is cancelled", which leaves the booking's other legs alone."""
+    drafts: dict[object, Draft] = {}
+    for flight in flights:
+        date = find_next(document.schedule_dates, flight.end)
+        if flight.is_certain and date and date.start - flight.end <= MAX_UNTIMED_DATE_GAP:
+            plan = ParsedPlan(
+                type="flight",
+                date=date.value,
+                carrier_code=flight.carrier_code,
+                flight_number=flight.number,
+            )
+            drafts.setdefault(flight.key, Draft(plan, flight))
+    return list(drafts.values())
 
 
 def _is_flight_time(time: TimeToken, flights: Sequence[FlightMention]) -> bool:
@@ -178,7 +200,7 @@ def _create_draft(leg: FlightLeg, is_cancelled: bool) -> Draft:
     plan = ParsedPlan(
         type="flight",
         status="cancelled" if is_cancelled else "confirmed",
-        date=leg.dates.departure.value,
+        date=leg.departure.date(),
         start_time=leg.times.departure.value,
         end_date=leg.arrival_date,
         end_time=leg.times.arrival.value if leg.times.arrival else None,

@@ -3,12 +3,15 @@
 from bisect import bisect_left
 from collections.abc import Callable, Hashable, Iterator, Sequence
 from dataclasses import dataclass
-from datetime import date, datetime, timedelta
+from datetime import date, datetime, time, timedelta
+from itertools import pairwise
 from typing import Generic, TypeVar
 
 from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.entities.dates import DateToken
 from waylark.features.email_parsing.entities.times import TimeToken
+from waylark.features.email_parsing.layouts.drafts import flag_field
+from waylark.features.email_parsing.result import ParsedPlan
 from waylark.features.email_parsing.text.grid import TextGrid
 from waylark.features.email_parsing.text.spans import (
     Span,
@@ -24,6 +27,7 @@ MAX_TIME_GAP = 520
 MAX_PLACE_DISTANCE = 600
 PLACE_WINDOW_SIZE = 6
 MISSING_OPTION_COST = 700
+LATEST_NIGHT_CONNECTION = time(9)
 # Across time zones, the arrival's clock time can be this far before or after the departure's.
 MIN_CLOCK_DIFFERENCE = timedelta(hours=-22)
 MAX_CLOCK_DIFFERENCE = timedelta(hours=40)
@@ -84,18 +88,19 @@ def choose_consistent_options(
 def pair_times(grid: TextGrid, times: Sequence[TimeToken]) -> list[LegTimes]:
     """Pair `times` in order, for legs that have no number to anchor them."""
     legs: list[LegTimes] = []
-    for time in times:
+    for token in times:
         last = legs[-1] if legs else None
         if (
             last
             and last.arrival is None
-            and Concept.DEPARTURE not in time.labels
-            and grid.measure_distance(last.departure, time) <= MAX_TIME_GAP
+            and Concept.DEPARTURE not in token.labels
+            and grid.measure_distance(last.departure, token) <= MAX_TIME_GAP
+            and not _is_return_heading_between(grid, last.departure, token)
         ):
-            is_repeat = time.value == last.departure.value
-            legs[-1] = LegTimes(time, None) if is_repeat else LegTimes(last.departure, time)
-        elif Concept.ARRIVAL not in time.labels:
-            legs.append(LegTimes(time, None))
+            is_repeat = token.value == last.departure.value
+            legs[-1] = LegTimes(token, None) if is_repeat else LegTimes(last.departure, token)
+        elif Concept.ARRIVAL not in token.labels:
+            legs.append(LegTimes(token, None))
     return legs
 
 
@@ -141,11 +146,38 @@ def assign_places(
     return choose_consistent_options(options_by_leg)
 
 
+def find_departure_date(times: LegTimes, dates: LegDates) -> date:
+    return dates.departure.value + timedelta(days=times.departure.day_offset or 0)
+
+
 def find_arrival_date(times: LegTimes, dates: LegDates) -> date | None:
     """Return the arrival date that is printed, as a date or as `+1`."""
+    if dates.arrival:
+        return dates.arrival.value
     if times.arrival and times.arrival.day_offset is not None:
         return dates.departure.value + timedelta(days=times.arrival.day_offset)
-    return dates.arrival.value if dates.arrival else None
+    return None
+
+
+def advance_connections(plans: Sequence[ParsedPlan], dates: Sequence[LegDates]) -> None:
+    """Move a connection to the next day when it leaves after midnight under one date heading."""
+    for (previous, previous_dates), (plan, plan_dates) in pairwise(zip(plans, dates, strict=True)):
+        is_same_heading = plan_dates.departure in (previous_dates.departure, previous_dates.arrival)
+        if not (
+            is_same_heading
+            and previous.end_date
+            and previous.end_time
+            and plan.date
+            and plan.start_time
+        ):
+            continue
+        connection_date = previous.end_date + timedelta(days=plan.start_time < previous.end_time)
+        if connection_date > plan.date:
+            if plan.end_date:
+                plan.end_date += connection_date - plan.date
+            plan.date = connection_date
+            if connection_date > previous.end_date and plan.start_time > LATEST_NIGHT_CONNECTION:
+                flag_field(plan, "date")
 
 
 def list_superseded_legs(grid: TextGrid, legs: Sequence[Span]) -> list[bool]:
@@ -166,6 +198,11 @@ def list_superseded_legs(grid: TextGrid, legs: Sequence[Span]) -> list[bool]:
                 continue
         flags.append(old is not None and (new is None or old.start > new.start))
     return flags
+
+
+def _is_return_heading_between(grid: TextGrid, first: Span, second: Span) -> bool:
+    terms = list_between(grid.list_terms(Concept.INBOUND), first.end, second.start)
+    return any(term.start == grid.get_segment(term.start).start for term in terms)
 
 
 def _is_section_heading(grid: TextGrid, term: Span) -> bool:

@@ -22,6 +22,7 @@ CHECK_IN_LABELS = PeriodLabels({Concept.CHECK_IN}, {Concept.CHECK_OUT})
 ALL_STAY_LABELS = PeriodLabels(
     {Concept.CHECK_IN, Concept.ARRIVAL}, {Concept.CHECK_OUT, Concept.DEPARTURE}
 )
+MAX_UNLABELLED_NIGHTS = 45
 DATE_RANGE_PATTERN = re.compile(
     r"\.?\s?(?:-|→|>|to|until|through|thru|bis(?: zum)?|au|al?|ate|tot(?: en met)?|t/m|till)\s?"
 )
@@ -31,7 +32,7 @@ NIGHT_COUNT_AFTER_PATTERN = re.compile(r"(?:\(s\))?:\s?(\d\d?)\b(?![.,:]\d)")
 
 def extract_stays(document: Document, needs_check_in_label: bool) -> list[Draft]:
     """`needs_check_in_label` is for a message with legs, whose dates are labelled Arrival too."""
-    night_counts = _read_night_counts(document.grid)
+    night_counts = read_night_counts(document.grid)
     labels = CHECK_IN_LABELS if needs_check_in_label else ALL_STAY_LABELS
     periods = find_labelled_periods(document, CHECK_IN_LABELS)
     if not needs_check_in_label:
@@ -68,7 +69,7 @@ def _create_draft(
     return Draft(plan, period.span)
 
 
-def _read_night_counts(grid: TextGrid) -> set[int]:
+def read_night_counts(grid: TextGrid) -> set[int]:
     counts = set()
     for term in grid.list_terms(Concept.NIGHTS):
         before = NIGHT_COUNT_BEFORE_PATTERN.search(grid.folded, max(term.start - 3, 0), term.start)
@@ -85,7 +86,7 @@ def _find_unlabelled_periods(document: Document, night_counts: set[int]) -> list
     ranges = [
         period
         for period in matching or periods
-        if period.day_count > 0
+        if 0 < period.day_count <= MAX_UNLABELLED_NIGHTS
         and DATE_RANGE_PATTERN.fullmatch(
             document.grid.folded, period.start_date.end, period.end_date.start
         )

@@ -1,9 +1,11 @@
 """Extracts train journeys. Many tickets print no train number, so legs are anchored on times."""
 
 from datetime import timedelta
+from functools import partial
 
 from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.entities.stations import (
+    ROUTE_SEPARATOR_PATTERN,
     StationMention,
     TrainMention,
     find_station_mentions,
@@ -14,6 +16,7 @@ from waylark.features.email_parsing.layouts.legs import (
     LegDates,
     LegTimes,
     Option,
+    advance_connections,
     assign_dates,
     assign_places,
     choose_consistent_options,
@@ -47,20 +50,29 @@ def extract_trains(document: Document) -> list[Draft]:
     enforce_size_limit(len(legs), 10 * MAX_PLANS)
     trains = find_train_mentions(document)
     stations = find_station_mentions(document, trains)
-    drafts = [
-        Draft(_create_plan(leg, dates, route, train), leg.span)
-        for leg, dates, route, train, is_superseded in zip(
-            legs,
-            assign_dates(document, legs),
-            assign_places(grid, legs, stations, _calculate_route_cost),
-            choose_consistent_options([_list_number_options(grid, trains, leg) for leg in legs]),
-            list_superseded_legs(grid, [leg.span for leg in legs]),
-            strict=True,
+    has_arrivals = any(leg.arrival for leg in legs)
+    drafts_by_departure: dict[object, tuple[Draft, LegDates]] = {}
+    for leg, dates, route, train, is_superseded in zip(
+        legs,
+        assign_dates(document, legs),
+        assign_places(grid, legs, stations, partial(_calculate_route_cost, grid)),
+        choose_consistent_options([_list_number_options(grid, trains, leg) for leg in legs]),
+        list_superseded_legs(grid, [leg.span for leg in legs]),
+        strict=True,
+    ):
+        is_leg = (
+            leg.arrival or train or Concept.DEPARTURE in leg.departure.labels or not has_arrivals
         )
-        if dates and route and not is_superseded
-        if leg.arrival or Concept.DEPARTURE in leg.departure.labels or len(legs) == 1 or train
-    ]
-    drafts = _drop_repeated_legs(drafts)
+        if dates and route and is_leg and not is_superseded:
+            plan = _create_plan(leg, dates, route, train)
+            kept = drafts_by_departure.get((plan.date, plan.start_time))
+            # The shortest leg of a departure is the train; a longer one is the whole journey.
+            if kept is None or _rank_leg(plan) < _rank_leg(kept[0].plan):
+                drafts_by_departure[plan.date, plan.start_time] = Draft(plan, leg.span), dates
+    drafts = [draft for draft, _ in drafts_by_departure.values()]
+    advance_connections(
+        [draft.plan for draft in drafts], [dates for _, dates in drafts_by_departure.values()]
+    )
     read_times = {time for draft in drafts for time in (draft.plan.start_time, draft.plan.end_time)}
     if drafts and any(time.value not in read_times for time in times):
         flag_field(drafts[0].plan, "start_time")
@@ -68,9 +80,12 @@ def extract_trains(document: Document) -> list[Draft]:
 
 
 def _calculate_route_cost(
-    _index: int, origin: StationMention, destination: StationMention
+    grid: TextGrid, _index: int, origin: StationMention, destination: StationMention
 ) -> int | None:
-    return None if origin.name == destination.name else 2 * (origin.cost + destination.cost)
+    if origin.name == destination.name:
+        return None
+    is_route = ROUTE_SEPARATOR_PATTERN.fullmatch(grid.text, origin.end, destination.start)
+    return (origin.cost + destination.cost) * (1 if is_route else 3)
 
 
 def _list_number_options(
@@ -114,17 +129,6 @@ def _create_plan(
         if station.cost:
             flag_field(plan, field_name)
     return plan
-
-
-def _drop_repeated_legs(drafts: list[Draft]) -> list[Draft]:
-    """Keep the shortest leg for each departure, which drops a summary of a journey with changes."""
-    drafts_by_departure: dict[object, Draft] = {}
-    for draft in drafts:
-        plan = draft.plan
-        kept = drafts_by_departure.get((plan.date, plan.start_time))
-        if kept is None or _rank_leg(plan) < _rank_leg(kept.plan):
-            drafts_by_departure[plan.date, plan.start_time] = draft
-    return list(drafts_by_departure.values())
 
 
 def _rank_leg(plan: ParsedPlan) -> tuple[bool, str, bool]:

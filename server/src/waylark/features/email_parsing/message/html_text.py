@@ -20,6 +20,13 @@ IGNORED_TAGS = frozenset(
 IGNORED_STYLE_PATTERN = re.compile(r"display\s{0,3}:\s{0,3}none|line-through", re.IGNORECASE)
 BLOCK_STYLE_PATTERN = re.compile(r"display\s{0,3}:\s{0,3}(?:inline-)?block", re.IGNORECASE)
 WHITESPACE_PATTERN = re.compile(r"\s+")
+# Marks the edge of an inline element. CSS may put a margin there, so `Boston` and `18:30` in
+# adjacent elements are separate values, although an edge may also fall inside a word.
+INLINE_BOUNDARY = "\x01"
+VALUE_BOUNDARY_PATTERN = re.compile(
+    r"(?:(?<=[a-z]{2})|(?<=\d:\d\d)|(?<=\b20\d\d))\x01{1,9}(?=[A-Z0-9])|(?<=\w)\x01{1,9}(?=\d\d?:\d\d)"
+)
+BLANK_CHARACTERS = f" \t\v\u200b\u200c\ufeff{INLINE_BOUNDARY}"
 # A cell with more lines than this is a page column, not a table value.
 MAX_LINES_PER_CELL = 6
 # Deeper elements are flattened, which bounds the recursion.
@@ -30,7 +37,8 @@ def render_html(tree: LexborHTMLParser) -> str:
     fragments: list[str] = []
     if tree.body is not None:
         _render_children(tree.body, fragments, depth=0)
-    return "\n".join(_split_lines(fragments))
+    text = "\n".join(_split_lines(fragments))
+    return VALUE_BOUNDARY_PATTERN.sub(" ", text).replace(INLINE_BOUNDARY, "")
 
 
 def _render_children(node: LexborNode, fragments: list[str], depth: int) -> None:
@@ -49,7 +57,8 @@ def _render_children(node: LexborNode, fragments: list[str], depth: int) -> None
         elif tag == "img":
             fragments.append(" ")
         else:
-            separator = "\n" if tag in BLOCK_TAGS or BLOCK_STYLE_PATTERN.search(style) else ""
+            is_block = tag in BLOCK_TAGS or BLOCK_STYLE_PATTERN.search(style)
+            separator = "\n" if is_block else "" if tag == "wbr" else INLINE_BOUNDARY
             fragments.append(separator)
             _render_children(child, fragments, depth + 1)
             fragments.append(separator)
@@ -83,4 +92,5 @@ def _render_row(row: LexborNode, depth: int) -> str:
 
 
 def _split_lines(fragments: list[str]) -> list[str]:
-    return [stripped for line in "".join(fragments).split("\n") if (stripped := line.strip())]
+    lines = (line.strip(BLANK_CHARACTERS) for line in "".join(fragments).split("\n"))
+    return list(filter(None, lines))

@@ -78,9 +78,6 @@ class TextGrid:
         terms = {term for concept in concepts for term in self._terms_by_concept[concept]}
         return sorted(terms, key=get_start)
 
-    def count_distinct_terms(self, *concepts: Concept) -> int:
-        return len({self.folded[term.start : term.end] for term in self.list_terms(*concepts)})
-
     def get_text(self, span: Span) -> str:
         return self.text[span.start : span.end]
 

@@ -6,7 +6,7 @@ from itertools import takewhile
 
 from waylark.features.email_parsing.text.grid import Segment, Term, TextGrid
 from waylark.features.email_parsing.text.spans import Span, list_between
-from waylark.features.email_parsing.vocabulary.concepts import Concept
+from waylark.features.email_parsing.vocabulary.concepts import BRAND_CONCEPTS, Concept
 
 MAX_LABEL_GAP = 70
 MAX_HEADING_OFFSET = 16
@@ -14,6 +14,11 @@ MAX_HEADER_ROW_DISTANCE = 25
 MIN_STACKED_LABELS = 3
 MAX_STACKED_LABELS = 12
 MIN_LABEL_COVERAGE = 0.55
+VALUE_CONCEPTS = frozenset(
+    {Concept.ROOM_KIND, Concept.CABIN, Concept.CAR_CLASS, Concept.SIMILAR_MODEL, Concept.STATION}
+    | BRAND_CONCEPTS
+)
+COLUMN_CONCEPTS = frozenset({Concept.DEPARTURE, Concept.ARRIVAL, Concept.EVENT_START})
 DIGIT_PATTERN = re.compile(r"\d")
 SENTENCE_END_PATTERN = re.compile(r"[a-z)]{4}[.!?] ")
 LABEL_SUFFIX_PATTERN = re.compile(r"(?:\([^()\n]{0,30}\)|[ :#.°=-])*")
@@ -30,8 +35,10 @@ def find_label(grid: TextGrid, value: Span, concepts: Set[Concept]) -> Term | No
         return None
     for candidate in _iterate_label_segments(grid, segment):
         if is_label(grid, candidate) and (terms := _list_terms(grid, candidate, concepts)):
+            is_button = Concept.BUTTON in terms[-1].concepts and not candidate.text.endswith(":")
             # A header row that has lost its columns does not say which label is whose.
-            return terms[-1] if len(terms) <= 2 else None
+            is_row = len(terms) > 2 and any(term.concepts & COLUMN_CONCEPTS for term in terms)
+            return None if is_button or is_row else terms[-1]
     return None
 
 
@@ -67,8 +74,10 @@ def is_label(grid: TextGrid, segment: Segment) -> bool:
     if segment.text.endswith(":"):
         return True
     terms = list_between(grid.terms, segment.start, segment.end)
-    coverage = sum(term.end - term.start + 1 for term in terms) / len(segment.text)
-    return coverage >= MIN_LABEL_COVERAGE and not DIGIT_PATTERN.search(segment.text)
+    length = sum(term.end - term.start + 1 for term in terms if term.concepts - VALUE_CONCEPTS)
+    return length / len(segment.text) >= MIN_LABEL_COVERAGE and not DIGIT_PATTERN.search(
+        segment.text
+    )
 
 
 def is_heading(grid: TextGrid, term: Span) -> bool:

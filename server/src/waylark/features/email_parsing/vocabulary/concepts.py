@@ -8,6 +8,8 @@ class Concept(StrEnum):
     IGNORED = auto()
     # Tells the language apart; has no other meaning.
     FUNCTION_WORD = auto()
+    # Alone on a line, this is a button or a badge, not the label of the line below.
+    BUTTON = auto()
 
     # Labels of dates, times and places
     DEPARTURE = auto()
@@ -43,6 +45,8 @@ class Concept(StrEnum):
     CHANGE_FEE = auto()
 
     # Evidence of a plan type
+    # Common in other mail, so not enough on its own: "room", "driver", "show".
+    WEAK_EVIDENCE = auto()
     FLIGHT = auto()
     AIR_TRAVEL = auto()
     LODGING = auto()
@@ -54,6 +58,7 @@ class Concept(StrEnum):
 
     # Evidence of what the message is for
     BOOKING = auto()
+    RESERVATION = auto()
     NOT_A_BOOKING = auto()
     CANCELLED = auto()
     CANCELLATION_TITLE = auto()
@@ -94,3 +99,6 @@ class Concept(StrEnum):
     RAIL_BRAND = auto()
     DINING_BRAND = auto()
     EVENT_BRAND = auto()
+
+
+BRAND_CONCEPTS = frozenset(concept for concept in Concept if concept.endswith("_brand"))

@@ -27,10 +27,14 @@ Table = dict[Concept, list[str]]
 def load_term_index() -> PhraseIndex[Concept]:
     index: PhraseIndex[Concept] = PhraseIndex()
     for path in [*LANGUAGE_PATHS, VOCABULARY_DIRECTORY / "brands.toml"]:
-        for concept, phrases in _load_table(path).items():
-            if concept is not Concept.FUNCTION_WORD:
-                for phrase in phrases:
-                    index.add_phrase(phrase, concept)
+        table = _load_table(path)
+        reservation_words = set(table.get(Concept.RESERVATION, []))
+        for concept in table.keys() - {Concept.FUNCTION_WORD}:
+            for phrase in table[concept]:
+                index.add_phrase(phrase, concept)
+                # A phrase hides the words inside it, but "your table" is still a reservation.
+                if reservation_words.intersection(phrase.split()):
+                    index.add_phrase(phrase, Concept.RESERVATION)
     return index
 
 
