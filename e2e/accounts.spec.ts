@@ -3,28 +3,19 @@ import type { Page } from "@playwright/test";
 
 import {
   addCompanion,
+  confirmDialog,
   createEmailAddress,
   createTrip,
   expect,
+  fillField,
   openApp,
+  pressButton,
   pullRecords,
   test,
   waitForEmailCode,
 } from "./support";
 
 const NEW_PASSWORD = "a brand new password";
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}
-
-function fillField(page: Page, label: string, text: string): Promise<void> {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
-}
-
-function confirmDialog(page: Page, name: string): Promise<void> {
-  return page.getByRole("alertdialog").getByRole("button", { name }).click();
-}
 
 function getSettingsTab(page: Page) {
   return page.getByRole("tab", { name: "Settings" });

@@ -2,28 +2,23 @@ import type { Page } from "@playwright/test";
 
 import {
   addCompanion,
+  confirmDialog,
   createAccount,
   createEmailAddress,
   createPlan,
   createTrip,
   expect,
+  fillField,
   inviteToTrip,
   listSentEmails,
   openApp,
+  pressButton,
   test,
   verifyEmail,
   waitForEmailCode,
 } from "./support";
 
 const DINNER = { type: "restaurant", title: "Dinner in Alfama", startTime: "20:00" } as const;
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}
-
-function fillField(page: Page, label: string, text: string): Promise<void> {
-  return page.getByLabel(label, { exact: true }).fill(text);
-}
 
 function getDinnerRow(page: Page) {
   return page.getByRole("button", { name: /Dinner in Alfama/ });
@@ -93,7 +88,7 @@ test("a removed companion's open timeline empties", async ({
 
   await pressButton(ownerPage, "Options for Mia Tanaka");
   await ownerPage.getByRole("menuitem", { name: "Remove from trip" }).click();
-  await ownerPage.getByRole("alertdialog").getByRole("button", { name: "Remove" }).click();
+  await confirmDialog(ownerPage, "Remove");
 
   await expect(getDinnerRow(companionPage)).toBeHidden();
 });
@@ -104,7 +99,7 @@ test("a companion who leaves returns to Trips without the trip", async ({ page, 
 
   await pressButton(page, "Share");
   await pressButton(page, "Leave trip");
-  await page.getByRole("alertdialog").getByRole("button", { name: "Leave" }).click();
+  await confirmDialog(page, "Leave");
 
   await expect(page.getByText("Your first trip is one email away")).toBeVisible();
 });

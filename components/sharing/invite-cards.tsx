@@ -81,7 +81,7 @@ function VerificationPrompt() {
     <Banner
       icon="mail"
       title="Verify your email"
-      message="Then you can join trips shared with you."
+      message="It lets you join shared trips."
       action={{ label: "Verify", onPress: startVerification, isLoading: isSendingCode }}
       onDismiss={() => setIsDismissed(true)}
     />

@@ -1,5 +1,3 @@
-import type { Page } from "@playwright/test";
-
 import {
   addCompanion,
   callApi,
@@ -11,15 +9,12 @@ import {
   goOffline,
   inviteToTrip,
   openApp,
+  pressButton,
   test,
   verifyEmail,
 } from "../support";
 
 const LONG_NAME = "Summer through Portugal, Spain and the south of France with the whole family";
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 test("signed out", async ({ page, account, consoleGuard }) => {
   consoleGuard.allowStatus(403);

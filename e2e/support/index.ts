@@ -5,6 +5,7 @@ export * from "./addresses";
 export * from "./api";
 export * from "./bookings";
 export * from "./capture-screen";
+export * from "./controls";
 export * from "./dates";
 export * from "./fixtures";
 export * from "./mail";

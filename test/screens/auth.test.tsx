@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { buildAccount } from "@/test/factories";
+import { pressControl } from "@/test/press-control";
 import { flushUpdates, renderApp } from "@/test/render-app";
 
 const respondWithSession = () => ({ body: { token: "new-token", account: buildAccount() } });
@@ -10,11 +11,6 @@ function fillFields(values: Record<string, string>) {
   for (const [label, text] of Object.entries(values)) {
     fireEvent.changeText(screen.getByLabelText(label), text);
   }
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await flushUpdates();
 }
 
 describe("Welcome", () => {
@@ -47,7 +43,7 @@ describe("Welcome", () => {
   it("gives the provider the nonce and the API its verifier", async () => {
     const app = await renderWelcome({ idToken: "a.b.c" });
 
-    await pressButton("Continue with Google");
+    await pressControl("Continue with Google");
 
     expect(app.services.identity.requestCredential).toHaveBeenCalledWith("google", "hash");
     expect(app.api.listRequests("POST /auth/provider-sign-in")[0].body).toEqual({
@@ -61,7 +57,7 @@ describe("Welcome", () => {
   it("shows no error when the provider's page is closed", async () => {
     await renderWelcome(null);
 
-    await pressButton("Continue with Google");
+    await pressControl("Continue with Google");
 
     expect(screen).toHavePathname("/welcome");
     expect(screen.queryByText(/Try again/)).toBeNull();
@@ -70,7 +66,7 @@ describe("Welcome", () => {
   it("explains a clash with an unverified password account", async () => {
     await renderWelcome({ idToken: "a.b.c" }, respondWithError(409, "account_unverified"));
 
-    await pressButton("Continue with Google");
+    await pressControl("Continue with Google");
 
     expect(screen.getByText(/already has a password account/)).toBeOnTheScreen();
   });
@@ -89,7 +85,7 @@ describe("sign-up", () => {
     const app = await renderSignUp(respondWithSession);
 
     fillFields(FIELDS);
-    await pressButton("Create account");
+    await pressControl("Create account");
 
     expect(app.api.listRequests("POST /auth/sign-up")[0].body).toEqual({
       displayName: "Maya",
@@ -103,7 +99,7 @@ describe("sign-up", () => {
     const app = await renderSignUp();
 
     fillFields({ Email: "maya@example", Password: "short" });
-    await pressButton("Create account");
+    await pressControl("Create account");
 
     expect(screen.getByText("Enter your name.")).toBeOnTheScreen();
     expect(screen.getByText("Enter an email like name@example.com.")).toBeOnTheScreen();
@@ -114,7 +110,7 @@ describe("sign-up", () => {
   it("shows a taken email until it is edited", async () => {
     await renderSignUp(respondWithError(409, "email_taken"));
     fillFields(FIELDS);
-    await pressButton("Create account");
+    await pressControl("Create account");
     expect(screen.getByText(/This email has an account/)).toBeOnTheScreen();
 
     fillFields({ Email: "other@example.com" });
@@ -125,11 +121,11 @@ describe("sign-up", () => {
   it("can be retried after a network error without retyping", async () => {
     const app = await renderSignUp();
     fillFields(FIELDS);
-    await pressButton("Create account");
+    await pressControl("Create account");
     expect(screen.getByText(/Check your connection/)).toBeOnTheScreen();
 
     app.api.handlers["POST /auth/sign-up"] = respondWithSession;
-    await pressButton("Create account");
+    await pressControl("Create account");
 
     expect(screen).toHavePathname("/");
   });
@@ -141,7 +137,7 @@ describe("sign-in", () => {
     await renderApp({ url: "/sign-in", account: null, api });
 
     fillFields({ Email: "maya@example.com", Password: "wrong" });
-    await pressButton("Sign in");
+    await pressControl("Sign in");
 
     expect(screen.getByText("Wrong email or password.")).toBeOnTheScreen();
   });
@@ -174,10 +170,10 @@ describe("sign-in", () => {
         "POST /auth/reset-password": respondWithSession,
       },
     });
-    await pressButton("Send code");
+    await pressControl("Send code");
 
     fillFields({ Code: " 1234 5678", "New password": "long enough" });
-    await pressButton("Save and sign in");
+    await pressControl("Save and sign in");
 
     expect(app.api.listRequests("POST /auth/reset-password")[0].body).toEqual({
       email: "maya@example.com",
@@ -198,14 +194,14 @@ describe("email verification", () => {
         "POST /auth/verify-email": verifyHandler,
       },
     });
-    await pressButton(/Verify email/);
+    await pressControl(/Verify email/);
   }
 
   it("closes once the code is accepted", async () => {
     await openVerification(() => ({ status: 204 }));
 
     fillFields({ Code: "12345678" });
-    await pressButton("Verify");
+    await pressControl("Verify");
 
     expect(screen).toHavePathname("/settings/account");
   });
@@ -214,7 +210,7 @@ describe("email verification", () => {
     await openVerification(respondWithError(403, "invalid_code"));
 
     fillFields({ Code: "12345678" });
-    await pressButton("Verify");
+    await pressControl("Verify");
 
     expect(screen.getByText(/That code is wrong or expired/)).toBeOnTheScreen();
   });

@@ -1,16 +1,12 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { buildAccount, buildTrip } from "@/test/factories";
+import { pressControl } from "@/test/press-control";
 import { flushUpdates, renderApp } from "@/test/render-app";
 
 const respondWithNoContent = () => ({ status: 204 });
 const refusePassword = () => ({ status: 403, body: { code: "wrong_password" } });
 const createCancellingServices = () => ({ dialogs: { confirm: jest.fn(async () => false) } });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await flushUpdates();
-}
 
 describe("Settings", () => {
   it("shows the current value of each row", async () => {
@@ -32,7 +28,7 @@ describe("Settings", () => {
   ])("opens the screen of %s", async (title, routeName) => {
     await renderApp({ url: "/settings" });
 
-    await pressButton(new RegExp(title));
+    await pressControl(new RegExp(title));
 
     expect(screen).toHaveSegments(["(app)", "settings", routeName]);
   });
@@ -49,7 +45,7 @@ describe("Settings", () => {
   it("signs out and revokes the session", async () => {
     const app = await renderApp({ url: "/settings" });
 
-    await pressButton(/Sign out/);
+    await pressControl(/Sign out/);
 
     expect(screen).toHavePathname("/welcome");
     expect(app.api.listRequests("POST /auth/sign-out")).toHaveLength(1);
@@ -63,7 +59,7 @@ describe("Settings", () => {
         editor.createRecord("trips", { name: "Oslo", startDate: "2027-06-01" }),
     });
 
-    await pressButton(/Sign out/);
+    await pressControl(/Sign out/);
 
     expect(app.services.dialogs.confirm).toHaveBeenCalledWith(
       expect.objectContaining({ message: expect.stringContaining("1 unsent edit") }),
@@ -76,10 +72,10 @@ describe("Account", () => {
   it("saves a new name", async () => {
     const api = { "PATCH /account": respondWithNoContent };
     const app = await renderApp({ url: "/settings/account", api });
-    await pressButton(/Change name/);
+    await pressControl(/Change name/);
 
     fireEvent.changeText(screen.getByLabelText("Name"), "Maya L.");
-    await pressButton("Save");
+    await pressControl("Save");
 
     expect(app.api.listRequests("PATCH /account")[0].body).toEqual({ displayName: "Maya L." });
     expect(screen).toHavePathname("/settings/account");
@@ -91,7 +87,7 @@ describe("Account", () => {
 
     fireEvent.changeText(screen.getByLabelText("Current password"), "wrong");
     fireEvent.changeText(screen.getByLabelText("New password"), "long enough");
-    await pressButton("Save");
+    await pressControl("Save");
 
     expect(screen.getByText("That isn’t your current password.")).toBeOnTheScreen();
   });
@@ -104,7 +100,7 @@ describe("Account", () => {
     });
 
     fireEvent.changeText(screen.getByLabelText("New password"), "long enough");
-    await pressButton("Save");
+    await pressControl("Save");
 
     expect(screen.getByText("Password saved")).toBeOnTheScreen();
   });
@@ -113,7 +109,7 @@ describe("Account", () => {
     const api = { "GET /account/export": () => ({ body: { trips: [] } }) };
     const { services } = await renderApp({ url: "/settings/account", api });
 
-    await pressButton(/Export my data/);
+    await pressControl(/Export my data/);
 
     const [file] = services.fileStore.shareTextFile.mock.lastCall;
     expect(JSON.parse(file.text)).toEqual({ trips: [] });
@@ -125,7 +121,7 @@ describe("Delete account", () => {
 
   async function submitDeletion() {
     fireEvent.changeText(screen.getByLabelText("Password"), "my password");
-    await pressButton("Delete my account");
+    await pressControl("Delete my account");
   }
 
   it("names the companions who lose a trip", async () => {

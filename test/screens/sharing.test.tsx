@@ -1,7 +1,8 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { ACCOUNT_ID, buildAccount, buildTrip, TRIP_ID } from "@/test/factories";
-import { flushUpdates, renderApp } from "@/test/render-app";
+import { pressControl } from "@/test/press-control";
+import { renderApp } from "@/test/render-app";
 
 const MIA = { userId: "account-2", displayName: "Mia Tanaka", email: "mia@example.com" };
 const SHARED_TRIP = buildTrip({
@@ -12,11 +13,6 @@ const JOINED_TRIP = { ...SHARED_TRIP, ownerId: MIA.userId };
 const INVITE_ROUTE = `POST /trips/${TRIP_ID}/invites`;
 
 const respondWithNoContent = () => ({ status: 204 });
-
-async function pressControl(name: string | RegExp, role = "button") {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
-}
 
 function renderShareSheet(trip = SHARED_TRIP, options = {}) {
   const url = `/sheets/share-trip?tripId=${TRIP_ID}`;
