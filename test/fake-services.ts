@@ -58,6 +58,7 @@ export function createFakeNotifications(overrides: Partial<Notifications> = {}):
     listScheduledIds: async () => [...scheduledIds],
     showOngoingNotification: jest.fn(async () => {}),
     dismissNotification: jest.fn(async () => {}),
+    clearNotifications: jest.fn(async () => scheduledIds.clear()),
     addTapListener: jest.fn(() => () => {}),
     ...overrides,
   };

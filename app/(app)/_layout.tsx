@@ -20,6 +20,8 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
   sheetGrabberVisible: true,
 };
 
+const PAYWALL_OPTIONS: NativeStackNavigationOptions = { animation: "slide_from_bottom" };
+
 const SYNC_BANNER = <SyncBanner />;
 
 export default function SignedInLayout() {
@@ -31,6 +33,7 @@ export default function SignedInLayout() {
         }
       >
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="paywall" options={PAYWALL_OPTIONS} />
       </Stack>
       <BackgroundEffects />
     </SharedBannerContext>

@@ -50,6 +50,11 @@ export const notifications: Notifications = {
     writeNotification(ONGOING_KEY, notification.id, notification),
   dismissNotification: async (id) => writeNotification(ONGOING_KEY, id),
 
+  async clearNotifications() {
+    localStorage.removeItem(SCHEDULED_KEY);
+    localStorage.removeItem(ONGOING_KEY);
+  },
+
   addTapListener(listener) {
     const handleTap = (event: Event) => listener((event as CustomEvent<NotificationData>).detail);
     window.addEventListener(TAP_EVENT_NAME, handleTap);

@@ -85,6 +85,11 @@ export const notifications: Notifications = {
 
   dismissNotification: (id) => ExpoNotifications.dismissNotificationAsync(id),
 
+  async clearNotifications() {
+    await ExpoNotifications.cancelAllScheduledNotificationsAsync();
+    await ExpoNotifications.dismissAllNotificationsAsync();
+  },
+
   addTapListener(listener) {
     function handleResponse(response: ExpoNotifications.NotificationResponse) {
       // Cleared so that a later subscriber does not receive the same tap.

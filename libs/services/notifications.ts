@@ -25,6 +25,8 @@ export interface Notifications {
   /** Shows or updates a silent notification that stays until dismissed by id. For Android. */
   showOngoingNotification(notification: LocalNotification): Promise<void>;
   dismissNotification(id: string): Promise<void>;
+  /** Cancels every scheduled notification and dismisses every shown one. */
+  clearNotifications(): Promise<void>;
   /** Calls `listener` for each tap, including the tap that launched the app. Returns the unsubscribe function. */
   addTapListener(listener: (data: NotificationData) => void): () => void;
 }

@@ -1,0 +1,1 @@
+export { AssistantsScreen as default } from "@/components/assistants/assistants-screen";

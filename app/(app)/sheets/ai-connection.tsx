@@ -1,0 +1,1 @@
+export { NewConnectionSheet as default } from "@/components/assistants/new-connection-sheet";
