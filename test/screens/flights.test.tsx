@@ -1,5 +1,5 @@
-import { openURL } from "expo-linking";
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import { Linking } from "react-native";
 
 import { buildAccount, buildFlight, buildPlan, buildTrip } from "@/test/factories";
 import {
@@ -11,11 +11,6 @@ import {
   TWO_HOURS_BEFORE,
 } from "@/test/flight-factories";
 import { flushUpdates, renderApp } from "@/test/render-app";
-
-jest.mock("expo-linking", () => ({
-  ...jest.requireActual("expo-linking"),
-  openURL: jest.fn(async () => true),
-}));
 
 const PRO_ACCOUNT = buildAccount({ tier: "pro" });
 const CAR = buildPlan({
@@ -126,6 +121,7 @@ describe("what a delay affects", () => {
   const affectedPlans = [{ planId: CAR.id, startsAt: CAR.startsAt, marginMinutes: 10 }];
 
   it("names the plan at risk with its code, and dials its number", async () => {
+    const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
     await renderFlight({ ...DELAY_OF_45_MINUTES, affectedPlans }, { plans: [FLIGHT, CAR] });
 
     fireEvent.press(screen.getByText(CAR.phoneNumber));

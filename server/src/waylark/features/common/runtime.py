@@ -4,12 +4,13 @@ from collections import defaultdict
 from collections.abc import Callable, Iterable, Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
 import structlog
 from kombu.exceptions import OperationalError
 from sqlalchemy import Engine
-from sqlmodel import Session, col, select, update
+from sqlmodel import Session, col, insert, select, update
 
 from waylark.core.clock import Clock
 from waylark.core.rate_limits import RateLimiter
@@ -80,6 +81,13 @@ class Transaction:
         self.session.add(record)
         self._changed_record_ids[type(record)].add(record.id)
         self.mark_user_changed(record.user_id)
+
+    def insert_user_records(self, table: type[UserRecord], rows: Sequence[dict[str, Any]]) -> None:
+        """Insert and sync many records without building objects. Rows need `id` and `user_id`."""
+        self.session.connection().execute(insert(table), rows)
+        for row in rows:
+            self._changed_record_ids[table].add(row["id"])
+            self.mark_user_changed(row["user_id"])
 
     def mark_plans_changed(self, plans: Iterable[Plan]) -> None:
         """Pass `plans` to the plan listeners: their fields, trip, members or tier changed."""

@@ -9,7 +9,7 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from waylark.features.common.runtime import Runtime, Transaction
 from waylark.features.flights.messages import FlightMessage, merge_messages, parse_messages
-from waylark.features.flights.queries import lock_flights
+from waylark.features.flights.queries import select_locked_flights
 from waylark.features.flights.schedule import CONFIRMATION_INTERVAL
 from waylark.features.flights.statuses import sync_flights
 from waylark.integrations.flight_status_feed import FlightStatusFeed
@@ -95,7 +95,8 @@ def fetch_messages(feed: FlightStatusFeed | None, flight: TrackedFlight) -> list
 
 def apply_poll(runtime: Runtime, claim: TrackedFlight, messages: Sequence[FlightMessage]) -> None:
     with runtime.begin_transaction() as transaction:
-        [flight] = lock_flights(transaction, col(TrackedFlight.id) == claim.id)
+        query = select_locked_flights(col(TrackedFlight.id) == claim.id)
+        flight = transaction.session.exec(query).one()
         # A later poll that found a gap does not supersede this one's messages.
         if messages and claim.started_poll_index > flight.applied_poll_index:
             flight.applied_poll_index = claim.started_poll_index

@@ -4,8 +4,9 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, bindparam
 from sqlmodel import and_, col, select
+from sqlmodel.sql.expression import SelectOfScalar
 
 from waylark.features.common.runtime import Transaction
 from waylark.features.flights.flight_view import FlightView, build_flight_view
@@ -24,6 +25,21 @@ PLAN_MATCHES_FLIGHT = and_(
     Plan.dep_airport == TrackedFlight.dep_airport,
 )
 PLAN_IS_ACTIVE = and_(col(Plan.deleted_at).is_(None), Plan.status == PlanStatus.CONFIRMED)
+# Every edit of a flight runs this query, so it is built once.
+TRAVELERS_QUERY = (
+    select(TrackedFlight.id, Plan, User)
+    .select_from(TrackedFlight)
+    .join(Plan, PLAN_MATCHES_FLIGHT)
+    .join(Trip, col(Trip.id) == Plan.trip_id)
+    .join(TripMember)
+    .join(User, col(User.id) == TripMember.user_id)
+    .where(
+        col(TrackedFlight.id).in_(bindparam("flight_ids")),
+        PLAN_IS_ACTIVE,
+        col(Trip.deleted_at).is_(None),
+    )
+    .order_by(col(Plan.created_at), col(Plan.id))
+)
 
 TravelerKey = tuple[UUID, UUID, UUID]
 
@@ -41,31 +57,20 @@ class Traveler:
         return self.view.flight.id, self.view.plan.id, self.user_id
 
 
-def lock_flights(
-    transaction: Transaction, condition: ColumnElement[bool]
-) -> Sequence[TrackedFlight]:
+def select_locked_flights(condition: ColumnElement[bool]) -> SelectOfScalar[TrackedFlight]:
     """Every write to a flight's statuses takes this lock first, in id order."""
     query = select(TrackedFlight).where(condition).order_by(col(TrackedFlight.id))
-    return transaction.session.exec(query.with_for_update(key_share=True)).all()
+    return query.with_for_update(key_share=True)
 
 
 def list_travelers(transaction: Transaction, flights: Sequence[TrackedFlight]) -> list[Traveler]:
     flights_by_id = {flight.id: flight for flight in flights}
-    query = (
-        select(TrackedFlight.id, Plan, User)
-        .select_from(TrackedFlight)
-        .join(Plan, PLAN_MATCHES_FLIGHT)
-        .join(Trip, col(Trip.id) == Plan.trip_id)
-        .join(TripMember)
-        .join(User, col(User.id) == TripMember.user_id)
-        .where(
-            col(TrackedFlight.id).in_(flights_by_id), PLAN_IS_ACTIVE, col(Trip.deleted_at).is_(None)
-        )
-        .order_by(col(Plan.created_at), col(Plan.id))
-    )
+    rows = transaction.session.exec(TRAVELERS_QUERY, params={"flight_ids": list(flights_by_id)})
     return [
-        Traveler(user.id, user.is_pro(transaction.now), build_flight_view(plan, flights_by_id[id_]))
-        for id_, plan, user in transaction.session.exec(query)
+        Traveler(
+            user.id, user.is_pro(transaction.now), build_flight_view(plan, flights_by_id[flight_id])
+        )
+        for flight_id, plan, user in rows
     ]
 
 

@@ -9,7 +9,7 @@ from waylark.core.field_types import Instant, LocalTime, constrain_text
 from waylark.core.schemas import ApiInput, ApiModel, SyncRecord
 from waylark.models.flights import FlightEventKind, FlightPhase
 
-ActivityTone = Literal["neutral", "success", "warning", "danger"]
+ActivityTone = Literal["neutral", "success", "danger"]
 
 
 class AffectedPlan(ApiModel):

@@ -1,20 +1,19 @@
 """Fans a flight's values out to its travelers, in a number of queries that is constant."""
 
 from collections.abc import Sequence
-from dataclasses import asdict, replace
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.orm.attributes import flag_modified
 from sqlmodel import col, select
 
 from waylark.features.common.runtime import Transaction
 from waylark.features.flights import schedule
+from waylark.features.flights.alerts import Alert, build_alerts, publish_alerts
 from waylark.features.flights.delay_risk import estimate_delay_risk
 from waylark.features.flights.events import (
-    TIME_PLACEHOLDER,
-    FlightChange,
     NotifiedValues,
     detect_changes,
 )
@@ -31,11 +30,13 @@ from waylark.features.flights.onward_plans import (
 )
 from waylark.features.flights.queries import Traveler, list_onward_plans, list_travelers
 from waylark.features.flights.refunds import find_refund_notices
-from waylark.features.push.service import PushMessage, queue_user_pushes
-from waylark.models.flights import FlightEvent, FlightEventKind, FlightStatus, TrackedFlight
-from waylark.models.push import PushCategory
+from waylark.models.flights import FlightStatus, TrackedFlight
 
-MAX_PLAN_TITLE_LENGTH = 60
+STATUSES_QUERY = select(FlightStatus).where(
+    col(FlightStatus.flight_id).in_(bindparam("flight_ids"))
+)
+
+StatusUpdate = tuple[FlightStatus, dict[str, Any]]
 
 
 def sync_flights(transaction: Transaction, flights: Sequence[TrackedFlight]) -> list[Traveler]:
@@ -51,17 +52,14 @@ def sync_flights(transaction: Transaction, flights: Sequence[TrackedFlight]) -> 
     plans_by_trip = list_onward_plans(
         transaction, [traveler.view for traveler in entitled_travelers if traveler.view.phase]
     )
-    query = select(FlightStatus).where(
-        col(FlightStatus.flight_id).in_([flight.id for flight in flights])
-    )
+    flight_ids = [flight.id for flight in flights]
     statuses = {
         (status.flight_id, status.plan_id, status.user_id): status
-        for status in transaction.session.exec(query)
+        for status in transaction.session.exec(STATUSES_QUERY, params={"flight_ids": flight_ids})
     }
 
-    changed_user_ids = set()
-    # A member can see two plans for one flight, such as a companion's own booking.
-    events: dict[tuple[UUID, UUID, str], FlightEvent] = {}
+    updates: list[StatusUpdate] = []
+    alerts: list[Alert] = []
     for traveler in entitled_travelers:
         view = traveler.view
         status = statuses.pop(traveler.key, None) or FlightStatus(
@@ -69,19 +67,13 @@ def sync_flights(transaction: Transaction, flights: Sequence[TrackedFlight]) -> 
         )
         onward_plans = select_onward_plans(view, plans_by_trip[view.plan.trip_id])
         notified = NotifiedValues.model_validate(status.notified_values)
-        changes = detect_changes(view, notified)
+        alerts += build_alerts(traveler, detect_changes(view, notified), onward_plans)
         values = build_status_values(traveler, onward_plans, now)
-        values["notified_values"] = notified.model_dump(mode="json")
-        if update_status(transaction, status, values):
-            changed_user_ids.add(status.user_id)
-        for change in changes:
-            event = build_event(status, add_consequences(change, status, onward_plans), now)
-            events.setdefault((status.user_id, status.flight_id, event.title), event)
+        updates.append((status, values | {"notified_values": notified.model_dump(mode="json")}))
+    updates += [(status, {"deleted_at": status.deleted_at or now}) for status in statuses.values()]
 
-    for status in statuses.values():
-        if update_status(transaction, status, {"deleted_at": status.deleted_at or now}):
-            changed_user_ids.add(status.user_id)
-    publish_events(transaction, list(events.values()))
+    changed_user_ids = save_statuses(transaction, updates)
+    publish_alerts(transaction, alerts)
     sync_user_devices(transaction, changed_user_ids)
     return travelers
 
@@ -135,57 +127,19 @@ def build_status_values(
     }
 
 
-def update_status(transaction: Transaction, status: FlightStatus, values: dict[str, Any]) -> bool:
-    """Save `status` only when a value differs, because each save makes the user's phones pull."""
-    if all(getattr(status, name) == value for name, value in values.items()):
-        return False
-    status.sqlmodel_update(values)
-    # SQLAlchemy batches only the rows that update the same columns.
-    for name in values:
-        flag_modified(status, name)
-    transaction.save_user_record(status)
-    return True
-
-
-def add_consequences(
-    change: FlightChange, status: FlightStatus, onward_plans: Sequence[OnwardPlan]
-) -> FlightChange:
-    """A lock screen shows this text, so it names a plan but never its code or phone number."""
-    if change.kind is FlightEventKind.GATE_CHANGE:
-        return change
-    sentences = [change.body]
-    affected_ids = {affected["plan_id"] for affected in status.affected_plans}
-    titles = [onward.plan.title for onward in onward_plans if str(onward.plan.id) in affected_ids]
-    if titles:
-        others = f" and {len(titles) - 1} more" if len(titles) > 1 else ""
-        sentences.append(f"At risk: {titles[0][:MAX_PLAN_TITLE_LENGTH]}{others}.")
-    if status.refund_notices:
-        has_amount = any(notice["amount"] for notice in status.refund_notices)
-        sentences.append(f"You may be entitled to {'compensation' if has_amount else 'a refund'}.")
-    return replace(change, body=" ".join(sentences))
-
-
-def build_event(status: FlightStatus, change: FlightChange, now: datetime) -> FlightEvent:
-    return FlightEvent(
-        user_id=status.user_id,
-        flight_id=status.flight_id,
-        plan_id=status.plan_id,
-        at=now,
-        **asdict(change),
-    )
-
-
-def publish_events(transaction: Transaction, events: Sequence[FlightEvent]) -> None:
-    if not events:
-        return
-    for event in events:
-        transaction.save_user_record(event)
-    messages = [(event.user_id, build_push_message(event)) for event in events]
-    queue_user_pushes(transaction, PushCategory.FLIGHTS, messages)
-
-
-def build_push_message(event: FlightEvent) -> PushMessage:
-    body = event.body
-    if event.local_time is not None:
-        body = body.replace(TIME_PLACEHOLDER, f"{event.local_time:%I:%M %p}".lstrip("0"), 1)
-    return PushMessage(event.title, body, {"url": f"/plans/{event.plan_id}"})
+def save_statuses(transaction: Transaction, updates: Sequence[StatusUpdate]) -> set[UUID]:
+    """Save only those that differ, since a save makes phones pull. Return their users' ids."""
+    changed_statuses = []
+    changed_names: set[str] = set()
+    for status, values in updates:
+        changes = {name: value for name, value in values.items() if getattr(status, name) != value}
+        if changes:
+            status.sqlmodel_update(changes)
+            changed_statuses.append(status)
+            changed_names.update(changes)
+    for status in changed_statuses:
+        # SQLAlchemy batches only the rows that update the same columns.
+        for name in changed_names:
+            flag_modified(status, name)
+        transaction.save_user_record(status)
+    return {status.user_id for status in changed_statuses}
