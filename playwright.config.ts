@@ -11,6 +11,7 @@ process.env.WAYLARK_RUN_ID ??= String(process.pid);
 
 export default defineConfig({
   testDir: "e2e",
+  tsconfig: "./e2e/tsconfig.json",
   outputDir: `test-results/${process.env.WAYLARK_RUN_ID}`,
   globalSetup: "./e2e/support/global-setup.ts",
   // The tests of a run share one server, including its clock and fakes.

@@ -7,6 +7,7 @@ import {
   type PlanFormValues,
   toPlanFields,
 } from "@/libs/plans/form-values";
+import { getNextSortIndex } from "@/libs/timeline/reschedule";
 
 import type { RecordEdit } from "./editor";
 
@@ -27,10 +28,8 @@ export function buildCreateEdits(
 ): RecordEdit[] {
   const isNewTrip = values.tripId === NEW_TRIP_ID;
   const tripId = isNewTrip ? newTripId : values.tripId;
-  const sortIndexes = plans
-    .filter((plan) => plan.tripId === tripId && plan.date === values.date)
-    .map(({ sortIndex }) => sortIndex);
-  const sortIndex = Math.max(-1, ...sortIndexes) + 1;
+  const tripPlans = plans.filter((plan) => plan.tripId === tripId);
+  const sortIndex = getNextSortIndex(tripPlans, values.date);
   const planEdit: RecordEdit = {
     operation: "create",
     collection: "plans",

@@ -16,7 +16,7 @@ import {
   getDocumentTitle,
   getViewerType,
 } from "@/libs/documents/document-kinds";
-import { joinDetails } from "@/libs/plans/describe-plan";
+import { joinFacts } from "@/libs/format/text";
 import { SPACING } from "@/libs/theme";
 
 import { DocumentMenu } from "./document-menu";
@@ -33,7 +33,7 @@ function DocumentRow({ attachment, isStored, isUnsent, showsFileName }: Document
   const { shareDocument, isSharing } = useShareDocument();
   const title = getDocumentTitle(attachment);
   const fileName = showsFileName && attachment.fileName;
-  const status = joinDetails([
+  const status = joinFacts([
     isStored ? "Ready offline" : `Not downloaded · ${formatFileSize(attachment.sizeBytes)}`,
     attachment.isPrivate && "Private",
     isUnsent && "Waiting to sync",
@@ -49,7 +49,7 @@ function DocumentRow({ attachment, isStored, isUnsent, showsFileName }: Document
       <View style={styles.fill}>
         <ListRow
           title={title}
-          accessibilityLabel={[`Open ${title}`, fileName, status].filter(Boolean).join(", ")}
+          accessibilityLabel={joinFacts([`Open ${title}`, fileName, status], ", ")}
           leading={<IconCircle icon={DOCUMENT_KINDS[attachment.kind].icon} />}
           subtitle={
             <>

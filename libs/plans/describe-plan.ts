@@ -1,7 +1,7 @@
 import type { PlanRecord, TripRecord } from "@/libs/api/generated";
 import { formatDay, formatTime } from "@/libs/format/dates";
 import { formatMoney } from "@/libs/format/money";
-import { formatCount } from "@/libs/format/text";
+import { type Fact, formatCount, joinFacts } from "@/libs/format/text";
 import { getAirline } from "@/libs/reference/airlines";
 import { getTimezoneCity } from "@/libs/reference/timezones";
 import { countDaysBetween } from "@/libs/time/days";
@@ -13,31 +13,25 @@ import { PLAN_TYPES } from "./plan-types";
 
 const DEADLINE_WARNING_MS = 48 * 3_600_000;
 
-type OptionalText = string | false | null | undefined;
-
 export interface PlanDetail {
   label: string;
   value: string;
   action?: "copy" | "call" | "openMap";
 }
 
-export function joinDetails(texts: OptionalText[]): string {
-  return texts.filter(Boolean).join(" · ");
-}
-
 /** Returns the line under a plan's title, such as "4 nights · Booking.com". */
 export function summarizePlan(plan: PlanRecord): string {
   const dayCount = countDaysBetween(plan.date, plan.endDate ?? plan.date);
-  const summaries: Partial<Record<PlanRecord["type"], OptionalText[]>> = {
+  const summaries: Partial<Record<PlanRecord["type"], Fact[]>> = {
     flight: [formatFlightCode(plan), formatDay(plan.date, "weekday")],
     hotel: [dayCount > 0 && formatCount(dayCount, "night"), plan.provider],
     car: [dayCount > 0 && formatCount(dayCount, "day"), plan.carClass],
     train: [plan.operatorName, plan.trainNumber],
   };
-  return joinDetails(summaries[plan.type] ?? []) || PLAN_TYPES[plan.type].label;
+  return joinFacts(summaries[plan.type] ?? []) || PLAN_TYPES[plan.type].label;
 }
 
-function listTypeDetails(plan: PlanRecord): [string, OptionalText, PlanDetail["action"]?][] {
+function listTypeDetails(plan: PlanRecord): [string, Fact, PlanDetail["action"]?][] {
   switch (plan.type) {
     case "flight":
       return [

@@ -1,6 +1,7 @@
 // The plan form holds text as typed, with "" for an unset field.
 import type { PlanChanges, PlanRecord, PlanType, TripRecord } from "@/libs/api/generated";
 import { parseAmount } from "@/libs/format/money";
+import { joinFacts } from "@/libs/format/text";
 import { getAirport } from "@/libs/reference/airports";
 import { getDeviceTimezone, toInstant, toLocalTime } from "@/libs/time/zones";
 
@@ -72,13 +73,6 @@ export function listTextFields(type: PlanType): TextFieldName[] {
   return [...COMMON_TEXT_FIELDS, ...TYPE_TEXT_FIELDS[type]];
 }
 
-function joinTexts(texts: string[], separator: string): string {
-  return texts
-    .map((text) => text.trim())
-    .filter(Boolean)
-    .join(separator);
-}
-
 function suggestRouteTitle(noun: string, origin: string, destination: string, code: string) {
   if (origin && destination) return `${origin} to ${destination}`;
   if (destination) return `${noun} to ${destination}`;
@@ -107,7 +101,7 @@ export function suggestTitle(values: PlanFormValues): string {
     case "hotel":
       return values.propertyName.trim();
     case "car":
-      return joinTexts([values.company, values.pickupLocation], ", ");
+      return joinFacts([values.company.trim(), values.pickupLocation.trim()], ", ");
     default:
       return "";
   }

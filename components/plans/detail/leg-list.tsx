@@ -6,7 +6,7 @@ import { ListSection } from "@/components/ui/list-section";
 import { SectionHeader } from "@/components/ui/section-header";
 import type { PlanRecord } from "@/libs/api/generated";
 import { formatDay, formatTime } from "@/libs/format/dates";
-import { joinDetails } from "@/libs/plans/describe-plan";
+import { joinFacts } from "@/libs/format/text";
 import { formatFlightCode } from "@/libs/plans/flight-code";
 
 export function LegList({ otherLegs }: { otherLegs: PlanRecord[] }) {
@@ -19,7 +19,7 @@ export function LegList({ otherLegs }: { otherLegs: PlanRecord[] }) {
           <ListRow
             key={leg.id}
             title={leg.title}
-            subtitle={joinDetails([
+            subtitle={joinFacts([
               leg.status === "cancelled" && "Cancelled",
               formatFlightCode(leg),
               formatDay(leg.date, "weekday"),

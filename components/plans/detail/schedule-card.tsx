@@ -8,7 +8,8 @@ import { useNow } from "@/hooks/use-now";
 import type { PlanRecord } from "@/libs/api/generated";
 import { formatDay, formatTime } from "@/libs/format/dates";
 import { formatDuration } from "@/libs/format/durations";
-import { describeDeadline, joinDetails } from "@/libs/plans/describe-plan";
+import { joinFacts } from "@/libs/format/text";
+import { describeDeadline } from "@/libs/plans/describe-plan";
 import { PLAN_TYPES } from "@/libs/plans/plan-types";
 import { getTimezoneCity } from "@/libs/reference/timezones";
 import { SPACING } from "@/libs/theme";
@@ -72,7 +73,7 @@ export function ScheduleCard({ plan }: { plan: PlanRecord }) {
     getUtcOffsetMinutes(plan.startsAt, getDeviceTimezone());
   const hasDuration = startTime && endTime && type !== "hotel" && type !== "car";
   const hasEnd = Boolean(plan.endDate ?? endTime);
-  const note = joinDetails([
+  const note = joinFacts([
     hasDuration && formatDuration(toTimestamp(plan.endsAt) - toTimestamp(plan.startsAt)),
     !startTime && !hasEnd && "Any time of day",
     (startTime ?? endTime) && !hasTwoZones && !isPhoneOffset && formatZone(timezone),
