@@ -7,7 +7,6 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { AppearanceProvider } from "@/components/appearance-provider";
 import { DataProvider } from "@/components/data-provider";
-import { LocalReminders } from "@/components/price-watch/local-reminders";
 import { useSession } from "@/hooks/use-session";
 
 export { ErrorRecovery as ErrorBoundary } from "@/components/ui/error-recovery";
@@ -39,7 +38,6 @@ export default function RootLayout() {
           <AppearanceProvider>
             <DataProvider>
               <SessionNavigator />
-              <LocalReminders />
             </DataProvider>
           </AppearanceProvider>
         </JotaiProvider>

@@ -1,5 +1,6 @@
 import { useLiveActivity } from "@/hooks/use-live-activity";
 import { useDocumentSync } from "@/hooks/use-document-sync";
+import { useLocalReminders } from "@/hooks/use-local-reminders";
 import { useNotificationCleanup } from "@/hooks/use-notification-cleanup";
 import { useNotificationPrompt } from "@/hooks/use-notification-prompt";
 import { useNotificationTaps } from "@/hooks/use-notification-taps";
@@ -10,6 +11,7 @@ import { usePendingReceiptRetry } from "@/hooks/use-receipt-redemption";
 export function BackgroundEffects() {
   useDocumentSync();
   useLiveActivity();
+  useLocalReminders();
   useNotificationCleanup();
   useNotificationPrompt();
   useNotificationTaps();

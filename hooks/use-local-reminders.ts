@@ -13,18 +13,15 @@ import { useNotificationPermission } from "./use-notification-permission";
 import { useNow } from "./use-now";
 import { useRecords } from "./use-records";
 import { useServices } from "./use-services";
-import { useSession } from "./use-session";
 import { useStoredValue } from "./use-stored-value";
 import { useSyncStatus } from "./use-sync-status";
 
 /** The reminders that this phone should show. Undefined until all inputs are read. */
 function useExpectedReminders(now: Date): LocalReminder[] | undefined {
-  const { status } = useSession();
   const account = useAccount();
   const { permission } = useNotificationPermission();
   const { data: plans } = useRecords("plans");
 
-  if (status === "signedOut") return [];
   if (!account || !permission || !plans) return undefined;
   const isMuted = account.mutedPushCategories.includes("reminders");
   const isEnabled = account.tier === "pro" && permission === "granted" && !isMuted;
@@ -33,12 +30,10 @@ function useExpectedReminders(now: Date): LocalReminder[] | undefined {
 
 /**
  * Schedules cancellation reminders on the phone, so that they arrive offline too, and reports them
- * to the server, which then sends this phone no push for them. Mount it outside the signed-in
- * routes: it cancels the reminders after sign-out.
+ * to the server, which then sends this phone no push for them.
  */
 export function useLocalReminders(): void {
   const { notifications } = useServices();
-  const { token } = useSession();
   const { isOnline } = useSyncStatus();
   const now = useNow();
   const reminders = useExpectedReminders(now);
@@ -51,7 +46,7 @@ export function useLocalReminders(): void {
     networkMode: "always",
     async mutationFn(expectedReminders: LocalReminder[]) {
       const items = await replaceScheduledReminders(notifications, expectedReminders, new Date());
-      if (!token || !isOnline || (items.length === 0 && !hasReported)) return;
+      if (!isOnline || (items.length === 0 && !hasReported)) return;
       await setHasReported(true);
       await setLocalReminders({ body: { reminders: items }, throwOnError: true });
       if (items.length === 0) await setHasReported(false);

@@ -47,20 +47,17 @@ export function ClaimedAlert({ alert }: { alert: PriceAlertRecord }) {
 
 function describeClosedAlert(alert: PriceAlertRecord, isPastDeadline: boolean) {
   if (alert.replacedById) {
-    return { title: "The price dropped further", message: "A newer alert has the latest saving." };
+    const message = "A newer alert has the latest saving.";
+    return { icon: "trendDown", title: "The price dropped further", message } as const;
   }
-  if (isPastDeadline) {
-    const message = "The deadline for this saving has passed. Keep your booking as it is.";
-    return { title: "This saving has expired", message };
+  if (isPastDeadline || alert.status === "expired") {
+    const reason = isPastDeadline ? "The deadline has passed." : "It can’t be claimed right now.";
+    const message = `${reason} Keep your booking as it is.`;
+    return { icon: "clock", title: "This saving has expired", message } as const;
   }
-  if (alert.status === "expired") {
-    const message = "This saving can’t be claimed right now. Keep your booking as it is.";
-    return { title: "This saving has expired", message };
-  }
-  return {
-    title: alert.status === "declined" ? "Marked as not worth it" : "You dismissed this saving",
-    message: "We’ll tell you if the price drops further.",
-  };
+  const title =
+    alert.status === "declined" ? "Marked as not worth it" : "You dismissed this saving";
+  return { icon: "bellOff", title, message: "We’ll tell you if the price drops further." } as const;
 }
 
 /** An alert that is expired, replaced or turned down. It shows no steps: they could cost money. */
@@ -72,7 +69,6 @@ export function ClosedAlert({ alert, now }: { alert: PriceAlertRecord; now: Date
 
   return (
     <EmptyState
-      icon={replacedById ? "trendDown" : "clock"}
       tone={replacedById ? "success" : "secondary"}
       {...describeClosedAlert(alert, isPastDeadline)}
     >

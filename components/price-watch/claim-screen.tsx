@@ -13,8 +13,9 @@ import { useNow } from "@/hooks/use-now";
 import { useRecordEditor } from "@/hooks/use-record-editor";
 import { useRecord } from "@/hooks/use-records";
 import { useSyncStatus } from "@/hooks/use-sync-status";
-import type { PlanRecord, PriceAlertRecord } from "@/libs/api/generated";
+import type { PriceAlertRecord } from "@/libs/api/generated";
 import { formatDay } from "@/libs/format/dates";
+import { joinFacts } from "@/libs/format/text";
 import { formatFlightCode } from "@/libs/plans/flight-code";
 import { isAlertOpen } from "@/libs/price-watch/alert-status";
 import type { MenuAction } from "@/libs/services/controls";
@@ -30,10 +31,6 @@ const MIN_HEIGHT_FOR_FOOTER = 720;
 
 function openLink(url: string): void {
   openURL(url).catch(() => showErrorToast("Couldn’t open the website."));
-}
-
-function formatSubtitle(plan: PlanRecord): string {
-  return [formatFlightCode(plan), formatDay(plan.date, "weekday")].filter(Boolean).join(" · ");
 }
 
 function ClaimActions({ alert }: { alert: PriceAlertRecord }) {
@@ -88,14 +85,16 @@ function ClaimDetail({ alert }: { alert: PriceAlertRecord }) {
   return (
     <DetailScreen
       title={alert.title}
-      subtitle={plan ? formatSubtitle(plan) : undefined}
+      subtitle={
+        plan ? joinFacts([formatFlightCode(plan), formatDay(plan.date, "weekday")]) : undefined
+      }
       actions={menuActions.length > 0 && <MenuButton label="Claim options" actions={menuActions} />}
       footer={isOpen && hasFooter && <ClaimActions alert={alert} />}
     >
       {isOpen ? (
         <>
           <ClaimSummary alert={alert} />
-          <ClaimSteps alert={alert} confirmationCode={plan?.confirmationCode} now={now} />
+          <ClaimSteps alert={alert} plan={plan} now={now} />
           {!hasFooter && <ClaimActions alert={alert} />}
         </>
       ) : status === "claimed" ? (

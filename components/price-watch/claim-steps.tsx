@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { View } from "react-native";
 
 import { Banner } from "@/components/ui/banner";
@@ -7,19 +8,19 @@ import { ListSection } from "@/components/ui/list-section";
 import { SectionHeader } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
 import { createStylesHook } from "@/hooks/use-theme";
-import type { PriceAlertRecord } from "@/libs/api/generated";
+import type { PlanRecord, PriceAlertRecord } from "@/libs/api/generated";
 import { formatDay, formatInstant } from "@/libs/format/dates";
 import { formatAge } from "@/libs/format/durations";
-import { formatCount } from "@/libs/format/text";
+import { formatCount, joinFacts } from "@/libs/format/text";
 import { RADII, SPACING } from "@/libs/theme";
 
 interface ClaimStepsProps {
   alert: PriceAlertRecord;
-  confirmationCode?: string | null;
+  plan: PlanRecord | null | undefined;
   now: Date;
 }
 
-export function ClaimSteps({ alert, confirmationCode, now }: ClaimStepsProps) {
+export function ClaimSteps({ alert, plan, now }: ClaimStepsProps) {
   const styles = useStyles();
   const footer = [
     `Price checked ${formatAge(alert.checkedAt, now)}.`,
@@ -47,12 +48,12 @@ export function ClaimSteps({ alert, confirmationCode, now }: ClaimStepsProps) {
           ))}
         </ListSection>
       </View>
-      <ListSection footer={footer.filter(Boolean).join(" ")}>
-        {confirmationCode ? (
-          <DetailRow label="Confirmation" value={confirmationCode} isCopyable />
+      <ListSection footer={joinFacts(footer, " ")}>
+        {plan?.confirmationCode ? (
+          <DetailRow label="Confirmation" value={plan.confirmationCode} isCopyable />
         ) : null}
         <DetailRow
-          label="Claim by"
+          label={alert.isEstimate ? "At the latest" : "Claim by"}
           value={`${formatInstant(alert.expiresAt, alert.timezone)} local time`}
         />
         {alert.creditValidityMonths ? (
@@ -61,6 +62,13 @@ export function ClaimSteps({ alert, confirmationCode, now }: ClaimStepsProps) {
             value={`Up to ${formatCount(alert.creditValidityMonths, "month")}`}
           />
         ) : null}
+        {plan && (
+          <DetailRow
+            label="Booking"
+            value={plan.title}
+            onPress={() => router.push(`/plans/${plan.id}`)}
+          />
+        )}
       </ListSection>
     </>
   );

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
 
-import { createStylesHook, useTheme } from "@/hooks/use-theme";
+import { useTheme } from "@/hooks/use-theme";
 import type { PricePoint } from "@/libs/api/generated";
 import { formatDay } from "@/libs/format/dates";
 import { formatMoney } from "@/libs/format/money";
@@ -10,11 +10,11 @@ import type { Tone } from "@/libs/theme";
 
 const CHART_HEIGHT = 84;
 const DOT_RADIUS = 5;
-// The chart library draws this much empty space above the plot.
-const PLOT_INSET = 10;
+// The chart library reserves a label row under the plot, which the frame cuts off.
+const FRAME_HEIGHT = CHART_HEIGHT + 6;
 // The line stays within these percentages of the height, which leaves room for the fill and the dot.
 const MIN_LEVEL = 22;
-const MAX_LEVEL = 94;
+const MAX_LEVEL = 90;
 // Keeps a change of a few cents from filling the whole height.
 const MIN_RANGE_RATIO = 0.05;
 
@@ -35,7 +35,6 @@ function describeHistory(history: PricePoint[], currency: string): string {
 
 /** The price over time, against a dashed line at the price paid. */
 export function PriceChart({ history, baselinePrice, currency, tone }: PriceChartProps) {
-  const styles = useStyles();
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
 
@@ -100,7 +99,7 @@ export function PriceChart({ history, baselinePrice, currency, tone }: PriceChar
   );
 }
 
-const useStyles = createStylesHook(() => ({
-  frame: { height: CHART_HEIGHT, overflow: "hidden" },
-  plot: { marginTop: -PLOT_INSET, pointerEvents: "none" },
-}));
+const styles = StyleSheet.create({
+  frame: { height: FRAME_HEIGHT, overflow: "hidden" },
+  plot: { pointerEvents: "none" },
+});

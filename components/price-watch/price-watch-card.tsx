@@ -47,7 +47,7 @@ export function PriceWatchCard({ plan }: { plan: PlanRecord }) {
           tone="warning"
           icon="warning"
           title={doubleBooking.title}
-          message={doubleBooking.body}
+          message={`${doubleBooking.body} This is the ${doubleBooking.planId === plan.id ? "first" : "second"} one.`}
           onDismiss={() => void deleteRecord("notices", doubleBooking.id)}
         />
       )}

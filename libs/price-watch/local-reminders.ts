@@ -2,6 +2,7 @@ import { subHours } from "date-fns/subHours";
 
 import type { LocalReminderItem, PlanRecord } from "@/libs/api/generated";
 import { formatInstant } from "@/libs/format/dates";
+import { groupBy } from "@/libs/group-by";
 import { sortByStart } from "@/libs/plans/bookings";
 import type { Notifications, ScheduledNotification } from "@/libs/services/notifications";
 
@@ -38,12 +39,10 @@ function buildReminder(legs: PlanRecord[]): LocalReminder | undefined {
 
 /** One reminder for each of the account's bookings that is still free to cancel, soonest first. */
 export function listLocalReminders(plans: PlanRecord[], accountId: string, now: Date) {
-  const legsByBookingId = new Map<string, PlanRecord[]>();
-  for (const plan of plans) {
-    if (plan.createdBy !== accountId || plan.status !== "confirmed") continue;
-    legsByBookingId.set(plan.bookingId, [...(legsByBookingId.get(plan.bookingId) ?? []), plan]);
-  }
-  return [...legsByBookingId.values()]
+  const ownPlans = plans.filter(
+    (plan) => plan.createdBy === accountId && plan.status === "confirmed",
+  );
+  return [...groupBy(ownPlans, (plan) => plan.bookingId).values()]
     .flatMap((legs) => buildReminder(legs) ?? [])
     .filter((reminder) => new Date(reminder.freeCancelUntil) > now)
     .sort((a, b) => Date.parse(a.freeCancelUntil) - Date.parse(b.freeCancelUntil))
