@@ -27,10 +27,12 @@ async function listServerPlans(account: TestAccount) {
   return (await pullRecords(account)).plans;
 }
 
+/** Leaves out the periodic reachability check, which no screen triggers. */
 function recordApiRequests(page: Page): Request[] {
   const requests: Request[] = [];
   page.on("request", (request) => {
-    if (request.url().startsWith(getAddresses().apiUrl)) requests.push(request);
+    const url = request.url();
+    if (url.startsWith(getAddresses().apiUrl) && !url.endsWith("/health")) requests.push(request);
   });
   return requests;
 }
@@ -177,14 +179,16 @@ test("with 500 plans, opening the trip makes no request and one change is one sm
     await createPlan(account, trip, { title: `Plan ${index}`, date: getDay(30 + (index % 100)) });
   }
   await openApp(page, account);
-  const card = page.getByRole("button", { name: /^Lisbon, .*500 plans/ });
+  await expect(page.getByRole("button", { name: /^Lisbon, .*500 plans/ })).toBeVisible();
+  // Once a live change has arrived, the socket is connected and the launch's pulls are done.
+  await updateRecord(account, "trips", trip.id, { name: "Portugal" });
+  const card = page.getByRole("button", { name: /^Portugal, / });
   await expect(card).toBeVisible();
-  await page.waitForLoadState("networkidle");
   const requests = recordApiRequests(page);
 
   await card.click();
   await expect(getPlanRow(page, "Castle")).toBeVisible();
-  expect(requests).toEqual([]);
+  expect(requests.map((request) => request.url())).toEqual([]);
 
   await updateRecord(account, "plans", firstPlan.id, { title: "Castle at sunset" });
   await expect(getPlanRow(page, "Castle at sunset")).toBeVisible();

@@ -35,10 +35,10 @@ jest.mock("react-native-reanimated/mock", () => ({
   useReducedMotion: () => false,
 }));
 
-// Jest has no layout engine, so FlashList gets a 400 x 900 window and 60 pt rows.
+// Jest has no layout engine, so FlashList gets a 400 x 900 window and 60 pt items.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
   measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 60, height: 60 }),
 }));

@@ -1,7 +1,9 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { memo, useEffect, useRef, useState } from "react";
-import { FlatList, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { NO_SCROLL_ANCHOR } from "@/components/ui/list-options";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { createStylesHook } from "@/hooks/use-theme";
@@ -9,6 +11,7 @@ import { formatDay } from "@/libs/format/dates";
 import { RADII, SPACING } from "@/libs/theme";
 
 const CELL_WIDTH = 46;
+const CELL_HEIGHT = 50;
 const CELL_STRIDE = CELL_WIDTH + 6;
 const MAX_FONT_SCALE = 1.2;
 
@@ -54,39 +57,37 @@ interface DayStripProps {
   onSelect: (day: string) => void;
 }
 
-function getItemLayout(_: unknown, index: number) {
-  return { index, length: CELL_STRIDE, offset: CELL_STRIDE * index };
-}
-
 export function DayStrip({ days, selectedDay, today, onSelect }: DayStripProps) {
   const styles = useStyles();
-  const listRef = useRef<FlatList<string>>(null);
+  const listRef = useRef<FlashListRef<string>>(null);
   const isMotionReduced = useReducedMotion();
   const { width } = useWindowDimensions();
   const visibleCount = Math.ceil(width / CELL_STRIDE);
   const centeredIndex = days.indexOf(selectedDay) - Math.floor((visibleCount - 1) / 2);
   const firstIndex = Math.max(0, Math.min(centeredIndex, days.length - visibleCount + 2));
-  const [initialIndex] = useState(firstIndex);
+  const [initialIndex] = useState(firstIndex || undefined);
+  const shownIndexRef = useRef(firstIndex);
 
   useEffect(() => {
+    const distance = Math.abs(firstIndex - shownIndexRef.current);
+    if (distance === 0) return;
+    shownIndexRef.current = firstIndex;
     listRef.current?.scrollToOffset({
       offset: firstIndex * CELL_STRIDE,
-      animated: !isMotionReduced,
+      animated: !isMotionReduced && distance < visibleCount,
     });
-  }, [firstIndex, isMotionReduced]);
+  }, [firstIndex, isMotionReduced, visibleCount]);
 
   return (
-    <View role="radiogroup" aria-label="Days">
-      <FlatList
+    <View role="radiogroup" aria-label="Days" style={styles.strip}>
+      <FlashList
         ref={listRef}
         horizontal
         data={days}
         keyExtractor={(day) => day}
-        getItemLayout={getItemLayout}
         initialScrollIndex={initialIndex}
-        initialNumToRender={visibleCount}
-        windowSize={3}
         showsHorizontalScrollIndicator={false}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         contentContainerStyle={styles.content}
         renderItem={({ item: day }) => (
           <DayCell
@@ -102,10 +103,11 @@ export function DayStrip({ days, selectedDay, today, onSelect }: DayStripProps) 
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  content: { paddingLeft: SPACING.lg, paddingRight: 10, paddingVertical: SPACING.xs },
+  strip: { height: CELL_HEIGHT, marginVertical: SPACING.xs },
+  content: { paddingLeft: SPACING.lg, paddingRight: 10 },
   cell: {
     width: CELL_WIDTH,
-    minHeight: 50,
+    height: CELL_HEIGHT,
     alignItems: "center",
     justifyContent: "center",
     marginRight: CELL_STRIDE - CELL_WIDTH,

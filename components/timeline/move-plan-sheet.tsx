@@ -12,7 +12,7 @@ import { findPlan, findTrip, useTrips } from "@/hooks/use-trips";
 import type { PlanRecord } from "@/libs/api/generated";
 import { formatCount } from "@/libs/format/text";
 import { goBack } from "@/libs/navigation";
-import { compareStarts } from "@/libs/timeline/legs";
+import { listLegs } from "@/libs/plans/bookings";
 import { canMoveToAnotherTrip } from "@/libs/trips/access";
 import type { TripWithPlans } from "@/libs/trips/trip-summary";
 
@@ -34,10 +34,9 @@ function TargetChoice({ plan, source, trips }: TargetChoiceProps) {
   const [isMoving, setIsMoving] = useState(false);
   const targets = trips.filter(({ trip }) => trip.id !== source.trip.id);
   const target = findTrip(targets, targetId);
-  const otherLegs = source.plans
-    .filter(({ id, bookingId }) => bookingId === plan.bookingId && id !== plan.id)
-    .filter((leg) => canMoveToAnotherTrip(leg, source.trip, userId))
-    .sort(compareStarts);
+  const otherLegs = listLegs(plan, source.plans).filter(
+    (leg) => leg.id !== plan.id && canMoveToAnotherTrip(leg, source.trip, userId),
+  );
 
   async function movePlans() {
     if (!target) return;

@@ -114,8 +114,13 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   text: { flex: 1, marginLeft: 6 },
-  detailLine: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  detailLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.xs,
+  },
   shrink: { flexShrink: 1 },
-  code: { flexShrink: 0, maxWidth: "70%", fontSize: 12 },
+  code: { flexShrink: 1, fontSize: 12 },
   tags: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs, marginTop: SPACING.xs },
 });

@@ -26,7 +26,7 @@ function renderRow(item: RowItem, tripId: string, context: RowContext) {
       return <NoteRow icon="clock" text={describeLayover(item, context.flightStatuses)} />;
     case "zone":
       return (
-        <NoteRow icon="globe" text={describeZoneChange(item.timezone, item.offsetChangeMinutes)} />
+        <NoteRow icon="globe" text={describeZoneChange(item.city, item.offsetChangeMinutes)} />
       );
     case "empty":
       return <EmptyDayRow tripId={tripId} day={item.day} />;

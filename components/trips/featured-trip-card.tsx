@@ -18,6 +18,8 @@ import { formatCountdown, formatTripSummary, type TripWithPlans } from "@/libs/t
 import { NextPlanCard } from "./next-plan-card";
 import { RouteDrawing } from "./route-drawing";
 
+const MAX_LARGE_NAME_LENGTH = 24;
+
 interface FeaturedTripCardProps extends TripWithPlans {
   now: Date;
   tag?: TagContent;
@@ -52,7 +54,10 @@ export function FeaturedTripCard({ trip, plans, now, tag }: FeaturedTripCardProp
             <Icon name="luggage" size={64} color="accentOverlay" />
           )}
         </View>
-        <Text variant="largeTitle" color="onAccent" numberOfLines={2}>
+        <Text
+          variant={trip.name.length > MAX_LARGE_NAME_LENGTH ? "subtitle" : "largeTitle"}
+          color="onAccent"
+        >
           {trip.name}
         </Text>
         <View style={styles.details}>

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { PlanSummary } from "@/components/timeline/plan-summary";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
+import { NO_SCROLL_ANCHOR } from "@/components/ui/list-options";
 import { DetailScreen, useContentPadding } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
 import { SectionHeader } from "@/components/ui/section-header";
@@ -16,9 +17,6 @@ import { buildSearchEntries, searchEntries, type SearchEntry } from "@/libs/trip
 import { partitionTrips } from "@/libs/trips/trip-summary";
 
 import { TripRow } from "./trip-row";
-
-// Each query replaces the results, so the list must not hold on to a row.
-const NO_SCROLL_ANCHOR = { disabled: true };
 
 function SearchResult({ trip, plans, plan }: SearchEntry) {
   if (!plan) {

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { InviteCards } from "@/components/sharing/invite-cards";
 import { ChipRow } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
+import { NO_SCROLL_ANCHOR } from "@/components/ui/list-options";
 import { useContentPadding } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section-header";
 import { useNow } from "@/hooks/use-now";
@@ -24,9 +25,6 @@ const FILTERS = [
 ] as const;
 
 type Filter = (typeof FILTERS)[number]["value"];
-
-// The list is replaced when the filter changes, and must not hold on to a row.
-const NO_SCROLL_ANCHOR = { disabled: true };
 
 function getSectionTitle(filter: Filter, trips: TripWithPlans[], index: number) {
   if (filter === "upcoming") return index === 1 ? "Later" : undefined;

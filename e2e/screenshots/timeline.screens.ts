@@ -97,7 +97,7 @@ test("moving plans", async ({ page }) => {
   await page.goto(`/trips/${trip.id}`);
   await expect(getDayHeader(page, getDay(30))).toBeVisible();
   await goOffline(page);
-  await expect(page.getByText(/^Offline/)).toBeVisible();
+  await expect(page.getByRole("status").getByText("Offline")).toBeVisible();
   await dragRow(page, getPlanRow(page, "Ride tram 28"), getPlanRow(page, "Dinner at Ramiro"));
   await captureScreen(page, "timeline-drag");
   await page.mouse.up();

@@ -40,13 +40,11 @@ export async function dragRow(page: Page, row: Locator, target: Locator): Promis
 /** Returns the title of the day header above `row`. Recycled rows are not in DOM order. */
 export async function getRowDay(page: Page, row: Locator): Promise<string | undefined> {
   const { y: rowY } = await getCenter(row);
-  const headers = await page
-    .getByRole("heading")
-    .evaluateAll((elements) =>
-      elements.map((element) => ({
-        text: element.textContent,
-        y: element.getBoundingClientRect().y,
-      })),
-    );
+  const headers = await page.getByRole("heading").evaluateAll((elements) =>
+    elements.map((element) => ({
+      text: element.textContent,
+      y: element.getBoundingClientRect().y,
+    })),
+  );
   return headers.filter(({ y }) => y < rowY).sort((left, right) => right.y - left.y)[0]?.text;
 }

@@ -1,5 +1,7 @@
 import type { PlanRecord } from "@/libs/api/generated";
 import { groupBy } from "@/libs/group-by";
+import { getAirport } from "@/libs/reference/airports";
+import { getTimezoneCity } from "@/libs/reference/timezones";
 import { countDaysBetween, listDays } from "@/libs/time/days";
 import { getUtcOffsetMinutes } from "@/libs/time/zones";
 import { getDaySpan, type TripDates } from "@/libs/trips/trip-dates";
@@ -10,11 +12,18 @@ import type { Layover, PlanEvent, RowContent, Timeline, TimelineItem } from "./t
 
 type KeyedRow = RowContent & { key: string };
 
+/** Prefers the airport's city: "Seattle time" is clearer than "Los Angeles time" in Seattle. */
+function getZoneCity({ plan, phase, timezone }: PlanEvent): string {
+  const airport = getAirport(phase === "start" ? plan.depAirport : plan.arrAirport);
+  return airport?.timezone === timezone ? airport.city : getTimezoneCity(timezone);
+}
+
 /** Returns a function that reports each event whose clock differs from the previous event's. */
 function createZoneTracker() {
   let currentTimezone: string | undefined;
 
-  return function trackZone({ plan, phase, time, timezone, timestamp }: PlanEvent): KeyedRow[] {
+  return function trackZone(event: PlanEvent): KeyedRow[] {
+    const { plan, phase, time, timezone, timestamp } = event;
     if (!time || plan.status === "cancelled") return [];
     const previousTimezone = currentTimezone ?? timezone;
     currentTimezone = timezone;
@@ -22,7 +31,8 @@ function createZoneTracker() {
     const offsetChangeMinutes =
       getUtcOffsetMinutes(timestamp, timezone) - getUtcOffsetMinutes(timestamp, previousTimezone);
     if (offsetChangeMinutes === 0) return [];
-    return [{ kind: "zone", key: `zone:${phase}:${plan.id}`, timezone, offsetChangeMinutes }];
+    const city = getZoneCity(event);
+    return [{ kind: "zone", key: `zone:${phase}:${plan.id}`, city, offsetChangeMinutes }];
   };
 }
 
@@ -54,7 +64,7 @@ function buildEventRows(
     rows.push({ kind: "plan", key: `${phase}:${plan.id}`, ...event });
     if (isConfirmedLeg(plan) && !hasEndEvent(plan)) rows.push(...trackZone(getEndEvent(plan)));
   }
-  return { rows, timezone: headerZone?.kind === "zone" ? headerZone.timezone : undefined };
+  return { rows, zoneCity: headerZone?.kind === "zone" ? headerZone.city : undefined };
 }
 
 function getDayNumber({ startDate, endDate }: TripDates, day: string): number | undefined {
@@ -75,12 +85,12 @@ export function buildTimeline(trip: TripDates, plans: PlanRecord[]): Timeline {
 
   for (const day of days) {
     const events = sortDayEvents(eventsByDay.get(day) ?? []);
-    const { rows: eventRows, timezone } = buildEventRows(events, layovers, trackZone);
+    const { rows: eventRows, zoneCity } = buildEventRows(events, layovers, trackZone);
     const rows: KeyedRow[] = [...(nightsByDay.get(day) ?? []), ...eventRows];
     if (events.length === 0) rows.push({ kind: "empty", key: `empty:${day}` });
 
     headerIndices.push(items.length);
-    items.push({ kind: "day", key: day, day, dayNumber: getDayNumber(trip, day), timezone });
+    items.push({ kind: "day", key: day, day, dayNumber: getDayNumber(trip, day), zoneCity });
     rows.forEach((row, index) => {
       items.push({ ...row, day, isFirst: index === 0, isLast: index === rows.length - 1 });
     });

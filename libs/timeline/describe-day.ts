@@ -2,17 +2,12 @@ import type { PlanRecord } from "@/libs/api/generated";
 import { formatDay } from "@/libs/format/dates";
 import { formatDuration } from "@/libs/format/durations";
 import { joinFacts } from "@/libs/format/text";
-import { getTimezoneCity } from "@/libs/reference/timezones";
 import { countDaysBetween } from "@/libs/time/days";
 
 import { countNights } from "./describe-event";
 import type { DayHeaderItem } from "./types";
 
-function formatZoneName(timezone: string): string {
-  return `${getTimezoneCity(timezone)} time`;
-}
-
-export function describeDay({ day, dayNumber, timezone }: DayHeaderItem, today: string) {
+export function describeDay({ day, dayNumber, zoneCity }: DayHeaderItem, today: string) {
   const year = day.slice(0, 4);
   const position = dayNumber ? `Day ${dayNumber}` : "Outside trip dates";
   return {
@@ -20,7 +15,7 @@ export function describeDay({ day, dayNumber, timezone }: DayHeaderItem, today: 
     detail: joinFacts([
       year !== today.slice(0, 4) && year,
       day === today ? "Today" : position,
-      timezone && formatZoneName(timezone),
+      zoneCity && `${zoneCity} time`,
     ]),
   };
 }
@@ -32,7 +27,7 @@ export function describeNight(stay: PlanRecord, day: string) {
   };
 }
 
-export function describeZoneChange(timezone: string, offsetChangeMinutes: number): string {
+export function describeZoneChange(city: string, offsetChangeMinutes: number): string {
   const difference = formatDuration(Math.abs(offsetChangeMinutes) * 60_000);
-  return `${formatZoneName(timezone)}, ${difference} ${offsetChangeMinutes > 0 ? "ahead" : "behind"}`;
+  return `${city} time, ${difference} ${offsetChangeMinutes > 0 ? "ahead" : "behind"}`;
 }

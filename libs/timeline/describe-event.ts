@@ -4,19 +4,16 @@ import { formatDay } from "@/libs/format/dates";
 import { formatDuration } from "@/libs/format/durations";
 import { type Fact, formatCount, joinFacts } from "@/libs/format/text";
 import { formatFlightCode } from "@/libs/plans/flight-code";
+import { PLAN_TYPES } from "@/libs/plans/plan-types";
 import { countDaysBetween } from "@/libs/time/days";
 
 import { getDestinationName, isLeg } from "./legs";
-import type { Layover, PlanEvent, PlanPhase } from "./types";
-
-const PHASE_LABELS: Partial<Record<PlanRecord["type"], Record<PlanPhase, string>>> = {
-  hotel: { start: "Check in", end: "Check out" },
-  car: { start: "Pick up", end: "Return" },
-};
+import type { Layover, PlanEvent } from "./types";
 
 /** Returns "Check in", "Return" and the like, for the types whose two rows share a title. */
 export function getPhaseLabel({ plan, phase }: PlanEvent): string | undefined {
-  return PHASE_LABELS[plan.type]?.[phase];
+  if (plan.type !== "hotel" && plan.type !== "car") return undefined;
+  return PLAN_TYPES[plan.type][phase === "start" ? "startLabel" : "endLabel"];
 }
 
 export function getEventTitle({ plan, phase }: PlanEvent, status?: FlightStatusRecord): string {

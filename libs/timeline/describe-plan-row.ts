@@ -1,5 +1,11 @@
 import type { FlightStatusRecord, PlanRecord } from "@/libs/api/generated";
-import { describeFlight, type FlightDescription } from "@/libs/flights/describe-flight";
+import {
+  describeFlight,
+  formatPunctuality,
+  isLate,
+  type FlightDescription,
+  type FlightState,
+} from "@/libs/flights/describe-flight";
 import { formatDay, formatTime } from "@/libs/format/dates";
 import { joinFacts } from "@/libs/format/text";
 import { countDaysBetween } from "@/libs/time/days";
@@ -15,6 +21,9 @@ import {
   type TagContent,
 } from "./plan-tags";
 import type { PlanEvent, PlanPhase } from "./types";
+
+// These describe the departure, so an arrival row shows its own delay instead.
+const DEPARTURE_STATES: FlightState[] = ["onTime", "delayed", "gateChanged", "boarding"];
 
 /** The state outside a plan's record that its row shows. Maps and sets are keyed by plan id. */
 export interface RowContext {
@@ -60,15 +69,20 @@ function isAtRisk(plan: PlanRecord, { flightStatuses, now }: RowContext): boolea
   );
 }
 
+function getFlightTag(flight: FlightDescription, phase: PlanPhase): TagContent | undefined {
+  const { state, label, tone, arrival } = flight;
+  if (state === "scheduled") return undefined;
+  if (phase === "start" || !DEPARTURE_STATES.includes(state)) return { label, tone };
+  return isLate(arrival) ? { label: formatPunctuality(arrival), tone: "danger" } : undefined;
+}
+
 function listTags(
   { plan, phase }: PlanEvent,
   flight: FlightDescription | undefined,
   context: RowContext,
 ): TagContent[] {
   if (plan.status === "cancelled") return [{ label: "Cancelled", tone: "danger" }];
-  const tags: (TagContent | false | undefined)[] = [
-    flight && flight.state !== "scheduled" && { label: flight.label, tone: flight.tone },
-  ];
+  const tags: (TagContent | false | undefined)[] = [flight && getFlightTag(flight, phase)];
   if (phase === "start") {
     const saving = context.savings.get(plan.id);
     tags.push(

@@ -1,5 +1,6 @@
 import type { PlanRecord } from "@/libs/api/generated";
 import { normalizeSearchText } from "@/libs/format/text";
+import { sortByStart } from "@/libs/plans/bookings";
 import { getAirport } from "@/libs/reference/airports";
 
 import type { Layover } from "./types";
@@ -36,10 +37,6 @@ export function arrivesAtOrigin(arriving: PlanRecord, departing: PlanRecord): bo
   return normalizeSearchText(destination) === normalizeSearchText(origin);
 }
 
-export function compareStarts(left: PlanRecord, right: PlanRecord): number {
-  return Date.parse(left.startsAt) - Date.parse(right.startsAt);
-}
-
 function isConnection(inbound: PlanRecord, onward: PlanRecord): boolean {
   const durationMs = Date.parse(onward.startsAt) - Date.parse(inbound.endsAt);
   return (
@@ -54,7 +51,7 @@ function isConnection(inbound: PlanRecord, onward: PlanRecord): boolean {
 
 /** Returns the layovers by the id of their onward leg. */
 export function findLayovers(plans: PlanRecord[]): Map<string, Layover> {
-  const legs = plans.filter((plan) => isConfirmedLeg(plan) && plan.startTime).sort(compareStarts);
+  const legs = sortByStart(plans.filter((plan) => isConfirmedLeg(plan) && plan.startTime));
   const layovers = new Map<string, Layover>();
   legs.forEach((onward, index) => {
     const inbound = legs[index - 1];

@@ -23,7 +23,7 @@ export type RowContent =
   | ({ kind: "plan" } & PlanEvent)
   | ({ kind: "layover" } & Layover)
   | { kind: "night"; plan: PlanRecord }
-  | { kind: "zone"; timezone: string; offsetChangeMinutes: number }
+  | { kind: "zone"; city: string; offsetChangeMinutes: number }
   | { kind: "empty" };
 
 export interface DayHeaderItem {
@@ -32,8 +32,8 @@ export interface DayHeaderItem {
   day: string;
   /** Counts from 1 on the trip's start date. Undefined outside the trip's dates. */
   dayNumber?: number;
-  /** Set when the day starts in another zone than the previous timed row. */
-  timezone?: string;
+  /** Names the zone, when the day starts in another one than the previous timed row. */
+  zoneCity?: string;
 }
 
 /** `isFirst` and `isLast` are positions within the day. */

@@ -1,6 +1,7 @@
 import type { PlanRecord } from "@/libs/api/generated";
+import { sortByStart } from "@/libs/plans/bookings";
 import { getAirport } from "@/libs/reference/airports";
-import { compareStarts, findLayovers, isConfirmedLeg } from "@/libs/timeline/legs";
+import { findLayovers, isConfirmedLeg } from "@/libs/timeline/legs";
 
 // More stops than this do not fit on the card with their labels.
 const MAX_STOP_COUNT = 3;
@@ -23,7 +24,7 @@ export function listRouteStops(plans: PlanRecord[], now: Date): RouteStop[] {
   const flights = plans.filter((plan) => plan.type === "flight" && isConfirmedLeg(plan));
   const layovers = findLayovers(flights);
   const journeys: PlanRecord[][] = [];
-  for (const flight of flights.sort(compareStarts)) {
+  for (const flight of sortByStart(flights)) {
     if (layovers.has(flight.id)) journeys.at(-1)?.push(flight);
     else journeys.push([flight]);
   }

@@ -1,6 +1,6 @@
 import type { PlanRecord } from "@/libs/api/generated";
 import { joinFacts, normalizeSearchText } from "@/libs/format/text";
-import { compareStarts } from "@/libs/timeline/legs";
+import { sortByStart } from "@/libs/plans/bookings";
 
 import type { TripWithPlans } from "./trip-summary";
 
@@ -39,9 +39,7 @@ export function buildSearchEntries(trips: TripWithPlans[]): SearchEntry[] {
   return [
     ...trips.map((item) => ({ ...item, text: normalizeSearchText(item.trip.name) })),
     ...trips.flatMap((item) =>
-      [...item.plans]
-        .sort(compareStarts)
-        .map((plan) => ({ ...item, plan, text: getPlanText(plan) })),
+      sortByStart(item.plans).map((plan) => ({ ...item, plan, text: getPlanText(plan) })),
     ),
   ];
 }

@@ -7,7 +7,7 @@ import { describeLayover, getEventTitle, getPhaseLabel } from "../describe-event
 function describeRow(row) {
   if (row.kind === "night") return describeNight(row.plan, row.day).detail;
   if (row.kind === "layover") return describeLayover(row, new Map());
-  if (row.kind === "zone") return describeZoneChange(row.timezone, row.offsetChangeMinutes);
+  if (row.kind === "zone") return describeZoneChange(row.city, row.offsetChangeMinutes);
   if (row.kind === "empty") return "(empty)";
   return [getPhaseLabel(row), getEventTitle(row)].filter(Boolean).join(" ");
 }

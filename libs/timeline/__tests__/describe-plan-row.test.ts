@@ -89,6 +89,17 @@ describe("badges", () => {
     });
   });
 
+  it("shows the arrival's own delay on an arrival row", () => {
+    const flight = buildFlight();
+    const status = {
+      status: "delayed",
+      estDep: "2027-05-04T08:00:00Z",
+      estArr: "2027-05-04T10:50:00Z",
+    };
+    const { tags } = describeEvent(getEndEvent(flight), withStatus(flight, status));
+    expect(tags).toMatchObject([{ label: "30m late" }]);
+  });
+
   it("marks a plan that a delay puts at risk, until the plan is moved", () => {
     const dinner = buildPlan({ startTime: "20:00" });
     const affectedPlans = [{ planId: dinner.id, startsAt: dinner.startsAt }];
