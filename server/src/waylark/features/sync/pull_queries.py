@@ -31,9 +31,8 @@ USER_VERSION = select(col(UserVersion.version), col(UserVersion.purged_version))
     col(UserVersion.user_id) == bindparam("user_id")
 )
 
-CHANGED_PLANS = select(
-    *(getattr(Plan, name) for name in PlanRecord.model_fields), col(Plan.deleted_at)
-).join(_base_versions, _match_changed_rows(Plan))
+_plan_columns = [getattr(Plan, name) for name in (*PlanRecord.model_fields, "deleted_at")]
+CHANGED_PLANS = select(*_plan_columns).join(_base_versions, _match_changed_rows(Plan))
 
 CHANGED_ATTACHMENTS = (
     select(Attachment, col(Plan.deleted_at))
