@@ -94,7 +94,9 @@ export function PurchaseOptions() {
     );
   }
   if (products && defaultProduct) {
-    return <ProductChoice products={products} defaultProduct={defaultProduct} purchase={purchase} />;
+    return (
+      <ProductChoice products={products} defaultProduct={defaultProduct} purchase={purchase} />
+    );
   }
   if (isError) {
     return (

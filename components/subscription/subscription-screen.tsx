@@ -59,7 +59,11 @@ function FreeCard({ hadSubscription }: { hadSubscription: boolean }) {
           ? "Pro has ended, so price watch and your calendar feed are paused. Your trips and past claims stay."
           : "Unlimited trips, sharing, offline documents and flight alerts on the day you travel."}
       </Text>
-      <Button label="Get Waylark Pro" style={styles.upgrade} onPress={() => router.push("/paywall")} />
+      <Button
+        label="Get Waylark Pro"
+        style={styles.upgrade}
+        onPress={() => router.push("/paywall")}
+      />
     </Card>
   );
 }

@@ -32,6 +32,7 @@ const ERROR_MESSAGES: ErrorMessages = {
   too_many_plans: "A trip can have up to 2,000 plans.",
   too_many_members: "A trip can have up to 50 people.",
   too_many_senders: "You can allow up to 20 senders. Remove one first.",
+  too_many_tokens: "You can have up to 20 connections. Revoke one first.",
   trip_too_long: "A trip can last up to 2 years.",
   file_too_large: "Files can be up to 10 MB.",
   invalid_input: "Some details aren't valid. Check them and try again.",

@@ -22,20 +22,20 @@ export function getClientSetup(clientId: ClientId, token: NewAssistantToken): Cl
         instruction:
           "In your assistant’s settings, add a remote MCP server with this address. Give the token as its bearer token.",
         label: "Address",
- text: token.serverUrl,
+        text: token.serverUrl,
       };
     case "claudeCode":
       return {
         instruction: "Run this in a terminal. It includes your token.",
         label: "Command",
- text: `claude mcp add --transport http waylark ${token.serverUrl} --header "Authorization: ${authorization}"`,
+        text: `claude mcp add --transport http waylark ${token.serverUrl} --header "Authorization: ${authorization}"`,
       };
     case "cursor": {
       const waylark = { url: token.serverUrl, headers: { Authorization: authorization } };
       return {
         instruction: "Add this to your mcp.json file. It includes your token.",
         label: "Configuration",
- text: JSON.stringify({ mcpServers: { waylark } }, null, 2),
+        text: JSON.stringify({ mcpServers: { waylark } }, null, 2),
       };
     }
   }

@@ -1,6 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from sqlalchemy import event
 
 from tests.support.assistant import Assistant
 from tests.support.traveler import HOTEL_FIELDS, PLAN_DEFAULTS, TRIP_DEFAULTS
@@ -33,6 +34,14 @@ def test_airports_supply_the_zones(traveler, assistant):
     record = traveler.get_record("plans", plan["id"])
     assert record["startsAt"] == "2027-05-13T08:30:00Z"
     assert record["endsAt"] == "2027-05-13T16:25:00Z"
+
+
+def test_default_zone_does_not_stand_in_for_an_unknown_airport(assistant):
+    plans = [FLIGHT | {"depAirport": "QQQ"}]
+
+    error = assistant.get_tool_error("create_trip", trip=TRIP_DEFAULTS, plans=plans, timezone="UTC")
+
+    assert "plans.0.depAirport" in error
 
 
 def test_default_zone_applies_to_a_plan_without_one(assistant):
@@ -85,6 +94,34 @@ def test_legs_with_one_code_are_one_booking(traveler, assistant):
     legs = traveler.list_records("plans")
     assert legs[0]["bookingId"] == legs[1]["bookingId"]
     assert [leg["pricePaid"] for leg in legs if "pricePaid" in leg] == ["900.00"]
+
+
+def test_call_that_exceeds_a_trip_limit_saves_nothing(traveler, assistant, saved_trip):
+    plans = [FLIGHT, PLAN_DEFAULTS | {"date": "2030-01-01"}]
+
+    error = assistant.get_tool_error("add_plans", tripId=saved_trip["id"], plans=plans)
+
+    assert "limited to 2 years" in error
+    assert len(traveler.list_records("plans")) == 1
+
+
+def test_query_count_does_not_grow_with_the_plan_count(assistant, saved_trip, engine):
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_arguments):
+        statements.append(statement)
+
+    def count_statements(plan_count):
+        statements.clear()
+        plans = [PLAN_DEFAULTS | {"title": f"{index}/{plan_count}"} for index in range(plan_count)]
+        assistant.call_tool("add_plans", tripId=saved_trip["id"], plans=plans)
+        return len(statements)
+
+    event.listen(engine, "before_cursor_execute", record_statement)
+    statement_counts = count_statements(2), count_statements(40)
+    event.remove(engine, "before_cursor_execute", record_statement)
+
+    assert statement_counts[0] == statement_counts[1]
 
 
 def test_untimed_plans_keep_the_order_given(assistant):

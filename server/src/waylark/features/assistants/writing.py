@@ -16,14 +16,16 @@ from waylark.features.assistants.reading import get_token_trip, select_token_pla
 from waylark.features.assistants.schemas import NewPlan, NewTrip, PlanCorrection, TripCorrection
 from waylark.features.common.runtime import Transaction
 from waylark.features.plans import service as plan_service
+from waylark.features.plans.bookings import move_price_to_first_leg
 from waylark.features.plans.queries import create_plan_not_found_error
 from waylark.features.plans.schemas import PlanChanges
 from waylark.features.sync.conflicts import Edit
 from waylark.features.trips import service as trip_service
-from waylark.features.trips.access import select_visible_trips
+from waylark.features.trips.access import lock_trip, select_visible_trips
+from waylark.features.trips.limits import check_trip_limits
 from waylark.features.trips.schemas import TripChanges
 from waylark.models.assistants import AssistantRecord, AssistantToken
-from waylark.models.plans import Plan
+from waylark.models.plans import Plan, PlanType
 from waylark.models.trips import Source, Trip
 
 
@@ -61,35 +63,45 @@ def add_plans(
 ) -> list[Plan]:
     """Returns the existing plan for each one that the token has already added to the trip."""
     edit = begin_edit(transaction, token)
-    trip = get_token_trip(transaction, token, trip_id)
+    trip = lock_trip(transaction, get_token_trip(transaction, token, trip_id).id, token.user_id)
     known_plans = list_created_plans(transaction, token, trip)
-    last_index = transaction.session.exec(
-        select(func.coalesce(func.max(Plan.sort_index), 0)).where(Plan.trip_id == trip.id)
+    next_sort_index = transaction.session.exec(
+        select(func.coalesce(func.max(Plan.sort_index), 0) + 1).where(Plan.trip_id == trip.id)
     ).one()
 
     plans = []
     for index, new_plan in enumerate(new_plans):
         fields = new_plan.get_given_fields()
-        if default_timezone:
-            fields.setdefault("timezone", default_timezone)
         try:
-            fields |= rules.derive_timezones(fields)
+            fields = {"timezone": default_timezone} | fields | rules.derive_timezones(fields)
             fingerprint = frozenset(fields.items())
             if fingerprint not in known_plans:
-                changes = PlanChanges(
-                    trip_id=trip.id,
-                    sort_index=last_index + index + 1,
-                    **fields | rules.derive_booking_id(token.id, new_plan.type, fields),
+                known_plans[fingerprint] = insert_plan(
+                    transaction, edit, token, trip, fields, next_sort_index + index
                 )
-                plan = plan_service.create_plan(
-                    transaction, edit, uuid4(), changes, Source.ASSISTANT
-                )
-                record_creation(transaction, token, plan.id, fields)
-                known_plans[fingerprint] = plan
         except InvalidFieldError as error:
             raise InvalidInputError(f"plans.{index}.{error.message}", code=error.code) from error
         plans.append(known_plans[fingerprint])
+
+    check_trip_limits(transaction, trip)
+    for leg in {plan.booking_id: plan for plan in plans if plan.booking_id != plan.id}.values():
+        move_price_to_first_leg(transaction, trip, leg)
     return plans
+
+
+def insert_plan(
+    transaction: Transaction,
+    edit: Edit,
+    token: AssistantToken,
+    trip: Trip,
+    fields: rules.Fields,
+    sort_index: int,
+) -> Plan:
+    booking = rules.derive_booking_id(token.id, PlanType(fields["type"]), fields)
+    changes = PlanChanges(**fields, **booking, sort_index=sort_index)
+    plan = plan_service.insert_plan(transaction, edit, trip, uuid4(), changes, Source.ASSISTANT)
+    record_creation(transaction, token, plan.id, fields)
+    return plan
 
 
 def update_trip(

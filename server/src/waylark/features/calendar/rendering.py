@@ -23,6 +23,7 @@ CALENDAR_PROPERTIES = (
     "REFRESH-INTERVAL;VALUE=DURATION:PT1H",
     "X-PUBLISHED-TTL:PT1H",
 )
+MAX_LINE_BYTES = 75
 # RFC 5545 forbids control characters, and some parsers end a line at a Unicode separator.
 FORBIDDEN_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f\x85\u2028\u2029]")
 
@@ -65,4 +66,6 @@ def render_text(name: str, text: str) -> str:
     # vText turns a backslash before "N" into a line break, so it never receives a backslash.
     parts = FORBIDDEN_CHARACTERS.sub(" ", text).split("\\")
     value = "\\\\".join(vText(part).to_ical().decode() for part in parts)
-    return Contentline(f"{name}:{value}").to_ical().decode()
+    line = f"{name}:{value}"
+    # Folding is the slowest step, and most lines need none.
+    return line if len(line.encode()) <= MAX_LINE_BYTES else Contentline(line).to_ical().decode()

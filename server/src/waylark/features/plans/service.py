@@ -50,16 +50,33 @@ PLAN_QUERY = (
 def create_plan(
     transaction: Transaction, edit: Edit, plan_id: UUID, changes: PlanChanges, source: Source
 ) -> Plan:
-    fields = {
-        name: value for name, value in get_changed_fields(changes).items() if value is not None
-    }
+    fields = get_changed_fields(changes)
     require_fields(fields, REQUIRED_FIELDS)
-    fields["trip_id"] = resolve_merged_trip_id(transaction, fields["trip_id"])
-    fields.setdefault("booking_id", plan_id)
-    trip = lock_trip(transaction, fields["trip_id"], edit.user_id)
+    trip_id = resolve_merged_trip_id(transaction, fields["trip_id"])
+    trip = lock_trip(transaction, trip_id, edit.user_id)
     if transaction.session.get(Plan, plan_id):
         raise ConflictError(f"plan id {plan_id} is already in use")
 
+    plan = insert_plan(transaction, edit, trip, plan_id, changes, source)
+    check_trip_limits(transaction, trip)
+    move_price_to_first_leg(transaction, trip, plan)
+    return plan
+
+
+def insert_plan(
+    transaction: Transaction,
+    edit: Edit,
+    trip: Trip,
+    plan_id: UUID,
+    changes: PlanChanges,
+    source: Source,
+) -> Plan:
+    """Add a plan to the locked `trip` without a query. The caller checks the trip's limits."""
+    fields = {
+        name: value for name, value in get_changed_fields(changes).items() if value is not None
+    }
+    fields = {"booking_id": plan_id} | fields | {"trip_id": trip.id}
+    require_fields(fields, REQUIRED_FIELDS)
     plan = Plan(
         id=plan_id,
         created_by=edit.user_id,
@@ -69,8 +86,6 @@ def create_plan(
         **fields,
     )
     save_plan(transaction, trip, plan)
-    check_trip_limits(transaction, trip)
-    move_price_to_first_leg(transaction, trip, plan)
     return plan
 
 
