@@ -14,6 +14,7 @@ import {
   updateRecord,
   type TestAccount,
 } from "./support";
+import { expectPdfDrawn, getDocumentRow, uploadDocument } from "./support/documents";
 import {
   dragRow,
   formatLongDay,
@@ -139,6 +140,25 @@ test("a trip in progress opens at today, and the day strip follows the scroll", 
 
   await expect(selectedDay).toHaveAccessibleName(formatLongDay(getDay(-20)));
   await expect(selectedDay).toBeInViewport();
+});
+
+test("acceptance check 9: a downloaded boarding pass opens in airplane mode", async ({
+  page,
+  account,
+}) => {
+  const trip = await createTrip(account);
+  const plan = await createPlan(account, trip, { type: "flight", title: "Boston to Lisbon" });
+  await uploadDocument(account, plan);
+  await openApp(page, account, `/trips/${trip.id}`);
+  const row = getPlanRow(page, "Boston to Lisbon");
+  await expect(row).toHaveAccessibleName(/document saved offline/);
+
+  await goOffline(page);
+  await page.reload();
+  await row.click();
+  await getDocumentRow(page, "Boarding pass").click();
+
+  await expectPdfDrawn(page);
 });
 
 test("a plan created, renamed and moved offline syncs as one plan", async ({ page, account }) => {

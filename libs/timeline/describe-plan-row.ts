@@ -1,11 +1,10 @@
 import type { FlightStatusRecord, PlanRecord } from "@/libs/api/generated";
 import {
   describeFlight,
-  formatPunctuality,
-  isLate,
   type FlightDescription,
   type FlightState,
 } from "@/libs/flights/describe-flight";
+import { describeFlightEnd, isLate } from "@/libs/flights/describe-flight-end";
 import { formatDay, formatTime } from "@/libs/format/dates";
 import { joinFacts } from "@/libs/format/text";
 import { countDaysBetween } from "@/libs/time/days";
@@ -73,7 +72,7 @@ function getFlightTag(flight: FlightDescription, phase: PlanPhase): TagContent |
   const { state, label, tone, arrival } = flight;
   if (state === "scheduled") return undefined;
   if (phase === "start" || !DEPARTURE_STATES.includes(state)) return { label, tone };
-  return isLate(arrival) ? { label: formatPunctuality(arrival), tone: "danger" } : undefined;
+  return isLate(arrival) ? { label: describeFlightEnd(arrival).note, tone: "danger" } : undefined;
 }
 
 function listTags(
