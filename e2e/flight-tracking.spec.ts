@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
 
 import { callApi, expect, goOffline, openApp, test } from "./support";
-import { createFlight } from "./support/flights";
+import { createFlight, getVisibleText } from "./support/flights";
 
 interface RecordedPush {
   pushId: string;
@@ -33,7 +33,7 @@ test("a gate change in the day-of window sends a push and shows the new gate", a
   await flight.sendMessage("scheduled", { dep: { gate: "A12" } });
 
   await expect(getGateChip(page, "A12")).toBeVisible();
-  await expect(page.getByText("Gate was A5")).toBeVisible();
+  await expect(getVisibleText(page, "Gate was A5")).toBeVisible();
   await expect
     .poll(async () => (await listPushes(pushId)).at(-1))
     .toMatchObject({ title: "Gate changed to A12", data: { url: flight.url } });
@@ -42,11 +42,11 @@ test("a gate change in the day-of window sends a push and shows the new gate", a
 test("a delay updates the open timeline", async ({ page, account }) => {
   const flight = await createFlight(account);
   await openApp(page, account, `/trips/${flight.trip.id}`);
-  await expect(page.getByText("Boston to Chicago").first()).toBeVisible();
+  await expect(getVisibleText(page, "Boston to Chicago")).toBeVisible();
 
   await flight.sendMessage("delayed", { delayMinutes: 45 });
 
-  await expect(page.getByText("Delayed 45m").first()).toBeVisible();
+  await expect(getVisibleText(page, "Delayed 45m")).toBeVisible();
 });
 
 test("a cancellation in the Alerts tab opens the flight with its refund notice", async ({
@@ -66,12 +66,12 @@ test("the countdown runs offline", async ({ page, account }) => {
   const flight = await createFlight(account, { departsIn: 100 });
   await page.clock.install();
   await openApp(page, account, flight.url);
-  await expect(page.getByText(/^Departs in 1h [34]\dm$/)).toBeVisible();
+  await expect(getVisibleText(page, /^Departs in 1h [34]\dm$/)).toBeVisible();
   await goOffline(page);
 
   await page.clock.fastForward("01:00:00");
 
-  await expect(page.getByText(/^Departs in [34]\dm$/)).toBeVisible();
+  await expect(getVisibleText(page, /^Departs in [34]\dm$/)).toBeVisible();
 });
 
 test("the server updates the live activity that the app started", async ({ page, account }) => {
@@ -96,5 +96,5 @@ test("the dev control replays a flight to its landing", async ({ page, account }
     body: { flight: flight.designator, stepSeconds: 0.2 },
   });
 
-  await expect(page.getByText(/^Landed at/)).toBeVisible();
+  await expect(getVisibleText(page, /^Landed at/)).toBeVisible();
 });

@@ -51,7 +51,7 @@ export function buildActivityContent(
   const departureMs = Date.parse(FLIGHT.startsAt);
   const arrivalMs = Date.parse(FLIGHT.endsAt);
   const end = { note: "On time", tone: "success" } as const;
-  const stage = { tone: "neutral" } as const;
+  const stage = { tone: "neutral", hasCountdown: true } as const;
   return {
     planId: FLIGHT.id,
     flight: "KL 1579",
@@ -59,15 +59,15 @@ export function buildActivityContent(
     departure: { ...end, airport: "AMS", timeMs: departureMs, utcOffsetMinutes: 120 },
     arrival: { ...end, airport: "LIS", timeMs: arrivalMs, utcOffsetMinutes: 60 },
     stages: [
-      { ...stage, label: "Departs in", summary: "On time", countdownToMs: departureMs, gate: "D7" },
+      { ...stage, label: "Departs in", summary: "On time", untilMs: departureMs, gate: "D7" },
       {
         ...stage,
         label: "Lands in",
         summary: "In flight",
-        countdownToMs: arrivalMs,
+        untilMs: arrivalMs,
         isAirborne: true,
       },
-      { ...stage, label: "Due to land", summary: "Due", isArrival: true },
+      { ...stage, label: "Due to land", summary: "Due", hasCountdown: false, isArrival: true },
     ],
     startsAtMs: Date.parse("2027-05-04T03:15:00Z"),
     endsAtMs: Date.parse("2027-05-04T10:50:00Z"),

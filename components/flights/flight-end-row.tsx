@@ -9,6 +9,7 @@ import { getAirport } from "@/libs/reference/airports";
 import { SPACING } from "@/libs/theme";
 
 const UNKNOWN_VALUE = "--";
+const MAX_AIRPORT_NAME_LENGTH = 22;
 
 interface FlightEndRowProps {
   label: "Departure" | "Arrival";
@@ -23,7 +24,6 @@ interface FlightEndRowProps {
 export function FlightEndRow({ label, end, isCancelled, dayOffset, children }: FlightEndRowProps) {
   const { note, tone } = describeFlightEnd(end, isCancelled);
   const timeColor = tone === "secondary" ? "text" : tone;
-  const airportName = getAirport(end.airportCode)?.name.replace(/ Airport$/, "");
 
   return (
     <View role="group" aria-label={label} style={styles.end}>
@@ -50,7 +50,7 @@ export function FlightEndRow({ label, end, isCancelled, dayOffset, children }: F
       </View>
       <View style={styles.line}>
         <Text variant="detail" color="secondary" numberOfLines={1} style={styles.airportName}>
-          {airportName}
+          {getShortAirportName(end.airportCode)}
         </Text>
         <Text variant="detail" color="secondary" align="right" style={styles.note}>
           {end.bookedTime && (
@@ -74,6 +74,13 @@ export function FlightEndRow({ label, end, isCancelled, dayOffset, children }: F
       </View>
     </View>
   );
+}
+
+/** An official name that would be cut off gives way to the city. */
+function getShortAirportName(code: string | undefined): string | undefined {
+  const airport = getAirport(code);
+  const name = airport?.name.replace(/( International)? Airport$/, "");
+  return name && name.length <= MAX_AIRPORT_NAME_LENGTH ? name : airport?.city;
 }
 
 const styles = StyleSheet.create({

@@ -31,13 +31,12 @@ function renderEnd(end: LiveActivityEnd, side: "leading" | "trailing"): HTMLElem
 function renderActivity(content: LiveActivityContent, nowMs: number): HTMLElement[] {
   const stage = selectCurrentStage(content, nowMs);
   if (!stage) return [];
-  const { countdownToMs, gate, isAirborne, isArrival } = stage;
-  const countdown = countdownToMs ? formatCountdown(countdownToMs - nowMs) : "";
+  const { untilMs, hasCountdown, gate, isAirborne, isArrival } = stage;
+  const countdown = hasCountdown && untilMs ? formatCountdown(untilMs - nowMs) : "";
   const createGateChip = () =>
     gate ? createElement("activity-gate", `${isArrival ? "↘" : "↗"} ${gate}`) : "";
   const takeoffMs = Math.min(content.departure.timeMs ?? nowMs, nowMs);
-  const progress =
-    isAirborne && countdownToMs ? (nowMs - takeoffMs) / (countdownToMs - takeoffMs) : 0;
+  const progress = isAirborne && untilMs ? (nowMs - takeoffMs) / (untilMs - takeoffMs) : 0;
   const flown = createElement("activity-flown");
   flown.style.width = `${(isArrival && !isAirborne ? 1 : progress) * 100}%`;
 

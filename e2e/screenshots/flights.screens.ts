@@ -10,14 +10,14 @@ import {
   test,
   upgradeToPro,
 } from "../support";
-import { createFlight } from "../support/flights";
+import { createFlight, getVisibleText } from "../support/flights";
 
 const GATE = { gate: "A12", terminal: "A" };
 const TICKET = { confirmationCode: "GH4T9Z", seat: "14A" };
 
 /** Captures Plan Detail once it shows `text`, then the lock screen. */
 async function captureFlight(page: Page, state: string, text: string | RegExp, narrow = false) {
-  await expect(page.getByText(text).first()).toBeVisible();
+  await expect(getVisibleText(page, text)).toBeVisible();
   await captureScreen(page, `flight-${state}`, { narrow });
   await page.evaluate(() => dispatchEvent(new Event("showLockScreen")));
   await page.screenshot({ path: `screenshots/live-activity-${state}.png` });
@@ -99,7 +99,7 @@ test("stale flight", async ({ page, account }) => {
   await flight.sendMessage("boarding", { dep: GATE });
   await page.clock.install();
   await openApp(page, account, flight.url);
-  await expect(page.getByText("Boarding now")).toBeVisible();
+  await expect(getVisibleText(page, "Boarding now")).toBeVisible();
   await goOffline(page);
   await page.clock.fastForward("01:00:00");
   await captureFlight(page, "stale", /Times may have changed/);
@@ -115,9 +115,9 @@ test("flight before the free window, and outside the prediction's data", async (
     durationMinutes: 390,
   });
   await openApp(page, account, flight.url);
-  await expect(page.getByText("Live status starts 24 hours before departure.")).toBeVisible();
+  await expect(getVisibleText(page, "Live status starts 24 hours before departure.")).toBeVisible();
   await captureScreen(page, "flight-free");
   await upgradeToPro(account);
-  await expect(page.getByText("Not enough data")).toBeVisible();
+  await expect(getVisibleText(page, "Not enough data")).toBeVisible();
   await captureScreen(page, "flight-no-prediction");
 });

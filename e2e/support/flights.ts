@@ -1,3 +1,4 @@
+import type { Page } from "@playwright/test";
 import moment from "moment-timezone";
 
 import type { PlanRecord } from "@/libs/api/generated";
@@ -29,6 +30,11 @@ interface MessageOptions {
   delayMinutes?: number;
   dep?: object;
   arr?: object;
+}
+
+/** The hidden Trips tab describes the same flight as the screen on top of it. */
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true }).first();
 }
 
 /** The number is random, because the fake feed is shared by all tests of a run. */

@@ -20,7 +20,7 @@ const PLAN_NOUNS: Record<PlanRecord["type"], string> = {
 };
 
 const RULE_NAMES: Record<RefundRule, string> = {
-  us_dot: "US Department of Transportation rules",
+  us_dot: "US refund rules",
   eu261: "EU261",
   uk261: "UK261",
 };
@@ -37,23 +37,23 @@ export function describeAffectedPlan(plan: PlanRecord, affected: AffectedPlan): 
 }
 
 export function describeRefundNotice(notice: RefundNotice): Consequence {
-  const condition = `Under ${RULE_NAMES[notice.rule]}, when a flight ${describeReason(notice)}`;
+  const rule = `Under ${RULE_NAMES[notice.rule]}, for ${describeReason(notice)}.`;
   if (notice.amount && notice.currency) {
-    const refundText = notice.reason === "cancellation" ? " and a refund" : "";
+    const refundText = notice.reason === "cancellation" ? ", on top of a refund or new flight" : "";
     return {
-      title: `You may be entitled to ${formatMoney(notice.amount, notice.currency)}${refundText}`,
-      detail: `${condition}, unless the cause was outside the airline’s control. It’s per traveler: claim it from the airline.`,
+      title: `You may be entitled to ${formatMoney(notice.amount, notice.currency)}`,
+      detail: `${rule} It’s per traveler${refundText}, if the airline was at fault.`,
     };
   }
   return {
     title: "You may be entitled to a refund",
-    detail: `${condition} and you choose not to travel. Ask for it before you accept another flight or a voucher.`,
+    detail: `${rule} It applies only if you decline to fly and take no voucher.`,
   };
 }
 
 function describeReason({ reason, thresholdHours, amount }: RefundNotice): string {
-  if (reason === "cancellation") return amount ? "is cancelled at short notice" : "is cancelled";
+  if (reason === "cancellation") return amount ? "a late cancellation" : "a cancellation";
   return reason === "late_arrival"
-    ? `arrives ${thresholdHours} hours or more late`
-    : `leaves ${thresholdHours} hours or more early`;
+    ? `arriving ${thresholdHours} hours or more late`
+    : `leaving ${thresholdHours} hours or more early`;
 }

@@ -8,7 +8,8 @@ import { type Instant, toTimestamp } from "@/libs/time/zones";
 import { describeFlightEnd, type FlightTone, isLate } from "./describe-flight-end";
 import { type FlightEnd, getArrival, getDeparture, MINUTE_MS } from "./flight-ends";
 
-const DAY_MS = 24 * 60 * MINUTE_MS;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
 
 export type FlightState =
   | "scheduled"
@@ -83,7 +84,7 @@ function summarizeFlight(flight: Flight): FlightSummary {
   if (plan.status === "cancelled") {
     return summarizeCancellation("Booking cancelled", "This flight is no longer tracked");
   }
-  if (!status?.status) {
+  if (!status?.status || hasExpired(flight)) {
     const sentence = describeNextStep(flight);
     const detail = "Scheduled · No live status";
     return { state: "scheduled", tone: "secondary", label: "Scheduled", sentence, detail };
@@ -171,6 +172,13 @@ function summarizeDeparture(flight: Flight): FlightSummary {
   return { state: "onTime", tone, label: onTimeLabel, sentence, detail };
 }
 
+/** The feed never reported the landing, and the flight is long over. */
+function hasExpired(flight: Flight): boolean {
+  return (
+    isStale(flight) && flight.nowMs > (flight.arrival.expected?.timestamp ?? Infinity) + DAY_MS
+  );
+}
+
 function isStale({ status, nowMs }: Flight): boolean {
   return Boolean(status?.staleAt && toTimestamp(status.staleAt) <= nowMs);
 }
@@ -189,7 +197,8 @@ function describeNextStep(flight: Flight): string {
   if (!expected) return isArriving ? "Arrival time not set" : "Departure time not set";
   const remainingMs = expected.timestamp - flight.nowMs;
   if (remainingMs <= 0) {
-    return `${isArriving ? "Due to land" : "Due to depart"} at ${formatTime(expected.time)}`;
+    const prefix = remainingMs < -HOUR_MS ? "Was due" : "Due";
+    return `${prefix} to ${isArriving ? "land" : "depart"} at ${formatTime(expected.time)}`;
   }
   const countdown = formatDuration(Math.max(remainingMs, MINUTE_MS));
   return `${isArriving ? "Lands" : "Departs"} in ${countdown}`;

@@ -23,7 +23,7 @@ export function selectCurrentStage(
   { stages }: LiveActivityContent,
   nowMs: number,
 ): LiveActivityStage | undefined {
-  return stages.find((stage) => (stage.countdownToMs ?? Infinity) > nowMs);
+  return stages.find((stage) => (stage.untilMs ?? Infinity) > nowMs);
 }
 
 export function formatActivityTime({ timeMs, utcOffsetMinutes }: LiveActivityEnd): string {

@@ -35,7 +35,7 @@ export function FlightActivity(content: LiveActivityContent): LiveActivityLayout
     black: "#000000",
   };
   const nowMs = Date.now();
-  const stage = content.stages.find((item) => !item.countdownToMs || item.countdownToMs > nowMs);
+  const stage = content.stages.find((item) => !item.untilMs || item.untilMs > nowMs);
   if (!stage) return { banner: null };
   // A later stage is reached by the clock alone, as in airplane mode.
   const caption = stage === content.stages[0] ? content.caption : "No recent update";
@@ -75,9 +75,9 @@ export function FlightActivity(content: LiveActivityContent): LiveActivityLayout
 
   // A timer takes all the width that it is offered, so it needs a frame.
   const renderCountdown = (size: number, alignment: "leading" | "trailing") =>
-    stage.countdownToMs ? (
+    stage.hasCountdown && stage.untilMs ? (
       <Text
-        timerInterval={{ lower: new Date(nowMs), upper: new Date(stage.countdownToMs) }}
+        timerInterval={{ lower: new Date(nowMs), upper: new Date(stage.untilMs) }}
         countsDown
         modifiers={getTextModifiers(size, colors.neutral).concat([
           multilineTextAlignment(alignment),
@@ -107,9 +107,9 @@ export function FlightActivity(content: LiveActivityContent): LiveActivityLayout
 
   const takeoffMs = Math.min(content.departure.timeMs || nowMs, nowMs);
   const progress =
-    stage.isAirborne && stage.countdownToMs ? (
+    stage.isAirborne && stage.untilMs ? (
       <ProgressView
-        timerInterval={{ lower: new Date(takeoffMs), upper: new Date(stage.countdownToMs) }}
+        timerInterval={{ lower: new Date(takeoffMs), upper: new Date(stage.untilMs) }}
         countsDown={false}
         modifiers={[tint(colors.flight), labelsHidden()]}
       />

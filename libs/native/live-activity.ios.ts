@@ -43,7 +43,7 @@ export const liveActivity: LiveActivity = {
     if (AppState.currentState !== "active") return;
     // iOS renders the widget again at the stale date, which moves it to its next stage.
     const staleDate = new Date(
-      selectCurrentStage(content, Date.now())?.countdownToMs ?? content.endsAtMs,
+      selectCurrentStage(content, Date.now())?.untilMs ?? content.endsAtMs,
     );
     const [runningInstance, ...duplicates] = factory.getInstances();
     const instance = runningInstance ?? startActivity(content, staleDate);

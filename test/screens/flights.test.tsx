@@ -148,7 +148,7 @@ describe("refund notice", () => {
       "You may be entitled to €400",
       /Under EU261/,
     ],
-    [{ rule: "us_dot" }, "You may be entitled to a refund", /Department of Transportation/],
+    [{ rule: "us_dot" }, "You may be entitled to a refund", /Under US refund rules/],
   ])("names the remedy and the rule for %j", async (fields, title, rulePattern) => {
     await renderFlight({
       refundNotices: [{ reason: "late_arrival", thresholdHours: 3, ...fields }],

@@ -67,7 +67,13 @@ it("counts down to landing when the phone went offline before takeoff", () => {
 });
 
 it("does not claim a takeoff that current data has not reported", () => {
-  expect(describeStatus({}, IN_FLIGHT).sentence).toMatch(/^Due to depart at 0?9:15/);
+  expect(describeStatus({}, IN_FLIGHT).sentence).toMatch(/^Was due to depart at 0?9:15/);
+});
+
+it("stops warning about stale data a day after the flight", () => {
+  const fields = { status: "departed", staleAt: FLIGHT.endsAt };
+
+  expect(describeStatus(fields, "2027-05-06T00:00:00Z").state).toBe("scheduled");
 });
 
 it("shows no gate for a cancelled booking", () => {

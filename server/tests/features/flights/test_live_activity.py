@@ -224,3 +224,25 @@ def test_content_says_when_the_data_is_stale(
     run_polls()
 
     assert get_status()["liveActivity"]["caption"] == "No recent update"
+
+
+def test_overdue_flight_on_the_ground_does_not_count_down_to_landing(
+    get_status, send_message, set_time
+):
+    set_time(minutes=10)
+
+    send_message("delayed")
+
+    stage = get_status()["liveActivity"]["stages"][0]
+    assert (stage["label"], stage["hasCountdown"]) == ("Waiting to depart", False)
+
+
+def test_activity_continues_while_an_overdue_flight_is_still_flying(
+    plan_id, register_token, send_message, set_time, list_payloads
+):
+    register_token("activity", "activity-1")
+    set_time(hours=4)
+
+    send_message("departed")
+
+    assert list_payloads("activity-1")[-1]["event"] == "update"

@@ -196,9 +196,9 @@ def build_push(
         aps["content-state"] = {"name": ACTIVITY_NAME, "props": props}
         title, body = leg.flight, f"{leg.departure.airport} to {leg.arrival.airport}"
         # iOS renders the widget again at this time, which moves it to its next stage.
-        countdown_ends = (stage.countdown_to_ms or 0 for stage in leg.stages)
+        stage_ends = (stage.until_ms or 0 for stage in leg.stages)
         aps["stale-date"] = next(
-            (end_ms // 1000 for end_ms in countdown_ends if end_ms // 1000 > timestamp),
+            (end_ms // 1000 for end_ms in stage_ends if end_ms // 1000 > timestamp),
             leg.ends_at_ms // 1000,
         )
     if event == "start":

@@ -41,7 +41,7 @@ def build_live_activity_content(
         caption="No recent update" if is_stale else seat_caption,
         departure=build_end(view, view.departure, describe_departure(view)),
         arrival=build_end(view, view.arrival, describe_arrival(view)),
-        stages=build_stages(view, connection),
+        stages=build_stages(view, connection, now),
         starts_at_ms=convert_to_milliseconds(
             min(view.departs_at, view.departure.scheduled) - LEAD_TIME
         ),
@@ -54,10 +54,10 @@ def build_live_activity_content(
 def get_live_activity_end(view: FlightView) -> datetime:
     if view.phase is FlightPhase.CANCELLED:
         return view.departs_at + LINGER_TIME
-    if view.phase is FlightPhase.LANDED and view.flight.checked_at:
-        # The last estimate can be later than the poll that found the flight on the ground.
-        return min(view.arrives_at, view.flight.checked_at) + LINGER_TIME
-    return view.arrives_at + LINGER_TIME
+    checked_at = view.flight.checked_at or view.arrives_at
+    # The feed outranks the estimate: a flight can land before it, or still be flying after it.
+    select_time = min if view.phase is FlightPhase.LANDED else max
+    return select_time(view.arrives_at, checked_at) + LINGER_TIME
 
 
 def build_end(view: FlightView, end: FlightEnd, note: str) -> LiveActivityEnd:
@@ -102,8 +102,10 @@ def describe_arrival(view: FlightView) -> str:
     return "Diverted" if view.is_diverted else describe_punctuality(view, view.arrival)
 
 
-def build_stages(view: FlightView, connection: Plan | None) -> list[LiveActivityStage]:
-    departure, arrival = view.departure, view.arrival
+def build_stages(
+    view: FlightView, connection: Plan | None, now: datetime
+) -> list[LiveActivityStage]:
+    arrival = view.arrival
     if view.phase is FlightPhase.CANCELLED:
         return [LiveActivityStage(label="Flight cancelled", summary="Cancelled", tone="danger")]
 
@@ -114,23 +116,14 @@ def build_stages(view: FlightView, connection: Plan | None) -> list[LiveActivity
         final_stage.label, final_stage.summary = describe_landing(view, connection)
         return [final_stage]
 
-    stages = []
-    if not view.has_departed:
-        is_boarding = view.phase is FlightPhase.BOARDING
-        departure_stage = LiveActivityStage(
-            label="Boarding · Departs in" if is_boarding else "Departs in",
-            summary="Boarding" if is_boarding else describe_departure(view),
-            tone="neutral",
-            countdown_to_ms=convert_to_milliseconds(view.departs_at),
-            gate=departure.gate,
-        )
-        stages.append(departure_stage)
+    stages = [] if view.has_departed else [build_departure_stage(view, now)]
     if arrival.expected:
         airborne_stage = LiveActivityStage(
             label="Diverted · Lands in" if view.is_diverted else "Lands in",
             summary="Diverted" if view.is_diverted else "In flight",
             tone="danger" if view.is_diverted else "neutral",
-            countdown_to_ms=convert_to_milliseconds(arrival.expected),
+            until_ms=convert_to_milliseconds(arrival.expected),
+            has_countdown=True,
             gate=arrival.gate,
             is_airborne=True,
             is_arrival=True,
@@ -141,6 +134,24 @@ def build_stages(view: FlightView, connection: Plan | None) -> list[LiveActivity
     else:
         final_stage.label = final_stage.summary = "Departed"
     return [*stages, final_stage]
+
+
+def build_departure_stage(view: FlightView, now: datetime) -> LiveActivityStage:
+    is_boarding = view.phase is FlightPhase.BOARDING
+    stage = LiveActivityStage(
+        label="Boarding · Departs in" if is_boarding else "Departs in",
+        summary="Boarding" if is_boarding else describe_departure(view),
+        tone="neutral",
+        until_ms=convert_to_milliseconds(view.departs_at),
+        has_countdown=True,
+        gate=view.departure.gate,
+    )
+    stale_at = get_stale_time(view)
+    if stale_at and view.departs_at <= now < stale_at:
+        # The flight is overdue but known to be on the ground, so it must not count to landing.
+        stage.label = "Boarding" if is_boarding else "Waiting to depart"
+        stage.until_ms, stage.has_countdown = convert_to_milliseconds(stale_at), False
+    return stage
 
 
 def describe_landing(view: FlightView, connection: Plan | None) -> tuple[str, str]:

@@ -52,14 +52,15 @@ class LiveActivityStage(ApiModel):
     label: str
     summary: str = Field(description="One or two words, for a surface without a countdown")
     tone: ActivityTone
-    countdown_to_ms: int | None = None
+    until_ms: int | None = Field(None, description="When the next stage takes over")
+    has_countdown: bool = False
     gate: str | None = None
     is_airborne: bool = False
     is_arrival: bool = False
 
 
 class LiveActivityContent(ApiModel):
-    """The widget's props. It shows the first stage whose countdown has not run out."""
+    """The widget's props. It shows the first stage that has not expired."""
 
     plan_id: UUID
     flight: str
