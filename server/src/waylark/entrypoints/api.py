@@ -1,6 +1,9 @@
 import gc
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from importlib.metadata import version
 
+import anyio.to_thread
 import socketio
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
@@ -42,12 +45,22 @@ ROUTERS = (
 )
 
 
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # With more threads than connections, requests compete for the pool, which is not fair, and
+    # some time out under a burst. This way they wait for a thread in order of arrival.
+    thread_limiter = anyio.to_thread.current_default_thread_limiter()
+    thread_limiter.total_tokens = app.state.runtime.settings.database_pool_size
+    async with serve_mcp(app):
+        yield
+
+
 def create_api() -> FastAPI:
     """Return the HTTP routes without a runtime, which is enough to describe them."""
     app = FastAPI(
         title="Waylark",
         version=version("waylark"),
-        lifespan=serve_mcp,
+        lifespan=run_lifespan,
         # The route function's name becomes the function name in the generated client.
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}},
