@@ -172,7 +172,9 @@ for (const { typeLabel, input, expected, visibleTexts } of TYPE_CASES) {
     await expect.poll(() => listPlans(account)).toMatchObject([expected]);
     const [plan] = await listPlans(account);
     await page.goto(`/plans/${plan.id}`);
-    for (const text of visibleTexts) await expect(page.getByText(text)).toBeVisible();
+    for (const text of visibleTexts) {
+      await expect(page.getByText(text).filter({ visible: true })).toBeVisible();
+    }
   });
 }
 

@@ -1,6 +1,7 @@
 import { revalidateLogic, useForm } from "@tanstack/react-form";
 
-import { getDependentValues } from "@/libs/plans/form-defaults";
+import type { PlanType } from "@/libs/api/generated";
+import { getDependentValues, getNamesForType } from "@/libs/plans/form-defaults";
 import { createPlanFormSchema } from "@/libs/plans/form-schema";
 import type { PlanFormContext, PlanFormValues, StringFieldName } from "@/libs/plans/form-values";
 
@@ -22,14 +23,23 @@ export function usePlanForm({ context, defaultValues, onSubmit }: PlanFormOption
     onSubmit: ({ value }) => onSubmit(value),
   });
 
+  function setDependentValues(values: Partial<Record<StringFieldName, string>>) {
+    for (const [name, value] of Object.entries(values)) {
+      api.setFieldValue(name as StringFieldName, value, { dontValidate: true });
+    }
+  }
+
   /** Also sets the fields that follow `name`, such as the zone of an airport. */
   function changeValue(name: StringFieldName, value: string) {
-    const dependentValues = getDependentValues(context, api.state.values, name, value);
-    for (const [dependentName, dependentValue] of Object.entries(dependentValues)) {
-      api.setFieldValue(dependentName as StringFieldName, dependentValue, { dontValidate: true });
-    }
+    setDependentValues(getDependentValues(context, api.state.values, name, value));
     api.setFieldValue(name, value);
   }
 
-  return { api, context, defaultValues, changeValue };
+  function changeType(type: PlanType) {
+    if (type === api.state.values.type) return;
+    setDependentValues(getNamesForType(context, api.state.values, type));
+    api.setFieldValue("type", type);
+  }
+
+  return { api, context, defaultValues, changeValue, changeType };
 }

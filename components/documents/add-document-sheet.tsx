@@ -4,16 +4,19 @@ import { Linking } from "react-native";
 
 import { RecordPlaceholder } from "@/components/plans/record-placeholder";
 import { Banner } from "@/components/ui/banner";
+import { PlanTypeIcon } from "@/components/ui/icon-circle";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { Sheet } from "@/components/ui/sheet";
 import { useDocumentFiles } from "@/hooks/use-document-files";
-import { useRecord } from "@/hooks/use-records";
+import { useRecords } from "@/hooks/use-records";
 import { useServices } from "@/hooks/use-services";
 import type { AttachmentKind, PlanRecord, PlanType } from "@/libs/api/generated";
 import { formatFileSize, MAX_FILE_BYTES } from "@/libs/documents/document-kinds";
+import { formatDay } from "@/libs/format/dates";
 import { playHaptic } from "@/libs/haptics";
 import { goBack } from "@/libs/navigation";
+import { sortByStart } from "@/libs/plans/bookings";
 import type { FileSource } from "@/libs/services/file-picker";
 
 import { DocumentFields, type DocumentValues } from "./document-fields";
@@ -99,15 +102,40 @@ function AddDocumentForm({ plan }: { plan: PlanRecord }) {
   );
 }
 
-export function AddDocumentSheet({ planId }: { planId: string }) {
-  const planQuery = useRecord("plans", planId);
+function PlanChoices({ plans, onSelect }: { plans: PlanRecord[]; onSelect: (id: string) => void }) {
+  return (
+    <ListSection title="Which plan is it for?">
+      {sortByStart(plans).map(({ id, type, title, date }) => (
+        <ListRow
+          key={id}
+          title={title}
+          subtitle={formatDay(date, "weekday")}
+          leading={<PlanTypeIcon type={type} />}
+          onPress={() => onSelect(id)}
+        />
+      ))}
+    </ListSection>
+  );
+}
+
+/** Without `planId`, it first asks for one of the plans of `tripId`. */
+export function AddDocumentSheet({ tripId, planId }: { tripId: string; planId?: string }) {
+  const plansQuery = useRecords("plans", { tripId });
+  const [chosenPlanId, setChosenPlanId] = useState(planId);
+  const plans = plansQuery.data ?? [];
+  const plan = plans.find(({ id }) => id === chosenPlanId);
+
+  function renderContent() {
+    if (plan) return <AddDocumentForm plan={plan} />;
+    if (!chosenPlanId && plans.length > 0) {
+      return <PlanChoices plans={plans} onSelect={setChosenPlanId} />;
+    }
+    return <RecordPlaceholder noun="plan" queries={[plansQuery]} />;
+  }
+
   return (
     <Sheet title="Add document" closeLabel="Cancel">
-      {planQuery.data ? (
-        <AddDocumentForm plan={planQuery.data} />
-      ) : (
-        <RecordPlaceholder noun="plan" queries={[planQuery]} />
-      )}
+      {renderContent()}
     </Sheet>
   );
 }

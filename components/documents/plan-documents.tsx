@@ -17,7 +17,7 @@ export function PlanDocuments({ plan }: { plan: PlanRecord }) {
   const attachments = listPlanDocuments(tripAttachments, plan.id);
   const addAction = {
     accessibilityLabel: "Add document",
-    onPress: () => router.push(`/sheets/add-document?planId=${plan.id}`),
+    onPress: () => router.push(`/sheets/add-document?tripId=${plan.tripId}&planId=${plan.id}`),
   };
 
   if (attachments.length > 0) {

@@ -1,10 +1,9 @@
 import { router } from "expo-router";
-import { Fragment, useState } from "react";
+import { Fragment } from "react";
 
 import { RecordPlaceholder } from "@/components/plans/record-placeholder";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
-import { PickerModal } from "@/components/ui/picker-modal";
 import { DetailScreen } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section-header";
 import { useRecord, useRecords } from "@/hooks/use-records";
@@ -18,7 +17,6 @@ export function TripDocumentsScreen({ tripId }: { tripId: string }) {
   const tripQuery = useRecord("trips", tripId);
   const plansQuery = useRecords("plans", { tripId });
   const attachmentsQuery = useRecords("attachments", { tripId });
-  const [isChoosingPlan, setIsChoosingPlan] = useState(false);
   const { data: trip } = tripQuery;
   const { data: attachments } = attachmentsQuery;
 
@@ -34,7 +32,10 @@ export function TripDocumentsScreen({ tripId }: { tripId: string }) {
   const groups = plans
     .map((plan) => ({ plan, documents: listPlanDocuments(attachments, plan.id) }))
     .filter(({ documents }) => documents.length > 0);
-  const addDocumentAction = { label: "Add document", onPress: () => setIsChoosingPlan(true) };
+  const addDocumentAction = {
+    label: "Add document",
+    onPress: () => router.push(`/sheets/add-document?tripId=${tripId}`),
+  };
   const addPlanAction = {
     label: "Add a plan first",
     onPress: () => router.push(`/sheets/plan?tripId=${tripId}`),
@@ -60,18 +61,6 @@ export function TripDocumentsScreen({ tripId }: { tripId: string }) {
           <DocumentList attachments={documents} />
         </Fragment>
       ))}
-      {isChoosingPlan && (
-        <PickerModal
-          title="Which plan is it for?"
-          options={plans.map(({ id, title, date }) => ({
-            value: id,
-            label: title,
-            detail: formatDay(date, "weekday"),
-          }))}
-          onSelect={(planId) => router.push(`/sheets/add-document?planId=${planId}`)}
-          onClose={() => setIsChoosingPlan(false)}
-        />
-      )}
     </DetailScreen>
   );
 }

@@ -9,7 +9,7 @@ import { getDeviceTimezone, toLocalTime, toTimestamp } from "@/libs/time/zones";
 
 import { findPricedLeg } from "./bookings";
 import { formatFlightCode } from "./flight-code";
-import { PLAN_TYPES } from "./plan-types";
+import { hasLegs, PLAN_TYPES } from "./plan-types";
 
 const DEADLINE_WARNING_MS = 48 * 3_600_000;
 
@@ -57,7 +57,7 @@ function listTypeDetails(plan: PlanRecord): [string, Fact, PlanDetail["action"]?
 
 /** Returns the fields that have a value and that no card above the list shows. */
 export function listPlanDetails(plan: PlanRecord, legs: PlanRecord[]): PlanDetail[] {
-  const hasTiles = plan.type === "flight" || plan.type === "train";
+  const hasTiles = hasLegs(plan.type);
   const { pricePaid, currency } = findPricedLeg([plan, ...legs]) ?? {};
   const bookedDay = plan.bookedAt && toLocalTime(plan.bookedAt, getDeviceTimezone()).date;
   const rows: ReturnType<typeof listTypeDetails> = [

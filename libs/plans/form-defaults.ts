@@ -9,9 +9,10 @@ import {
   type PlanFormContext,
   type PlanFormValues,
   type StringFieldName,
+  suggestTitle,
   toFormValues,
 } from "./form-values";
-import { hasLegs } from "./plan-types";
+import { hasLegs, isNamedByTitle } from "./plan-types";
 
 const DEFAULT_TIMES = { freeCancelTime: "23:59", bookedTime: "00:00" };
 
@@ -144,4 +145,17 @@ export function getDependentValues(
     default:
       return {};
   }
+}
+
+/** Returns the name fields after a change to `type`, so that a typed name is not lost or hidden. */
+export function getNamesForType(
+  { initialPlan }: PlanFormContext,
+  values: PlanFormValues,
+  type: PlanType,
+): Pick<PlanFormValues, "title" | "propertyName"> {
+  const { title, propertyName } = values;
+  if (initialPlan) return { title: title || suggestTitle(values), propertyName };
+  if (isNamedByTitle(type)) return { title: title || propertyName, propertyName };
+  // `propertyName` holds the name meanwhile. Only a hotel saves it.
+  return isNamedByTitle(values.type) ? { title: "", propertyName: title } : { title, propertyName };
 }

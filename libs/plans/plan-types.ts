@@ -22,3 +22,8 @@ export const PLAN_TYPES: Record<PlanType, PlanTypeText> = {
 export function hasLegs(type: PlanType): boolean {
   return type === "flight" || type === "train";
 }
+
+/** Other types derive their title from a route, a hotel or a company. */
+export function isNamedByTitle(type: PlanType): boolean {
+  return type === "restaurant" || type === "activity";
+}

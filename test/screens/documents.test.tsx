@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 
 import { buildAttachment, buildFlight, buildTrip, TRIP_ID } from "../factories";
 import { createFakeServices } from "../fake-services";
+import { pressControl } from "../press-control";
 import { flushUpdates, renderApp } from "../render-app";
 
 const plan = buildFlight({ date: "2099-05-04" });
@@ -18,15 +19,10 @@ function openApp(url: string, attachments = [boardingPass], options = {}) {
   return renderApp({ url, records: { trips: [trip], plans: [plan], attachments }, ...options });
 }
 
-async function press(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
-}
-
 async function openAddSheet(pickResult: object) {
   const app = await openApp(`/plans/${plan.id}`, []);
   jest.mocked(app.services.filePicker.pickFile).mockResolvedValue(pickResult);
-  await press("button", "Add document");
+  await pressControl("Add document");
   return app;
 }
 
@@ -34,8 +30,8 @@ describe("attaching", () => {
   it("queues a visa as private", async () => {
     const app = await openAddSheet({ status: "picked", file: PICKED_FILE });
 
-    await press("radio", "Visa");
-    await press("button", "Choose a file");
+    await pressControl("Visa", "radio");
+    await pressControl("Choose a file");
 
     expect(await app.listQueuedChanges()).toMatchObject([
       { operation: "upload", fields: { planId: plan.id, kind: "visa", isPrivate: true } },
@@ -43,10 +39,22 @@ describe("attaching", () => {
     expect(screen.getByText("Ready offline · Private · Waiting to sync")).toBeOnTheScreen();
   });
 
+  it("asks for the plan when it starts from the trip's Documents screen", async () => {
+    const app = await openApp(`/trips/${TRIP_ID}/documents`, []);
+    const pickResult = { status: "picked", file: PICKED_FILE };
+    jest.mocked(app.services.filePicker.pickFile).mockResolvedValue(pickResult);
+
+    await pressControl("Add document");
+    await pressControl(/^Amsterdam to Lisbon/);
+    await pressControl("Choose a file");
+
+    expect(await app.listQueuedChanges()).toMatchObject([{ fields: { planId: plan.id } }]);
+  });
+
   it("explains a denied camera permission", async () => {
     await openAddSheet({ status: "denied" });
 
-    await press("button", "Take a photo");
+    await pressControl("Take a photo");
 
     expect(screen.getByText("Waylark can’t use your camera")).toBeOnTheScreen();
   });
@@ -55,7 +63,7 @@ describe("attaching", () => {
     const app = await openAddSheet({ status: "picked", file: PICKED_FILE });
     jest.mocked(app.services.fileStore.importFile).mockRejectedValue(new Error("ENOSPC"));
 
-    await press("button", "Choose a file");
+    await pressControl("Choose a file");
 
     expect(screen.getByText("Couldn’t add this file")).toBeOnTheScreen();
     expect(await app.listQueuedChanges()).toEqual([]);
@@ -65,8 +73,8 @@ describe("attaching", () => {
     const attachment = { ...boardingPass, ownerId: "account-2" };
     const app = await openApp(`/sheets/edit-document?attachmentId=${attachment.id}`, [attachment]);
 
-    await press("radio", "Visa");
-    await press("button", "Save");
+    await pressControl("Visa", "radio");
+    await pressControl("Save");
 
     const [change] = await app.listQueuedChanges();
     expect(change.fields).toEqual({ kind: "visa" });
@@ -125,7 +133,7 @@ describe("removing files", () => {
 
   it("keeps a file that is waiting to upload when its plan disappears", async () => {
     const app = await openAddSheet({ status: "picked", file: PICKED_FILE });
-    await press("button", "Choose a file");
+    await pressControl("Choose a file");
 
     await app.receiveChanges({ removedRecords: [{ collection: "plans", id: plan.id }] });
 
@@ -135,8 +143,8 @@ describe("removing files", () => {
   it("keeps the files of a deleted plan that Undo can restore", async () => {
     const app = await openApp(`/plans/${plan.id}`);
 
-    await press("button", "Plan options");
-    await press("menuitem", "Delete");
+    await pressControl("Plan options");
+    await pressControl("Delete", "menuitem");
 
     expect(await app.services.fileStore.listFileIds()).toEqual([boardingPass.id]);
   });
@@ -150,7 +158,7 @@ describe("the viewer", () => {
     await openApp(`/documents/${boardingPass.id}`, attachments, { services: { brightness } });
     expect(restoreBrightness).not.toHaveBeenCalled();
 
-    await press("button", "Next document");
+    await pressControl("Next document");
 
     expect(screen.getByLabelText("Ticket document")).toBeOnTheScreen();
     expect(brightness.maximizeBrightness).toHaveBeenCalledTimes(1);
@@ -160,7 +168,7 @@ describe("the viewer", () => {
   it("shares the open file", async () => {
     const app = await openApp(`/documents/${boardingPass.id}`);
 
-    await press("button", "Share");
+    await pressControl("Share");
 
     expect(app.services.fileStore.shareFile).toHaveBeenCalledWith(boardingPass);
   });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { buildFlight, buildHotel, buildPlan, buildTrip, TRIP_ID } from "../factories";
+import { pressControl } from "../press-control";
 import { flushUpdates, renderApp } from "../render-app";
 
 function openForm(query: string, plans = []) {
@@ -19,11 +20,6 @@ function pickOption(fieldName: RegExp, query: string, optionName: RegExp) {
   fireEvent.press(screen.getByRole("radio", { name: optionName }));
 }
 
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await flushUpdates();
-}
-
 it("names the airline of a typed flight number", async () => {
   await openForm(`tripId=${TRIP_ID}`);
 
@@ -36,7 +32,7 @@ it("takes the zone from the airport found by its city", async () => {
   const app = await openForm(`tripId=${TRIP_ID}`);
 
   pickOption(/^From/, "kathmandu", /KTM/);
-  await pressButton("Save");
+  await pressControl("Save");
 
   expect(await app.listQueuedChanges()).toMatchObject([
     { fields: { depAirport: "KTM", timezone: "Asia/Kathmandu", date: "2027-05-04" } },
@@ -56,13 +52,13 @@ it("refuses an arrival before the departure until it is corrected", async () => 
   const app = await openForm(`planId=${flight.id}`, [flight]);
   fillFields({ "End time": "05:20" });
 
-  await pressButton("Save");
+  await pressControl("Save");
   expect(screen.getByText(/This lands before it takes off/)).toBeOnTheScreen();
   expect(await app.listQueuedChanges()).toEqual([]);
   fillFields({ "End date": "2027-05-05" });
   await flushUpdates();
   expect(screen.queryByText(/This lands before it takes off/)).toBeNull();
-  await pressButton("Save");
+  await pressControl("Save");
 
   expect(await app.listQueuedChanges()).toMatchObject([
     { fields: { endDate: "2027-05-05", endTime: "05:20" } },
@@ -72,15 +68,36 @@ it("refuses an arrival before the departure until it is corrected", async () => 
 it("saves another type after the first one was refused", async () => {
   const app = await openForm(`tripId=${TRIP_ID}`);
   fillFields({ "Flight number": "not a flight" });
-  await pressButton("Save");
+  await pressControl("Save");
 
   fireEvent.press(screen.getByRole("radio", { name: "Dining" }));
   fillFields({ Restaurant: " Ramiro " });
-  await pressButton("Save");
+  await pressControl("Save");
 
   expect(await app.listQueuedChanges()).toMatchObject([
     { fields: { type: "restaurant", title: "Ramiro" } },
   ]);
+});
+
+it("does not title a flight with a name typed for another type", async () => {
+  const app = await openForm(`tripId=${TRIP_ID}&type=activity`);
+  fillFields({ Name: "Fado night" });
+
+  await pressControl("Flight", "radio");
+  fillFields({ "Flight number": "TP 217" });
+  await pressControl("Save");
+
+  expect(await app.listQueuedChanges()).toMatchObject([{ fields: { title: "Flight TP 217" } }]);
+});
+
+it("keeps a typed name across changes of type", async () => {
+  await openForm(`tripId=${TRIP_ID}&type=activity`);
+  fillFields({ Name: "Ramiro" });
+
+  await pressControl("Train", "radio");
+  await pressControl("Dining", "radio");
+
+  expect(screen.getByLabelText("Restaurant")).toHaveDisplayValue("Ramiro");
 });
 
 it("sends only the note when a companion moved the plan while the form was open", async () => {
@@ -89,7 +106,7 @@ it("sends only the note when a companion moved the plan while the form was open"
   fillFields({ Notes: "Window table" });
 
   await app.receiveChanges({ plans: [{ ...dinner, startTime: "21:00" }] });
-  await pressButton("Save");
+  await pressControl("Save");
 
   const [change] = await app.listQueuedChanges();
   expect(change.fields).toEqual({ notes: "Window table" });
@@ -99,7 +116,7 @@ it("clears only the review flags when a partial import is saved as it is", async
   const hotel = buildHotel({ endDate: undefined, endTime: undefined, reviewFields: ["endDate"] });
   const app = await openForm(`planId=${hotel.id}`, [hotel]);
 
-  await pressButton("Save");
+  await pressControl("Save");
 
   const [change] = await app.listQueuedChanges();
   expect(change.fields).toEqual({ reviewFields: [] });
@@ -110,7 +127,7 @@ it("marks a plan as cancelled", async () => {
   const app = await openForm(`planId=${hotel.id}`, [hotel]);
 
   fireEvent.press(screen.getByRole("switch", { name: "Cancelled" }));
-  await pressButton("Save");
+  await pressControl("Save");
 
   expect(await app.listQueuedChanges()).toMatchObject([{ fields: { status: "cancelled" } }]);
 });
@@ -121,7 +138,7 @@ it("changes the confirmation code on every leg of the booking", async () => {
   const app = await openForm(`planId=${legs[0].id}`, legs);
 
   fillFields({ "Confirmation code": "NEW456" });
-  await pressButton("Save");
+  await pressControl("Save");
 
   expect(await app.listQueuedChanges()).toMatchObject(
     legs.map(({ id }) => ({ recordId: id, fields: { confirmationCode: "NEW456" } })),
@@ -140,12 +157,12 @@ it("does not ask a further leg for the booking's total again", async () => {
 it("requires a trip when none was given, then adds the plan to the chosen one", async () => {
   const app = await openForm("type=activity");
   fillFields({ Name: "Fado night" });
-  await pressButton("Save");
+  await pressControl("Save");
   expect(screen.getByText("Choose a trip.")).toBeOnTheScreen();
 
-  await pressButton("Trip");
+  await pressControl("Trip");
   fireEvent.press(screen.getByRole("radio", { name: /Lisbon/ }));
-  await pressButton("Save");
+  await pressControl("Save");
 
   expect(await app.listQueuedChanges()).toMatchObject([
     { fields: { tripId: TRIP_ID, date: "2027-05-04" } },
@@ -157,7 +174,7 @@ it("asks before closing a changed form", async () => {
   jest.mocked(app.services.dialogs.confirm).mockResolvedValue(false);
   fillFields({ "Flight number": "TP 217" });
 
-  await pressButton("Cancel");
+  await pressControl("Cancel");
 
   expect(app.services.dialogs.confirm).toHaveBeenCalledTimes(1);
   expect(screen.getByDisplayValue("TP 217")).toBeOnTheScreen();
@@ -165,8 +182,9 @@ it("asks before closing a changed form", async () => {
 
 it("closes an unchanged form without asking", async () => {
   const app = await openForm(`tripId=${TRIP_ID}`);
+  await pressControl("Hotel", "radio");
 
-  await pressButton("Cancel");
+  await pressControl("Cancel");
 
   expect(app.services.dialogs.confirm).not.toHaveBeenCalled();
   expect(screen).toHavePathname("/");

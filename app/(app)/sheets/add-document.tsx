@@ -3,6 +3,6 @@ import { useLocalSearchParams } from "expo-router";
 import { AddDocumentSheet } from "@/components/documents/add-document-sheet";
 
 export default function AddDocumentRoute() {
-  const { planId } = useLocalSearchParams<{ planId: string }>();
-  return <AddDocumentSheet planId={planId} />;
+  const { tripId, planId } = useLocalSearchParams<{ tripId: string; planId?: string }>();
+  return <AddDocumentSheet tripId={tripId} planId={planId} />;
 }

@@ -14,6 +14,7 @@ import { useRecord, useRecords } from "@/hooks/use-records";
 import type { PlanRecord } from "@/libs/api/generated";
 import { listLegs } from "@/libs/plans/bookings";
 import { describeOrigin, listPlanDetails, summarizePlan } from "@/libs/plans/describe-plan";
+import { hasLegs } from "@/libs/plans/plan-types";
 import { SPACING } from "@/libs/theme";
 
 import { RecordPlaceholder } from "../record-placeholder";
@@ -83,7 +84,7 @@ function PlanDetail({ plan }: { plan: PlanRecord }) {
       <ReviewCard plan={plan} />
       {isFlight ? <FlightCard plan={plan} /> : <ScheduleCard plan={plan} />}
       {/* At a gate or on a platform, the ticket comes before the booking's terms. */}
-      {isFlight || plan.type === "train" ? (
+      {hasLegs(plan.type) ? (
         <>
           <TicketTiles plan={plan} />
           <PlanDocuments plan={plan} />

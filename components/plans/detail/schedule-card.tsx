@@ -10,7 +10,7 @@ import { formatDay, formatTime } from "@/libs/format/dates";
 import { formatDuration } from "@/libs/format/durations";
 import { joinFacts } from "@/libs/format/text";
 import { describeDeadline } from "@/libs/plans/describe-plan";
-import { PLAN_TYPES } from "@/libs/plans/plan-types";
+import { isNamedByTitle, PLAN_TYPES } from "@/libs/plans/plan-types";
 import { getTimezoneCity } from "@/libs/reference/timezones";
 import { SPACING } from "@/libs/theme";
 import { getDeviceTimezone, getUtcOffsetMinutes, toTimestamp } from "@/libs/time/zones";
@@ -81,10 +81,7 @@ export function ScheduleCard({ plan }: { plan: PlanRecord }) {
   ]);
 
   const start: ScheduleEnd = {
-    label:
-      hasEnd || (type !== "restaurant" && type !== "activity")
-        ? PLAN_TYPES[type].startLabel
-        : "When",
+    label: hasEnd || !isNamedByTitle(type) ? PLAN_TYPES[type].startLabel : "When",
     day: plan.date,
     time: startTime,
     timePrefix: type === "hotel" ? "From" : undefined,

@@ -5,6 +5,7 @@ import { FieldRow } from "@/components/ui/field";
 import { SwitchRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { suggestTitle } from "@/libs/plans/form-values";
+import { isNamedByTitle } from "@/libs/plans/plan-types";
 
 import {
   PlanDateField,
@@ -33,9 +34,9 @@ function OptionalFields() {
   const { api, context, defaultValues } = useEnclosingForm();
   const values = useFormValues();
   const { type } = values;
-  const isNamedByTitle = type === "restaurant" || type === "activity";
-  const hasSeat = ["flight", "train", "activity"].includes(type) || defaultValues.seat !== "";
-  const hasAddressAbove = isNamedByTitle || type === "hotel";
+  const hasSeat =
+    ["flight", "train", "activity"].includes(type) || Boolean(values.seat || defaultValues.seat);
+  const hasAddressAbove = isNamedByTitle(type) || type === "hotel";
 
   return (
     <>
@@ -55,7 +56,7 @@ function OptionalFields() {
       </FieldRow>
       {!hasAddressAbove && <AddressField />}
       <PlanTextField name="phoneNumber" label="Phone" inputMode="tel" autoComplete="off" />
-      {!isNamedByTitle && (
+      {!isNamedByTitle(type) && (
         <PlanTextField name="title" label="Name on timeline" placeholder={suggestTitle(values)} />
       )}
       <PlanTextField name="notes" label="Notes" multiline autoCapitalize="sentences" autoCorrect />

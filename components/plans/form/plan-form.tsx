@@ -56,10 +56,11 @@ export function PlanForm({ target, trips, plans }: PlanFormProps) {
   const { api } = form;
   const type = useStore(api.store, ({ values }) => values.type);
   const tripId = useStore(api.store, ({ values }) => values.tripId);
+  // Choosing the type of a new plan is not yet work worth a question.
   const isDirty = useStore(api.store, ({ values }) =>
-    Object.entries(values).some(
-      ([name, value]) => value !== defaultValues[name as keyof PlanFormValues],
-    ),
+    (Object.keys(values) as (keyof PlanFormValues)[])
+      .filter((name) => name !== "type" || initialPlan)
+      .some((name) => values[name] !== defaultValues[name]),
   );
   const errorCount = useStore(
     api.store,
@@ -107,9 +108,7 @@ export function PlanForm({ target, trips, plans }: PlanFormProps) {
       footer={renderFooter()}
     >
       <PlanFormContext value={form}>
-        {otherLegs.length === 0 && (
-          <TypeSelector value={type} onChange={(value) => api.setFieldValue("type", value)} />
-        )}
+        {otherLegs.length === 0 && <TypeSelector value={type} onChange={form.changeType} />}
         {hasTripChoice && <TripFields trips={trips} />}
         <TypeFields />
         <BookingFields pricedLeg={initialPlan?.pricePaid ? undefined : findPricedLeg(otherLegs)} />

@@ -6,7 +6,7 @@ import { formatDuration } from "@/libs/format/durations";
 import { formatCount } from "@/libs/format/text";
 import { getDurationMs } from "@/libs/plans/form-schema";
 import type { PlanFormValues } from "@/libs/plans/form-values";
-import { PLAN_TYPES } from "@/libs/plans/plan-types";
+import { hasLegs, PLAN_TYPES } from "@/libs/plans/plan-types";
 import { getAirport } from "@/libs/reference/airports";
 import { getTimezoneCity } from "@/libs/reference/timezones";
 import { addDays, countDaysBetween, isValidDay } from "@/libs/time/days";
@@ -33,7 +33,8 @@ function describeDuration(values: PlanFormValues): string | undefined {
   if (values.type === "hotel" && values.endDate) {
     return formatCount(countDaysBetween(values.date, values.endDate), "night");
   }
-  return values.startTime && values.endTime ? `Takes ${formatDuration(durationMs)}` : undefined;
+  if (!values.startTime || !values.endTime) return undefined;
+  return `${hasLegs(values.type) ? "Takes" : "Lasts"} ${formatDuration(durationMs)}`;
 }
 
 export function StartFields() {
@@ -105,7 +106,7 @@ export function EndFields() {
 
 export function TimezoneFields() {
   const { type, endTimezone } = useFormValues();
-  const hasOneLocation = type === "hotel" || type === "restaurant" || type === "activity";
+  const hasOneLocation = !hasLegs(type) && type !== "car";
   if (hasOneLocation && !endTimezone)
     return <PlanTimezoneField name="timezone" label="Time zone" />;
   return (
