@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -9,9 +9,13 @@ import { useAccount } from "@/hooks/use-account";
 import { useCopyToClipboard } from "@/hooks/use-copy-to-clipboard";
 import { MIN_TOUCH_SIZE, SPACING } from "@/libs/theme";
 
+// Below this width the address would break in the middle of a word.
+const NARROW_WINDOW_WIDTH = 360;
+
 export function ForwardingAddressCard() {
   const account = useAccount();
   const copyToClipboard = useCopyToClipboard();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   if (!account) return null;
 
   return (
@@ -20,7 +24,7 @@ export function ForwardingAddressCard() {
         <Text variant="label" color="secondary">
           Your forwarding address
         </Text>
-        <Text variant="rowTitle" selectable>
+        <Text variant={isNarrow ? "detail" : "rowTitle"} weight="semibold" selectable>
           {account.forwardingAddress}
         </Text>
       </View>
@@ -33,7 +37,7 @@ export function ForwardingAddressCard() {
         <Text variant="detail" color="secondary" align="center">
           Send it from {account.email} ·{" "}
           <Text variant="detail" color="action" weight="semibold">
-            Add another
+            Add&nbsp;another
           </Text>
         </Text>
       </Touchable>

@@ -18,13 +18,13 @@ const GMAIL_STEPS = [
   {
     icon: "settings",
     title: "Add this address in Gmail",
-    subtitle: "On a computer, open Settings, then Forwarding.",
+    subtitle: "On the web: Settings, then Forwarding.",
   },
   { icon: "bell", title: "Confirm it here", subtitle: "Google’s request shows up in Alerts." },
   {
     icon: "sliders",
     title: "Create a filter",
-    subtitle: "Forward only the airlines and hotels you book with.",
+    subtitle: "Forward only your booking emails.",
   },
 ] as const;
 

@@ -7,6 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { PlanTypeIcon } from "@/components/ui/icon-circle";
 import { Tag } from "@/components/ui/tag";
 import { Text } from "@/components/ui/text";
+import { useAccount } from "@/hooks/use-account";
 import type { InboundEmailRecord, PlanRecord } from "@/libs/api/generated";
 import { formatDay } from "@/libs/format/dates";
 import { formatAge } from "@/libs/format/durations";
@@ -22,6 +23,7 @@ interface ImportCardProps {
 }
 
 export function ImportCard({ email, plans, now }: ImportCardProps) {
+  const account = useAccount();
   const { label, tone, icon } = describeImport(email, plans);
   const hiddenPlanCount = plans.length - MAX_PLAN_LINE_COUNT;
 
@@ -38,9 +40,11 @@ export function ImportCard({ email, plans, now }: ImportCardProps) {
           <Text variant="rowTitle" numberOfLines={2}>
             {getImportTitle(email)}
           </Text>
-          <Text variant="detail" color="secondary" numberOfLines={1}>
-            {getImportSource(email)}
-          </Text>
+          {email.fromAddress !== account?.email && (
+            <Text variant="detail" color="secondary" numberOfLines={1}>
+              {getImportSource(email)}
+            </Text>
+          )}
         </View>
         <Icon name="chevronRight" color="secondary" />
       </View>

@@ -7,6 +7,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { DetailScreen, useContentPadding } from "@/components/ui/screen";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import { useMarkImportsSeen } from "@/hooks/use-import-activity";
 import { useNow } from "@/hooks/use-now";
 import { useRecords } from "@/hooks/use-records";
 import { useSyncStatus } from "@/hooks/use-sync-status";
@@ -21,6 +22,7 @@ import { PasteButton } from "./paste-button";
 export function ImportInboxScreen() {
   const { data: emails = [] } = useRecords("inboundEmails");
   const hasEmails = emails.length > 0;
+  useMarkImportsSeen();
 
   return (
     <DetailScreen

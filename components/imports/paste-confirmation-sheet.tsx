@@ -40,7 +40,7 @@ export function PasteConfirmationSheet() {
 
   return (
     <FormSheet
-      title="Paste confirmation"
+      title="Paste booking"
       saveLabel="Import"
       isDirty={isDirty}
       onSave={submitForm}
@@ -52,7 +52,7 @@ export function PasteConfirmationSheet() {
           <TextField
             {...bindField(field)}
             label="Confirmation text"
-            placeholder="From an email, a message or a booking page"
+            placeholder="From an email, a text or a website"
             hint="Include the dates, times and confirmation code."
             multiline
             autoCapitalize="none"

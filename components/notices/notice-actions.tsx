@@ -39,7 +39,7 @@ export function AllowSenderAction({ notice, onAction }: NoticeActionProps) {
 export function PasteAction({ onAction }: NoticeActionProps) {
   return (
     <Button
-      label="Paste confirmation"
+      label="Paste"
       variant="plain"
       onPress={() => {
         onAction();
@@ -49,22 +49,25 @@ export function PasteAction({ onAction }: NoticeActionProps) {
   );
 }
 
-export function GmailSetupActions({ notice, onAction }: NoticeActionProps) {
-  const { linkUrl } = notice;
+/** Also allows the Gmail address, since its forwards would otherwise be dropped. */
+export function GmailSetupAction({ notice, onAction }: NoticeActionProps) {
+  const { mutate: allowSender, isPending } = useAllowSender("Sender allowed");
+  const { linkUrl, senderEmail } = notice;
+  if (!linkUrl) return <AllowSenderAction notice={notice} onAction={onAction} />;
+
+  const openLink = () => openURL(linkUrl).catch(() => showErrorToast("Couldn’t open the link."));
+
   return (
-    <>
-      {linkUrl ? (
-        <Button
-          label="Confirm with Google"
-          variant="plain"
-          onPress={() => {
-            onAction();
-            openURL(linkUrl).catch(() => showErrorToast("Couldn’t open the link."));
-          }}
-        />
-      ) : null}
-      <AllowSenderAction notice={notice} onAction={onAction} />
-    </>
+    <Button
+      label="Confirm with Google"
+      variant="plain"
+      isLoading={isPending}
+      onPress={() => {
+        onAction();
+        if (senderEmail) allowSender(senderEmail, { onSuccess: openLink });
+        else void openLink();
+      }}
+    />
   );
 }
 

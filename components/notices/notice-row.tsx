@@ -11,7 +11,7 @@ import { showUndoToast } from "@/libs/toast";
 
 import {
   AllowSenderAction,
-  GmailSetupActions,
+  GmailSetupAction,
   MoveAction,
   PasteAction,
   type NoticeActionProps,
@@ -28,7 +28,7 @@ interface NoticePresentation {
 const PRESENTATIONS: Record<NoticeRecord["kind"], NoticePresentation> = {
   unlisted_sender: { icon: "mail", tone: "secondary", Actions: AllowSenderAction },
   unverified_sender: { icon: "mail", tone: "warning", Actions: PasteAction },
-  forwarding_setup: { icon: "mailForward", tone: "action", Actions: GmailSetupActions },
+  forwarding_setup: { icon: "mailForward", tone: "action", Actions: GmailSetupAction },
   import_failed: { icon: "error", tone: "warning" },
   imported_to_shared_trip: { icon: "people", tone: "action" },
   move_suggestion: { icon: "merge", tone: "action", Actions: MoveAction },

@@ -1,5 +1,4 @@
 import type { InboundEmailRecord, PlanRecord } from "@/libs/api/generated";
-import { formatCount } from "@/libs/format/text";
 import type { Tone } from "@/libs/theme";
 import type { IconName } from "@/libs/theme/icons";
 
@@ -92,11 +91,10 @@ export function describeImport(email: InboundEmailRecord, plans: PlanRecord[]): 
       icon: "trash",
     };
   }
-  const reviewCount = plans.filter(({ reviewFields }) => reviewFields.length > 0).length;
-  if (reviewCount > 0) {
+  if (plans.some(({ reviewFields }) => reviewFields.length > 0)) {
     return {
       label: "Check details",
-      explanation: `We weren’t sure about some details in ${formatCount(reviewCount, "plan")}.`,
+      explanation: "It’s on your timeline, but we weren’t sure about everything.",
       tone: "warning",
       icon: "warning",
     };

@@ -56,17 +56,22 @@ describe("a notice", () => {
   it("offers Paste for an unverified sender", async () => {
     await renderNotice({ kind: "unverified_sender", senderEmail: "maya@example.com" });
 
-    await pressButton("Paste confirmation");
+    await pressButton("Paste");
 
     expect(screen).toHavePathname("/sheets/paste-confirmation");
   });
 
-  it("opens Gmail's confirmation link", async () => {
+  it("allows the Gmail address, then opens its confirmation link", async () => {
     const linkUrl = "https://mail-settings.google.com/mail/vf-example";
-    await renderNotice({ kind: "forwarding_setup", linkUrl });
+    const route = "POST /forwarding/senders";
+    const app = await renderNotice(
+      { kind: "forwarding_setup", linkUrl, senderEmail: "maya@gmail.com" },
+      { api: { [route]: () => ({ status: 204 }) } },
+    );
 
     await pressButton("Confirm with Google");
 
+    expect(app.api.listRequests(route)[0].body).toEqual({ email: "maya@gmail.com" });
     expect(openURL).toHaveBeenCalledWith(linkUrl);
   });
 

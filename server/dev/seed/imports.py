@@ -12,6 +12,7 @@ from waylark.models.inbound_emails import (
     ParseStatus,
     StoredMessage,
 )
+from waylark.models.plans import Plan
 
 # The title of a seeded plan, the subject of its email, and the email's age in hours.
 IMPORTED_BOOKINGS = (
@@ -39,7 +40,7 @@ def seed_imports(context: SeedContext) -> None:
                 for plan in list_trip_plans(transaction, first_plan.trip_id)
                 if plan.booking_id == first_plan.booking_id
             ]
-            text = "\n".join(f"{plan.title}, {plan.date:%B} {plan.date.day}" for plan in plans)
+            text = "\n\n".join(["Thank you for your booking.", *map(describe_plan, plans)])
             email = add_email(context, transaction, subject, age_hours, text)
             email.parse_status = (
                 ParseStatus.PARTIAL if plans[0].review_fields else ParseStatus.PARSED
@@ -51,6 +52,16 @@ def seed_imports(context: SeedContext) -> None:
 
         add_sender(transaction, user.id, "sam.okafor@mail.example")
         notices.create_unlisted_sender_notice(transaction, user.id, "sam@work.example")
+
+
+def describe_plan(plan: Plan) -> str:
+    lines = [
+        plan.title,
+        f"{plan.date:%A, %B} {plan.date.day}, {plan.date.year}",
+        plan.confirmation_code and f"Confirmation: {plan.confirmation_code}",
+        plan.seat and f"Seat: {plan.seat}",
+    ]
+    return "\n".join(filter(None, lines))
 
 
 def add_email(

@@ -2,9 +2,11 @@
 
 import smtplib
 from concurrent.futures import ThreadPoolExecutor
+from datetime import date
 
 import pytest
 
+from dev.fakes.price_feed import PriceScript
 from tests.support.booking_emails import (
     attach_as_forward,
     build_flight_cancellation,
@@ -38,6 +40,33 @@ def forward(send_message, run_tasks, traveler):
         run_tasks()
 
     return send
+
+
+@pytest.fixture
+def watched_traveler(forward, pro_traveler, integrations, clock, run_scans):
+    """A pro traveler whose forwarded flight has a gate and a price alert."""
+    forward(build_flight_email(OUTBOUND), user=pro_traveler)
+    integrations.price_feed.set_script(list_plans(pro_traveler)[0]["id"], PriceScript(price="2000"))
+    status_message = {
+        "flight": "DL2354",
+        "date": "2027-05-13",
+        "dep": {"iata": "BOS", "sched": "2027-05-13T12:10:00Z", "gate": "A7"},
+        "arr": {"iata": "ORD", "sched": "2027-05-13T14:55:00Z"},
+        "status": "scheduled",
+    }
+    integrations.flight_status_feed.add_message("DL2354", date(2027, 5, 13), "BOS", status_message)
+    clock.advance_time(days=2)
+    run_scans()
+    assert describe_tracking(pro_traveler) == {"gates": ["A7"], "alerts": ["new"]}
+    return pro_traveler
+
+
+def describe_tracking(traveler):
+    changes = traveler.pull_changes()
+    return {
+        "gates": [status["gate"] for status in changes["flightStatuses"] if "gate" in status],
+        "alerts": [alert["status"] for alert in changes["priceAlerts"]],
+    }
 
 
 @pytest.mark.parametrize("wrap", [attach_as_forward, quote_as_forward])
@@ -148,6 +177,15 @@ def test_booking_moved_one_week_takes_its_trip_along(forward, traveler):
     assert describe_trips(traveler) == [("Chicago", "2027-05-20", "2027-05-27")]
 
 
+def test_moved_booking_loses_its_old_gate_and_price_alert(forward, watched_traveler, integrations):
+    plan_id = list_plans(watched_traveler)[0]["id"]
+    integrations.price_feed.set_script(plan_id, PriceScript(price="2400"))
+
+    forward(build_flight_change(format_leg("BOS-ORD", 20)), user=watched_traveler)
+
+    assert describe_tracking(watched_traveler) == {"gates": [], "alerts": ["expired"]}
+
+
 def test_change_that_lists_only_the_return_keeps_the_outbound(forward, traveler):
     forward(build_flight_email(OUTBOUND, RETURN))
 
@@ -180,6 +218,28 @@ def test_cancellation_with_only_a_code_cancels_every_leg(forward, traveler, step
         forward(email)
 
     assert [plan["status"] for plan in list_plans(traveler)] == ["cancelled", "cancelled"]
+
+
+def test_cancellation_stops_the_watch_and_the_tracking(forward, watched_traveler):
+    forward(build_flight_cancellation(), user=watched_traveler)
+
+    changes = watched_traveler.pull_changes()
+    assert changes["flightStatuses"] == []
+    assert "watching" not in [watch["status"] for watch in changes["priceWatches"]]
+    assert "new" not in [alert["status"] for alert in changes["priceAlerts"]]
+
+
+def test_cancellation_stops_the_deadline_reminder(forward, pro_traveler, clock, run_scans):
+    forward(build_hotel_email("Free cancellation until April 10, 2027."), user=pro_traveler)
+    text = "Your booking has been cancelled.\n\nConfirmation number: 88213467\n"
+    sender = "Casa do Miradouro <stay@miradouro.example>"
+
+    forward(build_provider_email(sender, "Booking cancelled", text, 9), user=pro_traveler)
+    clock.advance_time(days=8)
+    run_scans()
+
+    assert list_plans(pro_traveler)[0]["status"] == "cancelled"
+    assert pro_traveler.list_records("notices") == []
 
 
 def test_free_cancellation_sets_a_deadline_in_the_property_zone(forward, traveler):

@@ -62,7 +62,7 @@ def create_unverified_sender_notice(transaction: Transaction, user_id: UUID, add
         user_id,
         NoticeKind.UNVERIFIED_SENDER,
         title="We couldn’t verify that this came from you",
-        body=f"An email from {address} wasn’t added. If you sent it, paste its text instead.",
+        body=f"It claimed to be from {address}. If it was, paste its text.",
         sender_email=address,
         group_key=address,
     )
@@ -138,7 +138,7 @@ def create_move_suggestion(
         trip.owner_id,
         NoticeKind.MOVE_SUGGESTION,
         title=f"Part of {suggested_trip.name}?",
-        body=f"{plan.title} has the same dates. It’s in your own trip until you move it.",
+        body=f"{plan.title} has the same dates. For now it’s in your own trip.",
         trip_id=trip.id,
         plan_id=plan.id,
         subject_id=suggested_trip.id,

@@ -8,6 +8,7 @@ from pydantic import ValidationError
 from pydantic.alias_generators import to_camel, to_snake
 
 from waylark.core.airports import find_airport
+from waylark.core.field_types import MAX_YEAR, MIN_YEAR
 from waylark.features.email_parsing.result import ParsedEmail, ParsedPlan
 from waylark.features.plans.rules import convert_to_instant
 from waylark.features.plans.schemas import PlanChanges
@@ -76,13 +77,13 @@ def build_incoming_plan(parsed_email: ParsedEmail, plan: ParsedPlan) -> Incoming
     values["title"] = (plan.title or "")[:MAX_TITLE_LENGTH]
     values["timezone"] = plan.timezone or find_airport_timezone(plan.dep_airport)
     values["end_timezone"] = plan.end_timezone or find_airport_timezone(plan.arr_airport)
-    local_names = [name for name in INSTANT_FIELDS if values[name] and not values[name].tzinfo]
-    local_values = {name: values[name].replace(tzinfo=dt.UTC) for name in local_names}
+    local_instants = {
+        name: values.pop(name) for name in INSTANT_FIELDS if is_local_instant(values[name])
+    }
 
-    fields, review_fields = validate_fields(values | local_values)
+    fields, review_fields = validate_fields(values)
     if fields.date is None:
         return None
-    local_instants = {name: values[name] for name in local_names if getattr(fields, name)}
     if fields.price_paid is not None and fields.currency is None:
         fields.price_paid = None
         review_fields |= {"pricePaid", "currency"}
@@ -91,13 +92,18 @@ def build_incoming_plan(parsed_email: ParsedEmail, plan: ParsedPlan) -> Incoming
     if fields.status is PlanStatus.CANCELLED:
         kind = MessageKind.CANCELLATION
     return IncomingPlan(
-        fields=fields.model_copy(update=dict.fromkeys(local_names)),
+        fields=fields,
         date=fields.date,
         city=plan.city,
         revision=Revision(kind, parsed_email.sent_at),
         review_fields=review_fields | set(plan.review_fields),
         local_instants=local_instants,
     )
+
+
+def is_local_instant(value: dt.datetime | None) -> bool:
+    """Whether `value` has no zone, and is within the supported years in any zone."""
+    return value is not None and value.tzinfo is None and MIN_YEAR < value.year < MAX_YEAR
 
 
 def validate_fields(values: dict[str, Any]) -> tuple[PlanChanges, set[str]]:
