@@ -1,3 +1,5 @@
+import gc
+
 from celery import Celery
 from celery.signals import setup_logging, worker_init
 from sqlalchemy.exc import OperationalError
@@ -40,6 +42,8 @@ def keep_logging_configuration(**_arguments: object) -> None:
 def load_shared_tables(**_arguments: object) -> None:
     """Runs before the pool forks, so that its processes inherit the tables."""
     load_import_tables()
+    # A full collection would otherwise traverse them, pausing a task for hundreds of milliseconds.
+    gc.freeze()
 
 
 def create_worker(runtime: Runtime) -> Celery:
