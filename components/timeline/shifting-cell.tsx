@@ -15,6 +15,19 @@ function getShift(index: number, { sourceIndex, rowHeight, target }: PlanDrag): 
   return 0;
 }
 
+/** Returns the corners of a row once the lifted row is out and the gap is open. */
+export function getDragCorners(index: number, { sourceIndex, target, timeline }: PlanDrag) {
+  const previousIndex = index - 1 === sourceIndex ? index - 2 : index - 1;
+  const nextIndex = index + 1 === sourceIndex ? index + 2 : index + 1;
+  const isRow = (itemIndex: number) => (timeline.items[itemIndex]?.kind ?? "day") !== "day";
+  const hasGapBetween = (upperIndex: number, lowerIndex: number) =>
+    upperIndex < target.gapIndex && target.gapIndex <= lowerIndex;
+  return {
+    isTopRounded: !isRow(previousIndex) || hasGapBetween(previousIndex, index),
+    isBottomRounded: !isRow(nextIndex) || hasGapBetween(index, nextIndex),
+  };
+}
+
 interface ShiftingCellProps extends ViewProps {
   index: number;
   ref: Ref<View>;

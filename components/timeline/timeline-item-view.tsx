@@ -1,3 +1,5 @@
+import { use } from "react";
+
 import { describeDay, describeNight, describeZoneChange } from "@/libs/timeline/describe-day";
 import { describeLayover } from "@/libs/timeline/describe-event";
 import { describePlanRow, type RowContext } from "@/libs/timeline/describe-plan-row";
@@ -6,10 +8,12 @@ import type { RowItem, TimelineItem } from "@/libs/timeline/types";
 import { DayHeader } from "./day-header";
 import { PlanRow } from "./plan-row";
 import { RowSurface } from "./row-surface";
+import { DragContext, getDragCorners } from "./shifting-cell";
 import { EmptyDayRow, NoteRow } from "./thin-rows";
 
 interface TimelineItemViewProps {
   item: TimelineItem;
+  index: number;
   tripId: string;
   today: string;
   context: RowContext;
@@ -36,14 +40,20 @@ function renderRow(item: RowItem, tripId: string, context: RowContext) {
 /** Reduces `item` to plain values, so that the memoized row renders only when they change. */
 export function TimelineItemView({
   item,
+  index,
   tripId,
   today,
   context,
   isPinned,
 }: TimelineItemViewProps) {
+  const drag = use(DragContext);
   if (item.kind === "day") return <DayHeader {...describeDay(item, today)} isPinned={isPinned} />;
   return (
-    <RowSurface isFirst={item.isFirst} isLast={item.isLast}>
+    <RowSurface
+      isFirst={item.isFirst}
+      isLast={item.isLast}
+      {...(drag && getDragCorners(index, drag))}
+    >
       {renderRow(item, tripId, context)}
     </RowSurface>
   );

@@ -41,9 +41,10 @@ export function TimelineView({ trip, plans }: TripWithPlans) {
   const contentStyle = useMemo(() => ({ paddingBottom }), [paddingBottom]);
 
   const renderItem = useCallback(
-    ({ item, target }: ListRenderItemInfo<TimelineItem>) => (
+    ({ item, index, target }: ListRenderItemInfo<TimelineItem>) => (
       <TimelineItemView
         item={item}
+        index={index}
         tripId={trip.id}
         today={today}
         context={context}

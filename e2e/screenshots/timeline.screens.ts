@@ -101,6 +101,7 @@ test("moving plans", async ({ page }) => {
   await dragRow(page, getPlanRow(page, "Ride tram 28"), getPlanRow(page, "Dinner at Ramiro"));
   await captureScreen(page, "timeline-drag");
   await page.mouse.up();
+  await expect(page.getByRole("button", { name: "Undo" })).toBeVisible();
   await captureScreen(page, "timeline-offline", { narrow: true });
 });
 

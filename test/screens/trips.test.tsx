@@ -114,6 +114,18 @@ describe("the trip form", () => {
     expect(await app.listQueuedChanges()).toEqual([]);
   });
 
+  it("saves once an end date error is fixed from the start date", async () => {
+    const app = await renderApp({ url: "/sheets/trip" });
+    fireEvent.changeText(screen.getByLabelText("Name"), "Porto");
+    fireEvent.changeText(screen.getByLabelText("End date"), getDay(-1));
+    await pressControl("Save");
+
+    fireEvent.changeText(screen.getByLabelText("Start date"), getDay(-2));
+    await pressControl("Save");
+
+    expect(await app.listQueuedChanges()).toHaveLength(1);
+  });
+
   it("changes the dates without touching a plan or a companion's rename", async () => {
     const records = { trips: [buildTrip()], plans: [buildPlan()] };
     const app = await renderApp({ url: `/sheets/trip?tripId=${TRIP_ID}`, records });
