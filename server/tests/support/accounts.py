@@ -41,7 +41,9 @@ def list_sent_emails(integrations, run_tasks):
 @pytest.fixture
 def read_code(list_sent_emails):
     def read(recipient=EMAIL):
-        return re.search(r"^\d+$", list_sent_emails(recipient)[-1]["body"], re.MULTILINE)[0]
+        # Messages queued at the same frozen instant are delivered in any order.
+        bodies = "\n".join(email["body"] for email in list_sent_emails(recipient))
+        return re.findall(r"^\d+$", bodies, re.MULTILINE)[-1]
 
     return read
 
