@@ -72,10 +72,12 @@ export function DayStrip({ days, selectedDay, today, onSelect }: DayStripProps) 
     const distance = Math.abs(firstIndex - shownIndexRef.current);
     if (distance === 0) return;
     shownIndexRef.current = firstIndex;
-    listRef.current?.scrollToOffset({
-      offset: firstIndex * CELL_STRIDE,
-      animated: !isMotionReduced && distance < visibleCount,
-    });
+    const list = listRef.current;
+    // Only cells near the screen are measured. A distant one needs the slower search by index.
+    const offset = distance < visibleCount ? list?.getLayout(firstIndex)?.x : undefined;
+    if (offset === undefined)
+      void list?.scrollToIndex({ index: firstIndex, viewOffset: -SPACING.lg });
+    else list?.scrollToOffset({ offset, animated: !isMotionReduced });
   }, [firstIndex, isMotionReduced, visibleCount]);
 
   return (

@@ -40,6 +40,11 @@ function DetailLine({ row }: PlanRowProps) {
       )}
       {hasOfflineDocument && <Icon name="offlineDocument" size={15} color="secondary" />}
       {isUnsent && <Icon name="sync" size={15} color="secondary" />}
+      {!detail && !confirmationCode && (
+        <Text variant="detail" color="secondary">
+          {isUnsent ? "Waiting to sync" : "Document saved"}
+        </Text>
+      )}
     </View>
   );
 }

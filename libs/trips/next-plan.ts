@@ -87,9 +87,8 @@ export function describeNextEvent(
   const flight = describeFlight(event.plan, statuses.get(event.plan.id), now);
   const hasCountdown = event.time && event.timestamp - now.getTime() < DAY_MS;
   if (flight.state === "cancelled") return { text: flight.sentence, tone: flight.tone };
-  const text = joinFacts([
-    hasCountdown ? flight.sentence : scheduleText,
-    flight.state !== "scheduled" && flight.label,
-  ]);
+  const sentence = hasCountdown ? flight.sentence : scheduleText;
+  const isLabelNew = flight.state !== "scheduled" && !sentence.startsWith(flight.label);
+  const text = joinFacts([sentence, isLabelNew && flight.label]);
   return { text, tone: flight.tone, gate: flight.gate };
 }
