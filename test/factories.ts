@@ -102,6 +102,21 @@ export function buildFlight(overrides: Partial<PlanRecord> = {}): PlanRecord {
   });
 }
 
+/** Lands on the day before it departs. */
+export function buildDateLineFlight(): PlanRecord {
+  return buildFlight({
+    title: "Tokyo to Los Angeles",
+    depAirport: "HND",
+    arrAirport: "LAX",
+    date: "2027-06-10",
+    startTime: "00:30",
+    timezone: "Asia/Tokyo",
+    endDate: "2027-06-09",
+    endTime: "18:40",
+    endTimezone: "America/Los_Angeles",
+  });
+}
+
 export function buildHotel(overrides: Partial<PlanRecord> = {}): PlanRecord {
   return buildPlan({
     type: "hotel",

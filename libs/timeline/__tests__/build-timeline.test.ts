@@ -1,4 +1,10 @@
-import { buildFlight, buildHotel, buildPlan, buildTrip } from "@/test/factories";
+import {
+  buildDateLineFlight,
+  buildFlight,
+  buildHotel,
+  buildPlan,
+  buildTrip,
+} from "@/test/factories";
 
 import { buildTimeline } from "../build-timeline";
 import { describeDay, describeNight, describeZoneChange } from "../describe-day";
@@ -225,17 +231,7 @@ describe("legs", () => {
   it("lists the onward leg after an arrival that is a day before its departure", () => {
     const trip = buildTrip({ startDate: "2027-06-10", endDate: "2027-06-10" });
     const plans = [
-      buildFlight({
-        title: "Tokyo to Los Angeles",
-        depAirport: "HND",
-        arrAirport: "LAX",
-        date: "2027-06-10",
-        startTime: "00:30",
-        timezone: "Asia/Tokyo",
-        endDate: "2027-06-09",
-        endTime: "18:40",
-        endTimezone: "America/Los_Angeles",
-      }),
+      buildDateLineFlight(),
       buildFlight({
         title: "Los Angeles to Seattle",
         depAirport: "LAX",

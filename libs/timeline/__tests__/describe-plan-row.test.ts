@@ -1,4 +1,4 @@
-import { buildFlight, buildHotel, buildPlan } from "@/test/factories";
+import { buildDateLineFlight, buildFlight, buildHotel, buildPlan } from "@/test/factories";
 
 import { describePlanRow } from "../describe-plan-row";
 import { getEndEvent, getStartEvent } from "../events";
@@ -24,11 +24,10 @@ const withStatus = (plan, status) => ({
 });
 
 describe("times", () => {
-  const buildPacificFlight = (overrides) =>
-    buildFlight({ timezone: "Asia/Tokyo", endTimezone: "America/Los_Angeles", ...overrides });
-
   it("shows Tokyo 17:30 to Seattle 09:25 as 8h 55m on one day", () => {
-    const flight = buildPacificFlight({
+    const flight = buildFlight({
+      timezone: "Asia/Tokyo",
+      endTimezone: "America/Los_Angeles",
       date: "2027-03-10",
       startTime: "17:30",
       endTime: "09:25",
@@ -41,12 +40,7 @@ describe("times", () => {
   });
 
   it("marks an arrival on the previous day with −1, and names the departure day on it", () => {
-    const flight = buildPacificFlight({
-      date: "2027-06-10",
-      startTime: "00:30",
-      endDate: "2027-06-09",
-      endTime: "18:40",
-    });
+    const flight = buildDateLineFlight();
     expect(describeStart(flight).dayOffset).toBe("−1");
     expect(describeEvent(getEndEvent(flight)).detail).toBe("Departs Jun 10 · 10h 10m");
   });

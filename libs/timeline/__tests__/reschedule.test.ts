@@ -1,4 +1,4 @@
-import { buildFlight, buildHotel, buildPlan, buildTrip } from "@/test/factories";
+import { buildDateLineFlight, buildHotel, buildPlan, buildTrip } from "@/test/factories";
 
 import { buildTimeline } from "../build-timeline";
 import { findDropTarget, getAutoScrollSpeed } from "../drop-target";
@@ -29,14 +29,7 @@ describe("shiftSchedule", () => {
   });
 
   it("keeps an arrival that is a day before its departure", () => {
-    const flight = buildFlight({
-      date: "2027-06-10",
-      startTime: "00:30",
-      timezone: "Asia/Tokyo",
-      endDate: "2027-06-09",
-      endTime: "18:40",
-      endTimezone: "America/Los_Angeles",
-    });
+    const flight = buildDateLineFlight();
     expect(shiftSchedule(flight, "2027-06-12").endDate).toBe("2027-06-11");
   });
 });
