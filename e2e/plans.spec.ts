@@ -104,7 +104,7 @@ const TYPE_CASES = [
       "Hotel name": "Casa do Miradouro",
       "End date": "2031-03-14",
       Address: "Rua das Flores 12",
-      "Free to cancel until": "2031-03-08",
+      "Cancel free until": "2031-03-08",
       "Cancellation deadline time": "18:00",
       Room: "Double",
       Rate: "Flexible",

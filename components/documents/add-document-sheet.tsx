@@ -43,7 +43,7 @@ const READ_FAILURE: Refusal = {
 function describeDenial(source: FileSource): Refusal {
   return {
     title: `Waylark can’t use your ${source === "camera" ? "camera" : "photos and files"}`,
-    message: "Allow access in Settings, then try again.",
+    message: "Allow access in Settings.",
     action: { label: "Settings", onPress: () => void Linking.openSettings() },
   };
 }

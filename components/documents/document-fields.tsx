@@ -31,9 +31,7 @@ export function DocumentFields({ values, onChange, canSetPrivacy }: DocumentFiel
         <ListSection>
           <SwitchRow
             title="Private"
-            subtitle={
-              values.isPrivate ? "Only you can see it." : "Everyone on the trip can see it."
-            }
+            subtitle="Hide it from others on the trip."
             icon="lock"
             iconColor="gray"
             value={values.isPrivate}

@@ -45,6 +45,7 @@ export function DocumentPager({ attachments, index, onIndexChange }: DocumentPag
 
   function turnPage(offset: number) {
     const nextIndex = (index + offset + attachments.length) % attachments.length;
+    setZoomedId(null);
     onIndexChange(nextIndex);
     scrollToPage(nextIndex);
   }

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { RecordPlaceholder } from "@/components/plans/record-placeholder";
 import { IconButton } from "@/components/ui/icon-button";
-import { DetailScreen } from "@/components/ui/screen";
+import { DetailScreen, SharedBannerContext } from "@/components/ui/screen";
 import { useFullBrightness } from "@/hooks/use-full-brightness";
 import { useRecord, useRecords } from "@/hooks/use-records";
 import { useShareDocument } from "@/hooks/use-share-document";
@@ -30,23 +30,26 @@ export function DocumentViewerScreen({ attachmentId }: { attachmentId: string })
   }
 
   const attachments = listPlanDocuments(attachmentsQuery.data ?? [], attachment.planId);
+  // The offline banner would take room from a pass that is being scanned.
   return (
-    <DetailScreen
-      title={getDocumentTitle(attachment)}
-      subtitle={plan?.title}
-      isScrollable={false}
-      actions={
-        <>
-          <IconButton icon="share" label="Share" onPress={() => shareDocument(attachment)} />
-          <DocumentMenu attachment={attachment} onDelete={goBack} />
-        </>
-      }
-    >
-      <DocumentPager
-        attachments={attachments}
-        index={attachments.indexOf(attachment)}
-        onIndexChange={(index) => setCurrentId(attachments[index]?.id ?? currentId)}
-      />
-    </DetailScreen>
+    <SharedBannerContext value={null}>
+      <DetailScreen
+        title={getDocumentTitle(attachment)}
+        subtitle={plan?.title}
+        isScrollable={false}
+        actions={
+          <>
+            <IconButton icon="share" label="Share" onPress={() => shareDocument(attachment)} />
+            <DocumentMenu attachment={attachment} onDelete={goBack} />
+          </>
+        }
+      >
+        <DocumentPager
+          attachments={attachments}
+          index={attachments.indexOf(attachment)}
+          onIndexChange={(index) => setCurrentId(attachments[index]?.id ?? currentId)}
+        />
+      </DetailScreen>
+    </SharedBannerContext>
   );
 }

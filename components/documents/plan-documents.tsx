@@ -34,7 +34,7 @@ export function PlanDocuments({ plan }: { plan: PlanRecord }) {
       <ListSection>
         <ListRow
           title={plan.type === "flight" ? "Add a boarding pass" : "Add a ticket or file"}
-          subtitle="It opens even without a connection."
+          subtitle="It opens offline, too."
           leading={<IconCircle icon="paperclip" />}
           {...addAction}
         />

@@ -51,7 +51,7 @@ export function TripDocumentsScreen({ tripId }: { tripId: string }) {
         <EmptyState
           icon="folder"
           title="No documents yet"
-          message="Attach boarding passes, tickets and visas to your plans. They open even without a connection."
+          message="Keep boarding passes, tickets and visas here. They open offline, too."
           action={plans.length > 0 ? addDocumentAction : addPlanAction}
         />
       )}

@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -7,6 +7,7 @@ import { scheduleOnRN } from "react-native-worklets";
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
+const IDENTITY_TRANSFORM = { scale: 1, x: 0, y: 0 };
 
 /** Limits the offset along one axis so that the scaled view still covers its frame. */
 function clampOffset(offset: number, frameLength: number, scale: number): number {
@@ -28,7 +29,12 @@ interface ZoomableImageProps {
 export function ZoomableImage(props: ZoomableImageProps) {
   const { uri, accessibilityLabel, isZoomed, onZoomChange, onError } = props;
   const [{ width, height }, setFrame] = useState({ width: 0, height: 0 });
-  const transform = useSharedValue({ scale: 1, x: 0, y: 0 });
+  const transform = useSharedValue({ ...IDENTITY_TRANSFORM });
+
+  // The pager ends a zoom when its buttons turn the page.
+  useEffect(() => {
+    if (!isZoomed) transform.set(withTiming({ ...IDENTITY_TRANSFORM }));
+  }, [isZoomed, transform]);
 
   /** Returns the transform at `scale` that keeps the point (`focalX`, `focalY`) still. */
   function getZoomedTransform(scale: number, focalX: number, focalY: number) {

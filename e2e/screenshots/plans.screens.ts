@@ -39,7 +39,7 @@ async function expectHeading(page: Page, name: string) {
 test("plan detail", async ({ page }) => {
   const findPlan = await openSeededApp(page);
   for (const [name, title, options] of [
-    ["flight", "Boston to Lisbon", { narrow: true, height: 1900 }],
+    ["flight", "Boston to Lisbon", { narrow: true, height: 1800 }],
     ["hotel", "Casa do Miradouro", { narrow: true, height: 1400 }],
     ["car", "Sixt, Lisbon Airport", {}],
     ["train", "Tokyo to Kyoto", {}],
@@ -98,7 +98,7 @@ test("plan form", async ({ page }) => {
 
   await page.goto(`/sheets/plan?planId=${hotel.id}`);
   await expectHeading(page, "Edit hotel");
-  await captureScreen(page, "plan-form-edit", { narrow: true, height: 1600 });
+  await captureScreen(page, "plan-form-edit", { narrow: true, height: 1760 });
 
   await page.goto(`/sheets/plan?legOf=${findPlan("Boston to Chicago").id}`);
   await expectHeading(page, "New leg");
@@ -128,7 +128,7 @@ test("document states", async ({ page, account }) => {
   await captureScreen(page, "documents-empty");
 
   await page.getByRole("button", { name: "Add document" }).click();
-  await page.getByRole("radio", { name: plan.title }).click();
+  await page.getByRole("button", { name: /^Ride tram 28/ }).click();
   await expectHeading(page, "Add document");
   await captureScreen(page, "document-add", { narrow: true });
   await chooseFile(page, { ...createPdfFile(), buffer: Buffer.alloc(14_000_000) });
@@ -139,7 +139,7 @@ test("document states", async ({ page, account }) => {
   await captureScreen(page, "document-permission-denied");
   await page.evaluate(() => localStorage.removeItem("filePermission"));
 
-  await uploadDocument(account, plan, { kind: "visa" });
+  await uploadDocument(account, plan, { kind: "visa", file: createPdfFile("e-visa.pdf") });
   await expect(page.getByText("Not downloaded")).toBeAttached();
   await goOffline(page);
   await chooseFile(page, await createImageFile(page), "Choose a photo");

@@ -60,6 +60,9 @@ export function listPlanDetails(plan: PlanRecord, legs: PlanRecord[]): PlanDetai
   const hasTiles = hasLegs(plan.type);
   const { pricePaid, currency } = findPricedLeg([plan, ...legs]) ?? {};
   const bookedDay = plan.bookedAt && toLocalTime(plan.bookedAt, getDeviceTimezone()).date;
+  const isBookedDirect = [getAirline(plan.carrierCode)?.name, plan.company].includes(
+    plan.provider ?? "",
+  );
   const rows: ReturnType<typeof listTypeDetails> = [
     ["Confirmation", !hasTiles && plan.confirmationCode, "copy"],
     ...listTypeDetails(plan),
@@ -72,7 +75,7 @@ export function listPlanDetails(plan: PlanRecord, legs: PlanRecord[]): PlanDetai
       pricePaid && currency && formatMoney(pricePaid, currency),
     ],
     ["Refundable", typeof plan.refundable === "boolean" && (plan.refundable ? "Yes" : "No")],
-    ["Booked with", plan.provider],
+    ["Booked with", !isBookedDirect && plan.provider],
     ["Booked on", bookedDay && formatDay(bookedDay, "year")],
   ];
   return rows.flatMap(([label, value, action]) => (value ? [{ label, value, action }] : []));
@@ -91,7 +94,7 @@ export function describeDeadline(plan: PlanRecord, now: Date) {
   const zoneText = plan.type === "hotel" ? "hotel" : getTimezoneCity(plan.timezone);
   return {
     tone: remainingMs < DEADLINE_WARNING_MS ? "warning" : "success",
-    text: `Free cancellation until ${dayText}, ${formatTime(time)} ${zoneText} time`,
+    text: `Free to cancel until ${dayText}, ${formatTime(time)} ${zoneText} time`,
   } as const;
 }
 

@@ -8,6 +8,7 @@ import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
 import { PlanTypeIcon } from "@/components/ui/icon-circle";
 import { DetailScreen } from "@/components/ui/screen";
+import { SectionHeader } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/hooks/use-account";
 import { useRecord, useRecords } from "@/hooks/use-records";
@@ -40,7 +41,7 @@ function PlanHeading({ plan }: { plan: PlanRecord }) {
     <View style={styles.heading}>
       <PlanTypeIcon type={plan.type} size={52} />
       <View style={styles.headingText}>
-        <Text role="heading" variant="subtitle" isStruckThrough={plan.status === "cancelled"}>
+        <Text role="heading" variant="subtitle">
           {plan.title}
         </Text>
         <Text variant="callout" color="secondary">
@@ -58,11 +59,12 @@ function PlanDetail({ plan }: { plan: PlanRecord }) {
   const legs = listLegs(plan, tripPlans);
   const isFlight = plan.type === "flight";
   const canMove = plan.createdBy === accountId || trip?.ownerId === accountId;
+  const details = listPlanDetails(plan, legs);
   const bookingCards = (
     <>
       <PriceWatchCard plan={plan} />
       {isFlight && <DeadlineTag plan={plan} />}
-      <DetailList details={listPlanDetails(plan, legs)} />
+      <DetailList details={details} />
     </>
   );
 
@@ -88,6 +90,7 @@ function PlanDetail({ plan }: { plan: PlanRecord }) {
         <>
           <TicketTiles plan={plan} />
           <PlanDocuments plan={plan} />
+          {details.length > 0 && <SectionHeader title="Booking" />}
           {bookingCards}
         </>
       ) : (
@@ -97,12 +100,12 @@ function PlanDetail({ plan }: { plan: PlanRecord }) {
         </>
       )}
       {plan.notes ? (
-        <Card style={styles.notes}>
-          <Text variant="label" color="secondary">
-            Notes
-          </Text>
-          <Text selectable>{plan.notes}</Text>
-        </Card>
+        <>
+          <SectionHeader title="Notes" />
+          <Card>
+            <Text selectable>{plan.notes}</Text>
+          </Card>
+        </>
       ) : null}
       <LegList otherLegs={legs.filter(({ id }) => id !== plan.id)} />
       <PlanMap plan={plan} />
@@ -116,5 +119,4 @@ function PlanDetail({ plan }: { plan: PlanRecord }) {
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   headingText: { flex: 1 },
-  notes: { gap: SPACING.xs },
 });

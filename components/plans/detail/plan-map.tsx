@@ -1,7 +1,10 @@
+import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
+import { Divider } from "@/components/ui/divider";
 import { ListRow } from "@/components/ui/list-row";
+import { SectionHeader } from "@/components/ui/section-header";
 import { useServices } from "@/hooks/use-services";
 import { useTheme } from "@/hooks/use-theme";
 import type { PlanRecord } from "@/libs/api/generated";
@@ -30,20 +33,25 @@ export function PlanMap({ plan }: { plan: PlanRecord }) {
   if (markers.length === 0) return null;
 
   return (
-    <Card isPadded={false}>
-      <View style={styles.map}>
-        <Map markers={markers} accessibilityLabel={`Map of ${plan.title}`} />
-      </View>
-      {markers.map(({ id, title, latitude, longitude }) => (
-        <ListRow
-          key={id}
-          title={title === plan.title ? "Open in Maps" : title}
-          accessibilityLabel={`Open ${title} in Maps`}
-          icon="directions"
-          onPress={() => openInMaps(`${latitude},${longitude}`)}
-        />
-      ))}
-    </Card>
+    <>
+      <SectionHeader title={plan.type === "flight" ? "Airports" : "Location"} />
+      <Card isPadded={false}>
+        <View style={styles.map}>
+          <Map markers={markers} accessibilityLabel={`Map of ${plan.title}`} />
+        </View>
+        {markers.map(({ id, title, latitude, longitude }, index) => (
+          <Fragment key={id}>
+            {index > 0 && <Divider isInset />}
+            <ListRow
+              title={title === plan.title ? "Open in Maps" : title}
+              accessibilityLabel={`Open ${title} in Maps`}
+              icon="directions"
+              onPress={() => openInMaps(`${latitude},${longitude}`)}
+            />
+          </Fragment>
+        ))}
+      </Card>
+    </>
   );
 }
 

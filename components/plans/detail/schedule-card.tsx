@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
+import { Divider } from "@/components/ui/divider";
 import { Icon } from "@/components/ui/icon";
 import { Tag } from "@/components/ui/tag";
 import { Text } from "@/components/ui/text";
@@ -111,9 +112,12 @@ export function ScheduleCard({ plan }: { plan: PlanRecord }) {
         )}
       </View>
       {note && type !== "hotel" ? (
-        <Text variant="detail" color="secondary">
-          {note}
-        </Text>
+        <>
+          <Divider />
+          <Text variant="detail" color="secondary">
+            {note}
+          </Text>
+        </>
       ) : null}
       <DeadlineTag plan={plan} />
     </Card>

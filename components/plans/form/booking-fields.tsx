@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ChipRow } from "@/components/ui/chip";
 import { FieldRow } from "@/components/ui/field";
+import { SectionHeader } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/hooks/use-account";
 import { useCapabilities } from "@/hooks/use-capabilities";
@@ -72,7 +73,7 @@ function RefundFields() {
         <FieldRow>
           <PlanDateField
             name="freeCancelDate"
-            label="Free to cancel until"
+            label="Cancel free until"
             initialValue={date}
             isClearable
           />
@@ -93,6 +94,7 @@ function RefundFields() {
 export function BookingFields({ pricedLeg }: { pricedLeg?: PlanRecord }) {
   return (
     <>
+      <SectionHeader title="Booking" isCompact />
       <PlanTextField
         name="confirmationCode"
         label="Confirmation code"

@@ -4,6 +4,7 @@ import { Button } from "@/components/ui/button";
 import { FieldRow } from "@/components/ui/field";
 import { SwitchRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
+import { SectionHeader } from "@/components/ui/section-header";
 import { suggestTitle } from "@/libs/plans/form-values";
 import { isNamedByTitle } from "@/libs/plans/plan-types";
 
@@ -40,6 +41,7 @@ function OptionalFields() {
 
   return (
     <>
+      <SectionHeader title="More details" isCompact />
       {type === "flight" && <PlanTextField name="fareClass" label="Fare" placeholder="Economy" />}
       {type === "hotel" && <PlanTextField name="roomType" label="Room" />}
       {type === "hotel" && <PlanTextField name="rateName" label="Rate" />}

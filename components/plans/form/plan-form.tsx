@@ -11,7 +11,6 @@ import { buildCreateEdits, buildUpdateEdits } from "@/db/plan-edits";
 import { usePlanForm } from "@/hooks/use-plan-form";
 import { useRecordEditor } from "@/hooks/use-record-editor";
 import type { PlanRecord, TripRecord } from "@/libs/api/generated";
-import { formatCount } from "@/libs/format/text";
 import { goBack } from "@/libs/navigation";
 import { findPricedLeg, listLegs } from "@/libs/plans/bookings";
 import { NEW_TRIP_ID, type PlanFormValues } from "@/libs/plans/form-values";
@@ -94,7 +93,7 @@ export function PlanForm({ target, trips, plans }: PlanFormProps) {
       return <Banner tone="danger" icon="trash" title={title} message="Changes can’t be saved." />;
     }
     if (errorCount === 0) return null;
-    const title = `Check ${formatCount(errorCount, "field")} marked in red.`;
+    const title = `Check the highlighted ${errorCount === 1 ? "field" : "fields"}.`;
     return <Banner tone="danger" icon="error" title={title} />;
   }
 

@@ -82,7 +82,7 @@ export function EndFields() {
           name="endTime"
           label={getTimeLabel(
             values.endTimezone || values.timezone,
-            type === "flight" ? values.arrAirport : "",
+            type === "flight" ? values.arrAirport || values.depAirport : "",
           )}
           accessibilityLabel="End time"
           initialValue={type === "hotel" ? "11:00" : values.startTime || "12:00"}

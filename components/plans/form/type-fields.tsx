@@ -52,7 +52,7 @@ function FlightFields() {
       <PlanTextField
         name="flightCode"
         label="Flight number"
-        placeholder="TP 217"
+        placeholder="Airline code and number"
         autoCapitalize="characters"
         hint={getAirline(parseFlightCode(flightCode)?.carrierCode)?.name}
       />

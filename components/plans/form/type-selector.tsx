@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { PLAN_TYPE_ICONS } from "@/components/ui/icon-circle";
@@ -17,6 +17,7 @@ interface TypeSelectorProps {
 
 export function TypeSelector({ value, onChange }: TypeSelectorProps) {
   const styles = useStyles();
+  const isTextEnlarged = useWindowDimensions().fontScale > 1;
 
   function selectType(type: PlanType) {
     playHaptic("selection");
@@ -35,7 +36,11 @@ export function TypeSelector({ value, onChange }: TypeSelectorProps) {
             aria-label={PLAN_TYPES[type].label}
             aria-checked={isSelected}
             onPress={() => selectType(type)}
-            style={[styles.tile, isSelected && styles.selectedTile]}
+            style={[
+              styles.tile,
+              isTextEnlarged && styles.wideTile,
+              isSelected && styles.selectedTile,
+            ]}
           >
             <Icon name={PLAN_TYPE_ICONS[type]} size={22} color={color} />
             <Text variant="caption" color={color} style={styles.label}>
@@ -52,13 +57,14 @@ const useStyles = createStylesHook(({ colors }) => ({
   row: { flexDirection: "row", flexWrap: "wrap", columnGap: "1.5%", rowGap: SPACING.xs },
   tile: {
     flexGrow: 1,
-    minWidth: "15%",
+    flexBasis: "15%",
     alignItems: "center",
     gap: SPACING.xs,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.input,
     backgroundColor: colors.card,
   },
+  wideTile: { flexBasis: "30%" },
   selectedTile: { backgroundColor: colors.actionFill },
   label: { fontSize: 11, letterSpacing: -0.2 },
 }));
