@@ -24,7 +24,7 @@ function Connections() {
         icon="sparkles"
         tone="hotel"
         title="Plan with your assistant"
-        message="Connect an AI assistant and it can save the trips you plan together straight into Waylark."
+        message="Let an AI assistant save the trips you plan together straight to Waylark."
       />
     );
   }

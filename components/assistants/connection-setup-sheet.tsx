@@ -49,7 +49,7 @@ export function ConnectionSetupSheet({ token }: { token: NewAssistantToken }) {
           tone="warning"
           icon="key"
           title="Copy this token now"
-          message="You won’t see it again. Keep it private, like a password."
+          message="You won’t see it again. Keep it private."
         />
         <CopyCard label="Token" text={token.secret} />
       </View>

@@ -9,18 +9,15 @@ export function NotificationPermissionBanner() {
   if (permission === undefined || permission === "granted") return null;
 
   // After a denial only the phone's settings can grant the permission.
-  const action =
-    permission === "denied"
-      ? { label: "Open Settings", onPress: () => void Linking.openSettings() }
-      : { label: "Turn on", onPress: () => void requestPermission() };
+  const turnOn = () => (permission === "denied" ? Linking.openSettings() : requestPermission());
 
   return (
     <Banner
       tone="warning"
       icon="bellOff"
       title="Notifications are off"
-      message="Turn them on to hear about delays and gate changes."
-      action={action}
+      message="You could miss a delay or a gate change."
+      action={{ label: "Turn on", onPress: turnOn }}
     />
   );
 }

@@ -17,7 +17,9 @@ import { PurchaseOptions } from "./purchase-options";
 
 function getHeadline(isPro: boolean, hasPriceWatch: boolean): string {
   if (isPro) return "You’re on Pro.\nAll of this is yours.";
-  return hasPriceWatch ? "Prices drop after\nyou book. Get it back." : "Stay ahead of\nevery trip.";
+  return hasPriceWatch
+    ? "Prices drop after\nyou book. Get\u00A0it\u00A0back."
+    : "Stay ahead of\nevery trip.";
 }
 
 export function PaywallScreen() {
@@ -61,7 +63,7 @@ export function PaywallScreen() {
 
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  header: { alignItems: "flex-end", paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  header: { alignItems: "flex-end", paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   summary: { flexGrow: 1, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.md },
   headline: { marginTop: SPACING.sm, marginBottom: 20 },
   confirmation: { gap: SPACING.md },

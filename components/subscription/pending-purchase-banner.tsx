@@ -6,7 +6,7 @@ export function PendingPurchaseBanner({ purchase }: { purchase: Purchase }) {
     <Banner
       icon="sync"
       title="Your purchase is saved"
-      message="Pro turns on as soon as we can confirm it. You won’t be charged again."
+      message="Pro starts once we confirm it. No need to pay again."
       action={{
         label: "Try now",
         onPress: purchase.restorePurchase,

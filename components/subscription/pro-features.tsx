@@ -37,7 +37,7 @@ const PRO_FEATURES: ProFeature[] = [
   },
   {
     title: "Cancellation reminders",
-    detail: "48 hours before the free window closes",
+    detail: "48 hours before each deadline",
     icon: "clock",
     tone: "warning",
   },
@@ -74,7 +74,7 @@ export function ProFeatures() {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 14 },
+  list: { gap: SPACING.md },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   text: { flex: 1 },
 });

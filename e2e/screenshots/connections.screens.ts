@@ -100,6 +100,14 @@ test("new AI connection", async ({ page, account }) => {
   await captureScreen(page, "assistants-token", { narrow: true });
 });
 
+test("AI connections offline", async ({ page, account }) => {
+  await openApp(page, account, "/settings/assistants");
+  await goOffline(page);
+  await page.reload();
+  await expect(page.getByText("You’re offline")).toBeVisible();
+  await captureScreen(page, "assistants-offline");
+});
+
 test("AI connections", async ({ page, account }) => {
   const createToken = (label: string, canReadTrips: boolean) =>
     callApi<NewAssistantToken>("POST /assistant-tokens", {

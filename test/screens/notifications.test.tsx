@@ -3,6 +3,7 @@ import { AppState, Linking } from "react-native";
 
 import { buildAccount, buildFlight, buildPlan, buildTrip } from "../factories";
 import { createFakeNotifications } from "../fake-services";
+import { pressControl } from "../press-control";
 import { flushUpdates, renderApp } from "../render-app";
 
 const REGISTRATION_ROUTE = "PUT /push/registration";
@@ -48,6 +49,23 @@ describe("device registration", () => {
     await returnToForeground();
 
     expect(listPushIds(app)).toEqual(["id-1", "id-2"]);
+  });
+
+  it("registers the session that a sign-in starts", async () => {
+    const api = {
+      [REGISTRATION_ROUTE]: () => ({ status: 204 }),
+      "POST /auth/sign-in": () => ({ body: { token: "new-token", account: buildAccount() } }),
+    };
+    const options = { url: "/sign-in", account: null, api };
+    const app = await renderWithNotifications({ getPushId: async () => "id-1" }, options);
+
+    fireEvent.changeText(screen.getByLabelText("Email"), "maya@example.com");
+    fireEvent.changeText(screen.getByLabelText("Password"), "correct horse");
+    await pressControl("Sign in");
+    await flushUpdates();
+
+    const requests = app.api.listRequests(REGISTRATION_ROUTE);
+    expect(requests.map(({ authorization }) => authorization)).toEqual(["Bearer new-token"]);
   });
 
   it("registers when the connection returns", async () => {
@@ -107,7 +125,7 @@ describe("permission", () => {
   it("leads to the phone's settings after a denial", async () => {
     await renderWithNotifications({ getPermission: async () => "denied" }, { url: "/alerts" });
 
-    fireEvent.press(screen.getByRole("button", { name: "Open Settings" }));
+    fireEvent.press(screen.getByRole("button", { name: "Turn on" }));
 
     expect(Linking.openSettings).toHaveBeenCalled();
   });

@@ -105,6 +105,26 @@ def test_call_that_exceeds_a_trip_limit_saves_nothing(traveler, assistant, saved
     assert len(traveler.list_records("plans")) == 1
 
 
+def test_too_many_plans_in_one_call_are_refused_with_the_limit(assistant):
+    error = assistant.get_tool_error("create_trip", trip=TRIP_DEFAULTS, plans=[FLIGHT] * 101)
+
+    assert "at most 100" in error
+
+
+def test_long_trip_is_read_in_pages(assistant, saved_trip):
+    plans = [PLAN_DEFAULTS | {"title": f"Stop {index}"} for index in range(100)]
+    assistant.call_tool("add_plans", tripId=saved_trip["id"], plans=plans)
+
+    first_page = assistant.call_tool("get_trip", tripId=saved_trip["id"])
+    last_page = assistant.call_tool(
+        "get_trip", tripId=saved_trip["id"], offset=first_page["nextOffset"]
+    )
+
+    assert len(first_page["plans"]) == 100
+    assert [plan["title"] for plan in last_page["plans"]] == ["Stop 99"]
+    assert "nextOffset" not in last_page
+
+
 def test_query_count_does_not_grow_with_the_plan_count(assistant, saved_trip, engine):
     statements = []
 

@@ -19,6 +19,8 @@ from waylark.models.assistants import AssistantRecord, AssistantToken
 from waylark.models.plans import Plan, PlanDetails
 from waylark.models.trips import Trip
 
+# Bounds both the assistant's context and the memory of one call.
+PAGE_SIZE = 100
 DETAIL_FIELD_NAMES = frozenset(PlanDetails.model_fields)
 
 
@@ -65,6 +67,7 @@ def read_trip(
     trip_id: UUID,
     from_date: dt.date | None = None,
     to_date: dt.date | None = None,
+    offset: int = 0,
 ) -> TripView:
     trip = get_token_trip(transaction, token, trip_id)
     query = select_token_plans(token).where(Plan.trip_id == trip.id)
@@ -72,9 +75,14 @@ def read_trip(
         query = query.where(func.greatest(Plan.date, Plan.end_date) >= from_date)
     if to_date:
         query = query.where(Plan.date <= to_date)
-    plans = transaction.session.exec(query.order_by(col(Plan.starts_at), col(Plan.sort_index)))
+    query = query.order_by(col(Plan.starts_at), col(Plan.sort_index), col(Plan.id))
+    plans = transaction.session.exec(query.offset(offset).limit(PAGE_SIZE + 1)).all()
     [summary] = summarize_trips(transaction, token, [trip])
-    return TripView(**summary.model_dump(), plans=build_plan_views(transaction, token, plans.all()))
+    return TripView(
+        **summary.model_dump(),
+        plans=build_plan_views(transaction, token, plans[:PAGE_SIZE]),
+        next_offset=offset + PAGE_SIZE if len(plans) > PAGE_SIZE else None,
+    )
 
 
 def summarize_trips(

@@ -133,6 +133,7 @@ class TripSummary(ApiModel):
 
 class TripView(TripSummary):
     plans: list[PlanView]
+    next_offset: int | None = Field(None, description="Pass it to get_trip for more plans")
 
 
 class TripList(ApiModel):

@@ -27,10 +27,10 @@ from waylark.features.assistants.schemas import (
     TripView,
 )
 from waylark.features.common.runtime import Runtime, Transaction
+from waylark.features.trips.limits import MAX_PLAN_COUNT
 from waylark.models.assistants import AssistantToken
 
 CALL_LIMIT_PER_USER = "120/minute"
-MAX_PLANS_PER_CALL = 500
 
 READ_HINTS = ToolAnnotations(read_only_hint=True, open_world_hint=False)
 CREATE_HINTS = ToolAnnotations(destructive_hint=False, idempotent_hint=True, open_world_hint=False)
@@ -45,7 +45,7 @@ RECOVERY_HINTS = {
 
 TripId = Annotated[UUID, Field(validation_alias="tripId", description="From list_trips")]
 PlanId = Annotated[UUID, Field(validation_alias="planId", description="From get_trip")]
-NewPlans = Annotated[tuple[NewPlan, ...], Field(max_length=MAX_PLANS_PER_CALL)]
+NewPlans = Annotated[tuple[NewPlan, ...], Field(max_length=reading.PAGE_SIZE)]
 DefaultTimezone = Annotated[
     Timezone | None,
     Field(description="IANA zone of the destination, for each plan with no airport or timezone"),
@@ -133,10 +133,15 @@ class TripTools:
         trip_id: TripId,
         from_date: Annotated[LocalDate | None, Field(validation_alias="fromDate")] = None,
         to_date: Annotated[LocalDate | None, Field(validation_alias="toDate")] = None,
+        offset: Annotated[int, Field(ge=0, le=MAX_PLAN_COUNT)] = 0,
     ) -> Annotated[CallToolResult, TripView]:
-        """Read a trip with its plans in time order. fromDate and toDate narrow a long trip."""
+        """Read a trip with its plans in time order. fromDate and toDate narrow a long trip.
+
+        When the result has nextOffset, call again with it as offset for the remaining plans.
+        """
         with self._begin_call() as (transaction, token):
-            return build_result(reading.read_trip(transaction, token, trip_id, from_date, to_date))
+            trip = reading.read_trip(transaction, token, trip_id, from_date, to_date, offset)
+            return build_result(trip)
 
     @contextmanager
     def _begin_call(self) -> Iterator[tuple[Transaction, AssistantToken]]:
