@@ -1,15 +1,11 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { buildNotice } from "@/test/factories";
+import { pressControl } from "@/test/press-control";
 import { buildPriceAlert, buildTravelCredit, NOW } from "@/test/price-factories";
-import { flushUpdates, renderApp } from "@/test/render-app";
+import { renderApp } from "@/test/render-app";
 
 beforeEach(() => jest.useFakeTimers({ now: NOW }));
-
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
-}
 
 describe("Alerts", () => {
   const records = {
@@ -58,7 +54,7 @@ describe("Alerts", () => {
   it("filters by kind, with each filter's unread count", async () => {
     await renderApp({ url: "/alerts", records });
 
-    await press("radio", "Savings 1");
+    await pressControl("Savings 1", "radio");
 
     expect(listTitles()).toEqual(["Get $50 as travel credit"]);
   });
@@ -66,8 +62,8 @@ describe("Alerts", () => {
   it("marks everything as read", async () => {
     const app = await renderApp({ url: "/alerts", records });
 
-    await press("button", "Alert options");
-    await press("menuitem", "Mark all as read");
+    await pressControl("Alert options");
+    await pressControl("Mark all as read", "menuitem");
 
     expect(screen.queryByLabelText(/^Unread/)).toBeNull();
     expect(await app.listQueuedChanges()).toHaveLength(3);
@@ -106,17 +102,17 @@ describe("Travel credits", () => {
   async function openCredit() {
     const travelCredits = [buildTravelCredit({ expiresOn: "2027-12-01" })];
     const app = await renderApp({ url: "/credits", records: { travelCredits } });
-    await press("button", /JetBlue/);
+    await pressControl(/JetBlue/);
     return app;
   }
 
   it("adds a credit", async () => {
     await renderApp({ url: "/credits" });
-    await press("button", "Add a credit");
+    await pressControl("Add a credit");
 
     fireEvent.changeText(screen.getByLabelText("Airline"), "Alaska");
     fireEvent.changeText(screen.getByLabelText("Amount"), "1.250,00");
-    await press("button", "Save");
+    await pressControl("Save");
 
     expect(screen.getByRole("button", { name: /Alaska/ })).toHaveTextContent(/\$1,250/);
   });
@@ -125,7 +121,7 @@ describe("Travel credits", () => {
     const app = await openCredit();
 
     fireEvent.changeText(screen.getByLabelText("Used so far"), "40");
-    await press("button", "Save");
+    await pressControl("Save");
 
     expect(screen.getByText("of $126")).toBeOnTheScreen();
     expect((await app.listQueuedChanges())[0].fields).toEqual({ usedAmount: "40" });
@@ -134,8 +130,8 @@ describe("Travel credits", () => {
   it("marks a credit as wholly used", async () => {
     await openCredit();
 
-    await press("switch", "I’ve used all of it");
-    await press("button", "Save");
+    await pressControl("I’ve used all of it", "switch");
+    await pressControl("Save");
 
     expect(screen.getByText("None left")).toBeOnTheScreen();
   });
@@ -144,17 +140,17 @@ describe("Travel credits", () => {
     await openCredit();
 
     fireEvent.changeText(screen.getByLabelText("Used so far"), "127");
-    await press("button", "Save");
+    await pressControl("Save");
 
     expect(screen.getByText("That’s more than the credit.")).toBeOnTheScreen();
   });
 
   it("restores a deleted credit with Undo", async () => {
     await openCredit();
-    await press("button", "Delete credit");
+    await pressControl("Delete credit");
     expect(screen.getByText("No travel credits")).toBeOnTheScreen();
 
-    await press("button", "Undo");
+    await pressControl("Undo");
 
     expect(screen.getByText("JetBlue")).toBeOnTheScreen();
   });

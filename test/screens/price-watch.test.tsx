@@ -3,8 +3,9 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { buildAccount, buildHotel, buildNotice, buildTrip } from "@/test/factories";
 import { createFakeNotifications } from "@/test/fake-services";
+import { pressControl } from "@/test/press-control";
 import { buildPriceAlert, buildPriceWatch, NOW, WATCHED_FLIGHT } from "@/test/price-factories";
-import { flushUpdates, renderApp } from "@/test/render-app";
+import { renderApp } from "@/test/render-app";
 
 jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),
@@ -18,11 +19,6 @@ beforeEach(() => jest.useFakeTimers({ now: NOW }));
 function renderBooking(url, { records = {}, ...options } = {}) {
   const allRecords = { trips: [buildTrip()], plans: [WATCHED_FLIGHT], ...records };
   return renderApp({ url, account: PRO_ACCOUNT, records: allRecords, ...options });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await flushUpdates();
 }
 
 describe("price-watch card", () => {
@@ -65,7 +61,7 @@ describe("price-watch card", () => {
     const priceWatches = [buildPriceWatch({ latestAlertId: "alert-1" })];
     await renderCard({ records: { priceWatches, priceAlerts: [buildPriceAlert()] } });
 
-    await pressButton("See how to get $50 back");
+    await pressControl("See how to get $50 back");
 
     expect(screen).toHavePathname("/claims/alert-1");
   });
@@ -74,7 +70,7 @@ describe("price-watch card", () => {
     const notice = buildNotice({ kind: "double_booking", subjectId: WATCHED_FLIGHT.id });
     await renderCard({ records: { notices: [notice] } });
 
-    await pressButton("Dismiss");
+    await pressControl("Dismiss");
 
     expect(screen.queryByText(notice.title)).toBeNull();
   });
@@ -96,7 +92,7 @@ describe("Claim Detail", () => {
   it("opens the provider's site", async () => {
     await renderClaim();
 
-    await pressButton("Open Delta");
+    await pressControl("Open Delta");
 
     expect(openURL).toHaveBeenCalledWith("https://airline.example/trips");
   });
@@ -121,7 +117,7 @@ describe("Claim Detail", () => {
   it("leads from a replaced alert to its successor", async () => {
     await renderClaim({ status: "expired", replacedById: "alert-2" });
 
-    await pressButton("See the new saving");
+    await pressControl("See the new saving");
 
     expect(screen).toHavePathname("/claims/alert-2");
   });
@@ -132,8 +128,8 @@ describe("Claim Detail", () => {
   ])("queues %s, and its undo", async (label, status) => {
     const app = await renderClaim();
 
-    await pressButton(label);
-    await pressButton("Undo");
+    await pressControl(label);
+    await pressControl("Undo");
 
     expect(await app.listQueuedChanges()).toMatchObject([
       { fields: { status } },
@@ -143,11 +139,11 @@ describe("Claim Detail", () => {
 
   it("records the amount and the credit of a claim", async () => {
     const app = await renderClaim();
-    await pressButton("Mark as claimed");
+    await pressControl("Mark as claimed");
 
     fireEvent.changeText(screen.getByLabelText("Amount you got back (USD)"), " 48,50");
     fireEvent.changeText(screen.getByLabelText("Credit code"), "0062345");
-    await pressButton("Save");
+    await pressControl("Save");
 
     expect(await app.listQueuedChanges()).toMatchObject([
       { collection: "priceAlerts", fields: { status: "claimed", claimedAmount: "48.50" } },
@@ -157,10 +153,10 @@ describe("Claim Detail", () => {
 
   it("removes the credit when its claim is undone", async () => {
     const app = await renderClaim();
-    await pressButton("Mark as claimed");
-    await pressButton("Save");
+    await pressControl("Mark as claimed");
+    await pressControl("Save");
 
-    await pressButton("Undo claim");
+    await pressControl("Undo claim");
 
     expect(screen.getByText("How to claim it")).toBeOnTheScreen();
     expect((await app.listQueuedChanges()).at(-1)).toMatchObject({
@@ -174,10 +170,10 @@ describe("Claim Detail", () => {
     ["fifty", "Enter an amount, like 50."],
   ])("refuses the amount %s", async (amount, message) => {
     const app = await renderClaim();
-    await pressButton("Mark as claimed");
+    await pressControl("Mark as claimed");
 
     fireEvent.changeText(screen.getByLabelText("Amount you got back (USD)"), amount);
-    await pressButton("Save");
+    await pressControl("Save");
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(await app.listQueuedChanges()).toEqual([]);

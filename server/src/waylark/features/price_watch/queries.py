@@ -100,10 +100,12 @@ def claim_due_watches(transaction: Transaction, limit: int) -> list[PriceWatch]:
         .order_by(col(PriceWatch.next_check_at))
         .limit(limit)
         .with_for_update(skip_locked=True)
+        # PostgreSQL can run a subquery more than once, which would claim more than `limit` rows.
+        .cte()
     )
     claim = (
         update(PriceWatch)
-        .where(col(PriceWatch.id).in_(due_ids))
+        .where(col(PriceWatch.id) == due_ids.c.id)
         .values(next_check_at=transaction.now + RETRY_DELAY)
         .returning(PriceWatch)
     )
