@@ -32,6 +32,7 @@ export default defineConfig({
   },
   projects: [
     { name: "e2e", testMatch: "*.spec.ts" },
+    { name: "benchmarks", testMatch: "*.bench.ts", timeout: 600_000 },
     { name: "seed", testMatch: "seed.setup.ts" },
     {
       name: "screenshots",
