@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 
 import { sessionAtom } from "@/db/data-store";
+import { redactError } from "@/libs/redact-error";
 
 import { useDataStore } from "./use-data-store";
 import { useServices } from "./use-services";
@@ -16,7 +17,9 @@ export function useNotificationCleanup(): void {
       atoms.sub(sessionAtom, () => {
         const { token, isExpired } = atoms.get(sessionAtom);
         if (token === null && !isExpired) {
-          notifications.clearNotifications().catch(crashReporter.reportError);
+          notifications
+            .clearNotifications()
+            .catch((error: unknown) => crashReporter.reportError(redactError(error)));
         }
       }),
     [atoms, notifications, crashReporter],
