@@ -27,7 +27,7 @@ def seed_documents(context: SeedContext) -> None:
             kind=kind,
             file_name=f"{name}.pdf",
             mime_type="application/pdf",
-            content=content,
+            content=BytesIO(content),
         )
         with context.runtime.begin_transaction() as transaction:
             create_attachment(transaction, context.pro_user.id, attachment)

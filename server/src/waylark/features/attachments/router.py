@@ -1,4 +1,5 @@
 from typing import Annotated
+from urllib.parse import unquote
 from uuid import UUID
 
 from fastapi import APIRouter, Form, UploadFile
@@ -23,18 +24,17 @@ def upload_attachment(
     runtime: RuntimeDependency,
     is_private: Annotated[bool | None, Form(alias="isPrivate")] = None,
 ) -> None:
+    new_attachment = service.NewAttachment(
+        id=attachment_id,
+        plan_id=plan_id,
+        kind=kind,
+        is_private=is_private,
+        # React Native percent-encodes the filename of a multipart part.
+        file_name=unquote(file.filename or ""),
+        mime_type=file.content_type or "",
+        content=file.file,
+    )
     with runtime.begin_transaction() as transaction:
-        # Taking a connection first bounds the uploads in memory to the size of the pool.
-        transaction.session.connection()
-        new_attachment = service.NewAttachment(
-            id=attachment_id,
-            plan_id=plan_id,
-            kind=kind,
-            is_private=is_private,
-            file_name=file.filename or "",
-            mime_type=file.content_type or "",
-            content=file.file.read(),
-        )
         service.create_attachment(transaction, user_id, new_attachment)
 
 

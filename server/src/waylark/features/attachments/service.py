@@ -1,7 +1,9 @@
 import asyncio
+import os
 import re
 from dataclasses import dataclass
 from pathlib import PureWindowsPath
+from typing import BinaryIO
 from uuid import UUID
 
 from waylark.core.errors import (
@@ -31,14 +33,15 @@ class NewAttachment:
     kind: AttachmentKind
     file_name: str
     mime_type: str
-    content: bytes
+    content: BinaryIO
     # None makes a visa private and every other kind shared.
     is_private: bool | None = None
 
 
 def create_attachment(transaction: Transaction, user_id: UUID, new: NewAttachment) -> Attachment:
     """Store a file on a plan. Repeating the call with the same id changes nothing."""
-    if len(new.content) > MAX_ATTACHMENT_BYTES:
+    size_bytes = new.content.seek(0, os.SEEK_END)
+    if size_bytes > MAX_ATTACHMENT_BYTES:
         raise PayloadTooLargeError("an attachment is limited to 10 MB", code="file_too_large")
     plan, trips = lock_plan(transaction, new.plan_id, user_id)
     if existing := transaction.session.get(Attachment, new.id):
@@ -56,7 +59,7 @@ def create_attachment(transaction: Transaction, user_id: UUID, new: NewAttachmen
         is_private=new.kind is AttachmentKind.VISA if new.is_private is None else new.is_private,
         file_name=sanitize_file_name(new.file_name),
         mime_type=new.mime_type.lower() if is_valid_mime_type else "application/octet-stream",
-        size_bytes=len(new.content),
+        size_bytes=size_bytes,
         version=trips[plan.trip_id].version,
         created_at=transaction.now,
         updated_at=transaction.now,

@@ -4,9 +4,10 @@ from threading import BoundedSemaphore
 
 from passlib.context import CryptContext
 
-# OWASP's recommended Argon2id parameters: 19 MiB, two passes, one lane.
+# One of OWASP's Argon2id configurations: 46 MiB, one pass, one lane. glibc returns a block of this
+# size to the system, whereas each thread would keep a block below 32 MiB.
 _context = CryptContext(
-    schemes=["argon2"], argon2__memory_cost=19 * 1024, argon2__rounds=2, argon2__parallelism=1
+    schemes=["argon2"], argon2__memory_cost=46 * 1024, argon2__rounds=1, argon2__parallelism=1
 )
 # Bounds the memory that a burst of sign-ins can take.
 _hashing_semaphore = BoundedSemaphore(2)

@@ -1,5 +1,6 @@
 import hashlib
 from collections.abc import Sequence
+from io import BytesIO
 from uuid import UUID, uuid5
 
 from waylark.features.attachments.service import (
@@ -32,7 +33,7 @@ def attach_documents(
             kind=choose_attachment_kind(plan, document),
             file_name=document.file_name,
             mime_type=document.mime_type,
-            content=document.content,
+            content=BytesIO(document.content),
         )
         create_attachment(transaction, user_id, attachment)
     return skipped_file_names
