@@ -1,6 +1,7 @@
+import { Platform } from "react-native";
+
 import { registerApp } from "@/components/register-app";
 
-import { platformServices } from "./platform-services";
 import { withPresetSession } from "./preset-session";
 import { fakeBilling } from "./stand-ins/billing";
 import { createFakeIdentity } from "./stand-ins/identity";
@@ -12,6 +13,13 @@ declare global {
 
 const apiUrl =
   globalThis.WAYLARK_API_URL ?? process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:8000";
+
+/* eslint-disable @typescript-eslint/no-require-imports -- each module throws at import on the other platform */
+const platformServices =
+  Platform.OS === "web"
+    ? (require("./stand-ins") as typeof import("./stand-ins")).browserServices
+    : (require("@/libs/native") as typeof import("@/libs/native")).nativeServices;
+/* eslint-enable @typescript-eslint/no-require-imports */
 
 registerApp(
   withPresetSession({

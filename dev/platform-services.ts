@@ -1,1 +1,0 @@
-export { nativeServices as platformServices } from "@/libs/native";
