@@ -25,7 +25,9 @@ jest.mock("expo-crypto", () => ({
 }));
 
 jest.mock("expo-localization", () => ({
-  getCalendars: () => [{ uses24hourClock: false }],
+  getCalendars: jest.fn(() => [
+    { uses24hourClock: false, timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone },
+  ]),
   getLocales: () => [{ languageTag: "en-US", currencyCode: "USD", measurementSystem: "us" }],
 }));
 

@@ -1,8 +1,7 @@
 import { getCalendars } from "expo-localization";
 
 import { memoize } from "@/libs/memoize";
-import { toUtcTimestamp } from "@/libs/time/days";
-import { type Instant, toLocalTime } from "@/libs/time/zones";
+import { type Instant, toLocalTime, toUtcTimestamp } from "@/libs/time/zones";
 
 const DAY_STYLES = {
   short: { month: "short", day: "numeric" },

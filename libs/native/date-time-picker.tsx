@@ -7,10 +7,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { DateTimePickerProps } from "@/libs/services/controls";
 import { RADII, SPACING } from "@/libs/theme";
 import { ThemeContext } from "@/libs/theme/context";
-import { toDay, toPickerDate, toTime } from "@/libs/time/days";
 
-// A day with no clock change in any zone, so that every time of day can be picked.
-const TIME_PICKER_DAY = "2024-01-15";
+import { formatPickerDate, parsePickerValue } from "./picker-date";
 
 interface PickerDialogProps {
   mode: "date" | "time";
@@ -67,11 +65,6 @@ function IosPickerDialog({ mode, initialDate, onConfirm, onCancel }: PickerDialo
 
 const PickerDialog = Platform.OS === "android" ? AndroidPickerDialog : IosPickerDialog;
 
-function parsePickerValue(mode: "date" | "time", value: string | undefined): Date {
-  if (mode === "time") return toPickerDate(TIME_PICKER_DAY, value || toTime(new Date()));
-  return value ? toPickerDate(value) : new Date();
-}
-
 export function NativeDateTimePicker({
   mode,
   label,
@@ -81,16 +74,17 @@ export function NativeDateTimePicker({
   onChange,
   children,
 }: DateTimePickerProps) {
-  const [isOpen, setIsOpen] = useState(false);
+  // Set while the dialog is open. Android resets the selection whenever this date changes.
+  const [initialDate, setInitialDate] = useState<Date>();
 
   function openPicker() {
     Keyboard.dismiss();
-    setIsOpen(true);
+    setInitialDate(parsePickerValue(mode, value || initialValue));
   }
 
   function confirmDate(date: Date) {
-    setIsOpen(false);
-    onChange(mode === "date" ? toDay(date) : toTime(date));
+    setInitialDate(undefined);
+    onChange(formatPickerDate(mode, date));
   }
 
   return (
@@ -104,12 +98,12 @@ export function NativeDateTimePicker({
       >
         {children}
       </Pressable>
-      {isOpen && (
+      {initialDate && (
         <PickerDialog
           mode={mode}
-          initialDate={parsePickerValue(mode, value || initialValue)}
+          initialDate={initialDate}
           onConfirm={confirmDate}
-          onCancel={() => setIsOpen(false)}
+          onCancel={() => setInitialDate(undefined)}
         />
       )}
     </>

@@ -1,5 +1,3 @@
-import { subHours } from "date-fns/subHours";
-
 import type { LocalReminderItem, PlanRecord } from "@/libs/api/generated";
 import { formatInstant } from "@/libs/format/dates";
 import { groupBy } from "@/libs/group-by";
@@ -9,7 +7,7 @@ import type { Notifications, ScheduledNotification } from "@/libs/services/notif
 import { isSuggestion } from "./watch-state";
 
 const ID_PREFIX = "cancellation-reminder/";
-const LEAD_HOURS = 48;
+const LEAD_TIME_MS = 48 * 60 * 60 * 1000;
 // iOS keeps 64 scheduled notifications. Later reminders arrive by push.
 const MAX_REMINDER_COUNT = 50;
 
@@ -19,7 +17,7 @@ export interface LocalReminder extends LocalReminderItem {
 }
 
 function getReminderTime({ freeCancelUntil }: LocalReminderItem): Date {
-  return subHours(new Date(freeCancelUntil), LEAD_HOURS);
+  return new Date(Date.parse(freeCancelUntil) - LEAD_TIME_MS);
 }
 
 function buildReminder(legs: PlanRecord[]): LocalReminder | undefined {

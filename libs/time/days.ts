@@ -1,15 +1,10 @@
 // A day is a "YYYY-MM-DD" string and a time is "HH:MM". Arithmetic runs in UTC, so neither the
 // phone's zone nor a clock change can shift a day.
-import { format } from "date-fns/format";
+import { getDeviceTimezone, toLocalTime, toUtcTimestamp } from "./zones";
 
 const DAY_MS = 86_400_000;
 const DAY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
-
-/** Returns the epoch milliseconds at which a UTC clock reads `day` and `time`. */
-export function toUtcTimestamp(day: string, time = "00:00"): number {
-  return Date.parse(`${day}T${time}:00Z`);
-}
 
 export function isValidDay(day: string): boolean {
   // Date.parse rolls February 31 over into March, which the round trip detects.
@@ -37,19 +32,9 @@ export function listDays(startDay: string, endDay: string): string[] {
 
 /** Returns the day of `date` in the phone's zone. */
 export function toDay(date: Date): string {
-  return format(date, "yyyy-MM-dd");
-}
-
-/** Returns the time of `date` in the phone's zone. */
-export function toTime(date: Date): string {
-  return format(date, "HH:mm");
+  return toLocalTime(date, getDeviceTimezone()).date;
 }
 
 export function getToday(now = new Date()): string {
   return toDay(now);
-}
-
-/** Returns the Date that a native picker, which works in the phone's zone, shows as `day` and `time`. */
-export function toPickerDate(day: string, time = "12:00"): Date {
-  return new Date(`${day}T${time}:00`);
 }

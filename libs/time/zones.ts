@@ -1,9 +1,8 @@
 // Conversions use bundled IANA data rather than Intl, because Hermes rejects valid zone names.
+import { getCalendars } from "expo-localization";
 import type { MomentZone } from "moment-timezone";
 
 import { memoize } from "@/libs/memoize";
-
-import { toUtcTimestamp } from "./days";
 
 const MINUTE_MS = 60_000;
 
@@ -26,6 +25,11 @@ const getZone = memoize((timezone: string): MomentZone => {
   return zone;
 });
 
+/** Returns the epoch milliseconds at which a UTC clock reads `day` and `time`. */
+export function toUtcTimestamp(day: string, time = "00:00"): number {
+  return Date.parse(`${day}T${time}:00Z`);
+}
+
 export function toTimestamp(instant: Instant): number {
   return new Date(instant).getTime();
 }
@@ -35,9 +39,13 @@ export function isValidTimezone(timezone: string): boolean {
   return loadZoneDatabase().zone(timezone)?.name === timezone;
 }
 
+/**
+ * Use this instead of the local getters of Date: Hermes caches their UTC offset, so they are wrong
+ * from a change of time zone until the app restarts.
+ */
 export function getDeviceTimezone(): string {
-  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-  return isValidTimezone(timeZone) ? timeZone : "UTC";
+  const { timeZone } = getCalendars()[0];
+  return timeZone && isValidTimezone(timeZone) ? timeZone : "UTC";
 }
 
 /** Positive east of Greenwich. */
