@@ -56,7 +56,9 @@ export const fileStore: FileStore = {
   },
 
   async appendToFormData(formData, fieldName, { id, fileName, mimeType }) {
-    formData.append(fieldName, new File([await readBlob(id)], fileName, { type: mimeType }));
+    // React Native's FormData percent-encodes the name, and the server decodes it.
+    const file = new File([await readBlob(id)], encodeURIComponent(fileName), { type: mimeType });
+    formData.append(fieldName, file);
   },
 
   shareFile: async ({ id, fileName }) => downloadBlob(await readBlob(id), fileName),

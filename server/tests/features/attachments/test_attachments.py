@@ -73,6 +73,12 @@ def test_file_over_10_mb_is_refused_with_the_limit(traveler, plan_id, excess_byt
     assert "10 MB" in response.json()["message"]
 
 
+def test_percent_encoded_file_name_is_decoded(traveler, plan_id):
+    traveler.upload_attachment(plan_id, file_name="Cart%C3%A3o%20de%20embarque.pdf")
+
+    assert traveler.list_records("attachments")[0]["fileName"] == "Cartão de embarque.pdf"
+
+
 def test_file_name_is_only_a_label(traveler, plan_id, settings):
     attachment_id = traveler.upload_attachment(plan_id, file_name="../../pass.pdf")
 
