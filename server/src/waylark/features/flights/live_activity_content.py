@@ -74,7 +74,7 @@ def build_end(view: FlightView, end: FlightEnd, note: str) -> LiveActivityEnd:
 def get_tone(view: FlightView, end: FlightEnd) -> ActivityTone:
     if view.phase is None:
         return "neutral"
-    is_disrupted = view.phase is FlightPhase.CANCELLED or view.is_diverted
+    is_disrupted = view.phase is FlightPhase.CANCELLED or (view.is_diverted and end is view.arrival)
     is_late = end.delay >= LATE_THRESHOLD or view.has_untimed_delay
     return "danger" if is_disrupted or is_late else "success"
 
