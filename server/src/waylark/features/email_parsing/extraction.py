@@ -2,19 +2,16 @@
 
 from dataclasses import dataclass, field
 
-from waylark.features.email_parsing.details.codes import (
-    LABEL_RANKS,
-    choose_code,
-    find_codes,
-    set_code,
-)
+from waylark.features.email_parsing.details.codes import choose_code, set_code
 from waylark.features.email_parsing.details.completion import add_details
 from waylark.features.email_parsing.details.names import find_provider
 from waylark.features.email_parsing.details.payment import add_totals
 from waylark.features.email_parsing.document import Document
+from waylark.features.email_parsing.entities.codes import find_codes
 from waylark.features.email_parsing.entities.dates import DateReference
 from waylark.features.email_parsing.intent import Intent, is_booking, read_intent
-from waylark.features.email_parsing.layouts.selection import extract_drafts, score_plan_types
+from waylark.features.email_parsing.layouts.drafts import is_schedule_flagged
+from waylark.features.email_parsing.layouts.selection import extract_drafts, rank_plan_types
 from waylark.features.email_parsing.limits import MAX_PLANS, enforce_size_limit
 from waylark.features.email_parsing.message.sources import Source
 from waylark.features.email_parsing.result import CancelledCode, ParsedPlan
@@ -22,6 +19,8 @@ from waylark.features.email_parsing.structured.merging import merge_plans
 from waylark.features.email_parsing.structured.schema_org import read_reservations
 from waylark.features.email_parsing.validation import locate_plan, sort_plans, validate_plans
 from waylark.features.email_parsing.vocabulary.concepts import Concept
+
+UNCERTAIN_READING_WEIGHT = 0.6
 
 
 @dataclass(frozen=True)
@@ -34,6 +33,10 @@ class Extraction:
     @property
     def is_booking(self) -> bool:
         return bool(self.plans or self.cancelled_codes)
+
+    @property
+    def is_certain(self) -> bool:
+        return self.is_booking and not any(map(is_schedule_flagged, self.plans))
 
 
 def extract_booking(source: Source) -> Extraction:
@@ -91,14 +94,14 @@ def _is_offer(plan: ParsedPlan, main_plan: ParsedPlan) -> bool:
 
 def _score_plans(plans: list[ParsedPlan]) -> float:
     """Score a reading by its complete schedules, to choose between the body and an attachment."""
-    return sum(
+    score = sum(
         1
         + bool(plan.start_time)
         + bool(plan.end_date)
         + 2 * bool(plan.flight_number or plan.dep_station)
-        - 0.9 * bool({"date", "startTime", "type"} & set(plan.review_fields))
         for plan in plans
     )
+    return score * (UNCERTAIN_READING_WEIGHT if any(map(is_schedule_flagged, plans)) else 1)
 
 
 def _add_missing_codes(documents: list[Document], plans: list[ParsedPlan]) -> None:
@@ -131,18 +134,10 @@ def _add_booking_time(source: Source, plans: list[ParsedPlan]) -> None:
 def _read_cancelled_codes(document: Document, intent: Intent) -> list[CancelledCode]:
     if not intent.is_cancellation or intent.has_other_subject:
         return []
-    scores = score_plan_types(document)
-    best_type = max(scores, key=lambda plan_type: scores[plan_type])
-    plan_type = best_type if scores[best_type] else None
+    plan_type = next(iter(rank_plan_types(document)), None)
     mention = choose_code(find_codes(document), plan_type)
-    # A shop also cancels orders, so an order number needs travel vocabulary.
-    is_booking_code = mention and (
-        plan_type or mention.rank == LABEL_RANKS[Concept.CONFIRMATION_CODE]
-    )
-    if mention is None or not is_booking_code:
+    # Shops and subscriptions are cancelled too, so the message needs travel vocabulary.
+    if mention is None or not (plan_type or intent.has_reservation_subject):
         return []
-    return [
-        CancelledCode(
-            confirmation_code=mention.code, type=plan_type, provider=find_provider(document)
-        )
-    ]
+    provider = find_provider(document)
+    return [CancelledCode(confirmation_code=mention.code, type=plan_type, provider=provider)]

@@ -23,6 +23,7 @@ class Intent:
     has_booking_subject: bool
     has_booking_opening: bool
     has_reservation_subject: bool
+    has_event_header: bool
     has_other_subject: bool
     """The subject announces something else, such as an offer, a survey or a delivery."""
     has_other_terms: bool
@@ -44,6 +45,10 @@ def read_intent(document: Document) -> Intent:
         is_change=is_in_subject(Concept.CHANGE_TITLE) or is_stated(Concept.CHANGED),
         has_booking_subject=is_in_subject(Concept.BOOKING),
         has_booking_opening=bool(list_between(grid.list_terms(Concept.BOOKING), 0, opening_end)),
+        has_event_header=any(
+            term.start < subject.end
+            for term in grid.list_terms(Concept.EVENT, Concept.EVENT_BRAND, Concept.RESERVATION)
+        ),
         has_reservation_subject=is_in_subject(Concept.RESERVATION),
         has_other_subject=is_in_subject(Concept.NOT_A_BOOKING),
         has_other_terms=bool(list_between(grid.list_terms(Concept.NOT_A_BOOKING), 0, opening_end)),
@@ -71,6 +76,8 @@ def is_booking(documents: list[Document], plans: list[ParsedPlan], intent: Inten
         has_party = bool(plan.traveler_count) or has_platform or intent.has_reservation_subject
         return has_party and (is_announced or has_code or intent.has_reservation_subject)
     if plan.type == "activity":
+        if plan.start_time is None and not intent.has_event_header:
+            return False
         return (
             has_certain_code
             or intent.has_booking_subject

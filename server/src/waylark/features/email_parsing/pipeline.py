@@ -1,9 +1,9 @@
 """The parser's entry points: pure functions that never raise."""
 
 import logging
+import re
 from collections.abc import Callable, Iterator
 from datetime import UTC, datetime
-from email.utils import parseaddr
 
 from waylark.features.email_parsing.extraction import Extraction, extract_booking
 from waylark.features.email_parsing.limits import LimitExceededError
@@ -16,6 +16,8 @@ from waylark.features.email_parsing.result import (
     ParsedPlan,
     ParseStatus,
 )
+
+ADDRESS_PATTERN = re.compile(r"[\w.+-]{1,64}@[\w.-]{1,200}\w")
 
 logger = logging.getLogger(__name__)
 
@@ -72,7 +74,7 @@ def _parse_message(message: MailMessage, received_at: datetime) -> ParsedEmail:
         cancelled_codes=cancelled_codes,
         is_change=any(extraction.is_change for extraction in extractions),
         sent_at=source.sent_at,
-        sender=parseaddr(source.sender.replace("[mailto:", "<").replace("]", ">"))[1] or None,
+        sender=address[0] if (address := ADDRESS_PATTERN.search(source.sender)) else None,
         subject=source.subject,
         text=source.body.replace("\v", "\n").replace("\t", "  "),
         documents=list(_iterate_documents(message)),
@@ -89,13 +91,19 @@ def _extract_bookings(message: MailMessage, received_at: datetime) -> list[Extra
     ]
     if bookings := [extraction for extraction in attached if extraction.is_booking]:
         return bookings
-    failures = []
-    for source in iterate_sources(message, received_at):
-        extraction = extract_booking(source)
-        if extraction.is_booking:
-            return [extraction]
-        failures.append(extraction)
-    return [*attached, *failures][:1]
+    extraction = _extract_best_source(message, received_at)
+    return attached[:1] if attached and not extraction.is_booking else [extraction]
+
+
+def _extract_best_source(message: MailMessage, received_at: datetime) -> Extraction:
+    """Read the sources in order, until one gives a booking whose schedule is certain."""
+    extractions = map(extract_booking, iterate_sources(message, received_at))
+    best = next(extractions)
+    while not best.is_certain and (extraction := next(extractions, None)):
+        is_better = extraction.is_certain and len(extraction.plans) >= len(best.plans)
+        if is_better or (extraction.is_booking and not best.is_booking):
+            best = extraction
+    return best
 
 
 def _drop_repeated_plans(plans: list[ParsedPlan]) -> list[ParsedPlan]:

@@ -38,6 +38,7 @@ DEFAULT_TITLES: dict[PlanTypeName, str] = {
 # Within this time of landing, the next flight leaves from the same city.
 MAX_CONNECTION_TIME = timedelta(hours=8)
 MAX_CONNECTION_DISTANCE_KM = 120
+MAX_RAIL_LONGITUDE_DELTA = 55
 MAX_BOOKING_HORIZON = timedelta(days=3 * 365)
 
 
@@ -53,7 +54,7 @@ def locate_plan(plan: ParsedPlan) -> Location | None:
     if plan.type == "flight":
         start, end = _locate_airport(plan.dep_airport), _locate_airport(plan.arr_airport)
     elif plan.type == "train":
-        start, end = _locate_station(plan.dep_station), _locate_station(plan.arr_station)
+        start, end = _locate_stations(plan.dep_station, plan.arr_station)
     else:
         names = filter(None, (plan.address, plan.pickup_location, plan.property_name))
         start = end = next(filter(None, map(locate_place, names)), None)
@@ -99,9 +100,13 @@ def _locate_airport(code: str | None) -> Location | None:
     return Location(airport.city, airport.country, airport.timezone) if airport else None
 
 
-def _locate_station(name: str | None) -> Location | None:
-    city = find_station_city(name) if name else None
-    return create_location(city) if city else None
+def _locate_stations(*names: str | None) -> tuple[Location | None, Location | None]:
+    start, end = (find_station_city(name) if name else None for name in names)
+    if start and end and abs(start.longitude - end.longitude) > MAX_RAIL_LONGITUDE_DELTA:
+        # One of the names matched a namesake on another continent.
+        start = find_station_city(names[0] or "", end.country)
+        end = end if start else None
+    return (create_location(start) if start else None, create_location(end) if end else None)
 
 
 def _get_start(plan: ParsedPlan) -> datetime | None:

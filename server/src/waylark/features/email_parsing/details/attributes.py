@@ -17,6 +17,7 @@ COUNT_PATTERN = re.compile(r"\d\d?\b(?![.,:/]\d)")
 PERSON_PATTERN = re.compile(
     r"^(?:\d\. )?(?:Mr|Mrs|Ms|Miss|Mstr|Herr|Frau|Mme|Sra?)\.? (\w[\w' -]{3,50})$", re.IGNORECASE
 )
+LABELLED_NAME_PATTERN = re.compile(r"(?: \d| name)?:\s?([A-Z][^\W\d]{1,30}[ /][A-Z][^\W\d]{1,30})")
 MAX_VALUE_LENGTH = 90
 MAX_BREAKDOWN_GAP = 14
 
@@ -93,7 +94,11 @@ def count_travelers(document: Document) -> int | None:
     names = {
         match[1].lower() for line in grid.segments if (match := PERSON_PATTERN.match(line.text))
     }
-    return len(names) or None
+    labelled_names = set()
+    for label in grid.list_terms(Concept.TRAVELERS):
+        if match := LABELLED_NAME_PATTERN.match(grid.text, label.end):
+            labelled_names.add(match[1].lower())
+    return max(len(names), len(labelled_names)) or None
 
 
 def find_booking_time(document: Document) -> datetime | None:

@@ -16,11 +16,12 @@ from waylark.features.email_parsing.details.attributes import (
     find_labelled_value,
     find_rate_name,
 )
-from waylark.features.email_parsing.details.codes import assign_codes, find_codes
+from waylark.features.email_parsing.details.codes import assign_codes
 from waylark.features.email_parsing.details.names import find_brand, find_provider, find_venue_name
 from waylark.features.email_parsing.details.payment import add_section_totals
 from waylark.features.email_parsing.details.policies import add_cancellation_policy
 from waylark.features.email_parsing.document import Document
+from waylark.features.email_parsing.entities.codes import find_codes
 from waylark.features.email_parsing.layouts.drafts import Draft
 from waylark.features.email_parsing.result import ParsedPlan
 from waylark.features.email_parsing.text.spans import Span

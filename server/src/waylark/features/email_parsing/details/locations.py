@@ -1,6 +1,7 @@
 """Resolves an address or a place name to a city and a time zone."""
 
 import re
+from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cache
 
@@ -9,6 +10,7 @@ from babel.core import get_global
 
 from waylark.core.airports import find_airport
 from waylark.core.cities import City, list_cities, normalize_place_name
+from waylark.features.email_parsing.entities.cities import find_likely_city, has_major_airport
 from waylark.features.email_parsing.vocabulary.tables import LANGUAGES
 
 PART_SEPARATOR_PATTERN = re.compile(r"[,|·•()]| [-–] |/")
@@ -41,8 +43,11 @@ US_TIMEZONES = {
 }
 # The other zones of these countries have the same clock time, or almost no inhabitants.
 MAIN_TIMEZONES = {"DE": "Europe/Berlin", "NZ": "Pacific/Auckland", "MY": "Asia/Kuala_Lumpur"}
-# Each of these is also the name of some city.
-GENERIC_PLACE_NAMES = frozenset({"airport", "central", "centro", "downtown", "university", "union"})
+COMMON_CITY_NAMES = {
+    "New York City": "New York",
+    "Frankfurt am Main": "Frankfurt",
+    "Köln": "Cologne",
+}
 MAX_CITY_WORDS = 3
 MAX_TEXT_LENGTH = 300
 # Inside a longer name, only a city this large is more likely than a coincidence.
@@ -85,11 +90,7 @@ def locate_place(text: str) -> Location | None:
 
 
 def create_location(city: City) -> Location:
-    return Location(
-        city.name.removesuffix(" City") if city.name == "New York City" else city.name,
-        city.country,
-        city.timezone,
-    )
+    return Location(COMMON_CITY_NAMES.get(city.name, city.name), city.country, city.timezone)
 
 
 def ends_with_locality(line: str) -> bool:
@@ -108,37 +109,30 @@ def _split_parts(text: str) -> list[str]:
 
 
 def _find_city(parts: list[str], country: str | None, region: str | None) -> City | None:
-    def list_matches(name: str) -> list[City]:
-        cities = [] if name.lower() in GENERIC_PLACE_NAMES else list_cities(name, country)
-        return [city for city in cities if region in (None, city.region)]
-
     # The first part of an address is the street, which is often named after another city.
     localities = parts[1:] or parts
-    names = (
-        REGION_CODE_PATTERN.sub("", part)
-        for part in localities
-        if not _find_country(part) or len(parts) == 1
-    )
-    cities = [matches[0] for matches in map(list_matches, names) if matches]
+    names = (REGION_CODE_PATTERN.sub("", part) for part in localities if len(part) > 2)
+    cities = [city for name in names if (city := find_likely_city(name, country, region))]
     if cities:
-        # A district or a region is listed beside its city, and has the smaller population.
+        # A district is listed beside its city, and has the smaller population.
         return max(cities, key=lambda city: city.population)
-    for part in reversed(localities):
-        words = part.replace("-", " ").split()
-        for count in range(MAX_CITY_WORDS, 0, -1):
-            for start in range(len(words) - count, -1, -1):
-                cities = (
-                    list_matches(" ".join(words[start : start + count]))
-                    if words[start][0].isupper()
-                    else []
-                )
-                if (
-                    cities
-                    and cities[0].population >= MIN_EMBEDDED_CITY_POPULATION
-                    and not _find_country(words[start])
-                ):
-                    return cities[0]
+    for phrase in (phrase for part in reversed(localities) for phrase in _iterate_phrases(part)):
+        city = find_likely_city(phrase, country, region)
+        is_well_known = city and (
+            city.population >= MIN_EMBEDDED_CITY_POPULATION or has_major_airport(city)
+        )
+        if is_well_known and not _find_country(phrase):
+            return city
     return None
+
+
+def _iterate_phrases(text: str) -> Iterator[str]:
+    """Yield the capitalized runs of words in `text`, the longest and then the last first."""
+    words = text.replace("-", " ").split()
+    for count in range(MAX_CITY_WORDS, 0, -1):
+        for start in range(len(words) - count, -1, -1):
+            if words[start][0].isupper():
+                yield " ".join(words[start : start + count])
 
 
 def _find_country(name: str) -> str | None:

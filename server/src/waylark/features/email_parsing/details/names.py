@@ -1,12 +1,11 @@
 """Finds the name of a hotel, restaurant or event, and of the company that sold the booking."""
 
 import re
-from collections import Counter
+from collections import Counter, defaultdict
 from collections.abc import Iterator
 from email.utils import parseaddr
 
 from waylark.features.email_parsing.document import Document
-from waylark.features.email_parsing.entities.flight_numbers import find_airline_mentions
 from waylark.features.email_parsing.text.labels import read_text_value
 from waylark.features.email_parsing.text.spans import Span, find_next, list_between
 from waylark.features.email_parsing.vocabulary.concepts import BRAND_CONCEPTS, Concept
@@ -24,28 +23,40 @@ SENTENCE_CONCEPTS = frozenset(
     }
 )
 NAME_END_PATTERN = re.compile(r" [|(#–-]|[!,]| on \w{3}|(?<=\w{3})\.(?: |$)| No\.| for \d")
-GREETING_PATTERN = re.compile(
-    r"^(?:dear|hi|hello|hey|hallo|bonjour|hola|ola|ciao|hej|thanks?|mr|mrs|ms|your|you|we)\b| team$"
+NOT_A_NAME_PATTERN = re.compile(
+    r"@|[.:,?]$|^#?[A-Z0-9_-]{6,30}$"
+    r"|(?i:^(?:dear|hi|hello|hey|hallo|bonjour|hola|olá|ciao|hej|thanks?|mrs?|ms|your?|we)\b)"
+    r"|(?i: team$)"
 )
-CODE_PATTERN = re.compile(r"#?[A-Z0-9_-]{6,30}")
 SENDER_NOISE_PATTERN = re.compile(
-    r"\b(?:no-?reply|reservations?|bookings?|confirmations?|customer (?:services?|care)|team|via .*)\b",
+    r"\b(?:no-?reply|reservations?|bookings?|confirmations?|customer (?:services?|care)|team"
+    r"|via .*)\b",
     re.IGNORECASE,
 )
 MAX_NAME_LENGTH = 90
+MIN_REPEATED_LENGTH = 6
 MAX_SEARCHED_LINES = 120
-MAX_SUBJECT_LENGTH = 200
+MAX_PROVIDER_OFFSET = 400
+
+LABEL_WEIGHT = 3.5
+SUBJECT_SENTENCE_WEIGHT = 3
+ABOVE_LODGING_ADDRESS_WEIGHT = 2.1
+SENTENCE_WEIGHT = 2
+REPEATED_LINE_WEIGHT = 2
+LODGING_WORD_WEIGHT = 1.4
+ABOVE_ADDRESS_WEIGHT = 1.2
+SENDER_WEIGHT = 1
+FIRST_LINE_WEIGHT = 0.5
 
 
 def find_venue_name(
     document: Document, address: Span | None, is_lodging: bool, start: int
 ) -> str | None:
     """Return the name that the most independent clues agree on."""
-    scores: Counter[str] = Counter()
-    for clue in dict.fromkeys(_iterate_clues(document, address, is_lodging, start)):
-        name, weight = clue
+    scores: defaultdict[str, float] = defaultdict(float)
+    for name, weight in dict.fromkeys(_iterate_clues(document, address, is_lodging, start)):
         scores[name] += weight
-    return scores.most_common(1)[0][0] if scores else None
+    return max(scores, key=lambda name: scores[name], default=None)
 
 
 def find_provider(document: Document) -> str | None:
@@ -57,7 +68,7 @@ def find_provider(document: Document) -> str | None:
             (term.start, get_brand_name(grid.get_text(term)))
             for term in grid.list_terms(*BRAND_CONCEPTS)
         ),
-        *((mention.start, mention.airline.name) for mention in find_airline_mentions(grid)),
+        *((mention.start, mention.airline.name) for mention in document.airlines),
     ]
     domain = re.sub(r"[^a-z0-9]", "", address.partition("@")[2].lower())
     for start, name in sorted(brands):
@@ -65,7 +76,14 @@ def find_provider(document: Document) -> str | None:
             return name
     if name := " ".join(SENDER_NOISE_PATTERN.sub("", display_name).split()).strip(" -|,"):
         return name[:MAX_NAME_LENGTH]
-    return next((name for start, name in sorted(brands) if start < document.body.start + 400), None)
+    return next(
+        (
+            name
+            for start, name in sorted(brands)
+            if start < document.body.start + MAX_PROVIDER_OFFSET
+        ),
+        None,
+    )
 
 
 def find_brand(document: Document, concept: Concept) -> str | None:
@@ -79,34 +97,46 @@ def find_brand(document: Document, concept: Concept) -> str | None:
 def _iterate_clues(
     document: Document, address: Span | None, is_lodging: bool, start: int
 ) -> Iterator[tuple[str, float]]:
+    """Yield each candidate name with the weight of one clue for it."""
     grid = document.grid
     labelled = read_text_value(grid, Concept.NAME_LABEL, start=start)
     if labelled and _is_name(document, labelled):
-        yield grid.get_text(labelled), 3.5
-    for prefix in grid.list_terms(Concept.NAME_PREFIX):
+        yield grid.get_text(labelled), LABEL_WEIGHT
+    for prefix in grid.list_terms(Concept.NAME_PREFIX)[:MAX_SEARCHED_LINES]:
         name = _read_introduced_name(document, prefix)
         if name and _is_name(document, name):
-            yield grid.get_text(name), 3 if prefix.start < document.body.start else 2
+            is_subject = prefix.start < document.body.start
+            yield grid.get_text(name), SUBJECT_SENTENCE_WEIGHT if is_subject else SENTENCE_WEIGHT
+    yield from _iterate_line_clues(document, address, is_lodging, start)
+    sender_name = parseaddr(document.sender.text)[0]
+    if sender_name and not list_between(grid.list_terms(*BRAND_CONCEPTS), 0, document.sender.end):
+        yield sender_name[:MAX_NAME_LENGTH], SENDER_WEIGHT
+
+
+def _iterate_line_clues(
+    document: Document, address: Span | None, is_lodging: bool, start: int
+) -> Iterator[tuple[str, float]]:
+    grid = document.grid
     lines = [
         line
         for line in list_between(grid.segments, start, len(grid.text))[:MAX_SEARCHED_LINES]
-        if _is_name(document, line) and not (address and address.start <= line.start < address.end)
+        if _is_name(document, line) and not (address and address.start < line.end <= address.end)
     ]
-    lodging_terms = grid.list_terms(Concept.PROPERTY_KIND, Concept.HOTEL_BRAND)
-    subject = grid.folded[document.subject.start : document.subject.end][:MAX_SUBJECT_LENGTH]
+    lodging_terms = (
+        grid.list_terms(Concept.PROPERTY_KIND, Concept.HOTEL_BRAND) if is_lodging else []
+    )
+    subject = grid.folded[document.subject.start : document.subject.end]
     for line in lines:
-        if len(line.text) > 5 and grid.folded[line.start : line.end] in subject:
-            yield line.text, 2 + len(line.text) / 100
-        if is_lodging and " " in line.text and list_between(lodging_terms, line.start, line.end):
-            yield line.text, 1.4
+        if len(line.text) >= MIN_REPEATED_LENGTH and grid.folded[line.start : line.end] in subject:
+            # Of two lines that the subject repeats, the longer is the whole name.
+            yield line.text, REPEATED_LINE_WEIGHT + len(line.text) / 100
+        if " " in line.text and list_between(lodging_terms, line.start, line.end):
+            yield line.text, LODGING_WORD_WEIGHT
         if address and line.end + 1 == grid.get_segment(address.start).start:
-            yield line.text, 2.1 if is_lodging else 1.2
+            # Above an event's address is its venue, which is not the name of the event.
+            yield line.text, ABOVE_LODGING_ADDRESS_WEIGHT if is_lodging else ABOVE_ADDRESS_WEIGHT
     if lines:
-        yield lines[0].text, 0.5
-    sender_name = parseaddr(document.sender.text)[0]
-    has_brand = list_between(grid.list_terms(*BRAND_CONCEPTS), 0, document.sender.end)
-    if sender_name and not has_brand:
-        yield sender_name[:MAX_NAME_LENGTH], 1
+        yield lines[0].text, FIRST_LINE_WEIGHT
 
 
 def _read_introduced_name(document: Document, prefix: Span) -> Span | None:
@@ -125,27 +155,22 @@ def _read_introduced_name(document: Document, prefix: Span) -> Span | None:
 def _is_name(document: Document, span: Span) -> bool:
     grid = document.grid
     text = grid.get_text(span)
-    if not 2 < len(text) <= MAX_NAME_LENGTH or "@" in text or text.endswith((".", ":", ",", "?")):
+    if not 2 < len(text) <= MAX_NAME_LENGTH or text.islower() or NOT_A_NAME_PATTERN.search(text):
         return False
     terms = list_between(grid.terms, span.start, span.end)
+    if any(
+        term.concepts & SENTENCE_CONCEPTS or grid.text.startswith(":", term.end) for term in terms
+    ):
+        return False
     words = text.split()
     is_sentence = sum(word.islower() and len(word) > 3 for word in words) > max(len(words) * 0.7, 2)
-    is_seller = any(
-        term.concepts & BRAND_CONCEPTS and term.end - term.start == len(text) for term in terms
-    )
-    is_generic = sum(term.end - term.start + 1 for term in terms) >= len(text) and not any(
-        Concept.HOTEL_BRAND in term.concepts for term in terms
-    )
-    return not (
-        is_sentence
-        or is_seller
-        or is_generic
-        or (text.islower() or sum(map(str.isalpha, text)) < len(text) / 2)
-        or GREETING_PATTERN.search(grid.folded[span.start : span.end])
-        or CODE_PATTERN.fullmatch(text)
-        or any(term.concepts & SENTENCE_CONCEPTS for term in terms)
-        or any(
-            list_between(spans, span.start, span.end)
-            for spans in (document.dates, document.times, document.prices)
-        )
+    is_mostly_letters = sum(map(str.isalpha, text)) >= len(text) / 2
+    # "Holiday Inn Airport" is a name made of vocabulary; "Airbnb" and "Room details" are not.
+    is_vocabulary = sum(term.end - term.start + 1 for term in terms) >= len(text)
+    is_branded = len(terms) > 1 and any(Concept.HOTEL_BRAND in term.concepts for term in terms)
+    return (
+        is_mostly_letters
+        and not is_sentence
+        and not document.has_entity(span)
+        and (is_branded or not is_vocabulary)
     )

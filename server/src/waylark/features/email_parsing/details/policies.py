@@ -1,9 +1,10 @@
 """Reads the cancellation policy: whether a booking is refundable, and until when."""
 
 import re
-from datetime import datetime, time, timedelta, timezone
+from datetime import date, datetime, time, timedelta, timezone
 
 from waylark.features.email_parsing.document import Document
+from waylark.features.email_parsing.entities.dates import DateToken
 from waylark.features.email_parsing.entities.times import parse_utc_offset
 from waylark.features.email_parsing.result import ParsedPlan
 from waylark.features.email_parsing.text.grid import Term
@@ -11,7 +12,9 @@ from waylark.features.email_parsing.text.spans import Span, find_next, list_betw
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
 MAX_DEADLINE_OFFSET = 130
+MAX_POLICY_COUNT = 20
 MAX_TIME_OFFSET = 45
+MAX_SUFFIX_LENGTH = 14
 MAX_RATE_LINE_LENGTH = 90
 COUNT_PATTERN = re.compile(r"(?<![\d:.])(\d\d?)\)? ?\Z")
 DAY_OF_ARRIVAL_PATTERN = re.compile(r"day of (?:your )?(?:arrival|check)|anreisetag|jour d.arrivee")
@@ -19,10 +22,11 @@ DAY_OF_ARRIVAL_PATTERN = re.compile(r"day of (?:your )?(?:arrival|check)|anreise
 
 def add_cancellation_policy(document: Document, plan: ParsedPlan) -> None:
     grid = document.grid
-    if plan.type not in ("flight", "train"):
+    if plan.date and plan.type not in ("flight", "train"):
+        start = datetime.combine(plan.date, plan.start_time or time())
         deadlines = (
-            _read_deadline(document, term, plan)
-            for term in grid.list_terms(Concept.FREE_CANCELLATION)
+            _read_deadline(document, term, start)
+            for term in grid.list_terms(Concept.FREE_CANCELLATION)[:MAX_POLICY_COUNT]
         )
         # The earliest reading is the safe one: cancelling too early costs nothing.
         plan.free_cancel_until = min(
@@ -48,48 +52,47 @@ def _is_statement(document: Document, term: Term) -> bool:
     return not conditions and (len(segment.text) <= MAX_RATE_LINE_LENGTH or is_near_start)
 
 
-def _read_deadline(document: Document, term: Term, plan: ParsedPlan) -> datetime | None:
+def _read_deadline(document: Document, term: Term, start: datetime) -> datetime | None:
+    """Read the deadline that `term` introduces, for a plan that starts at `start`."""
     grid = document.grid
-    if plan.date is None:
-        return None
-    region = Span(term.start, term.end + MAX_DEADLINE_OFFSET)
+    # A heading's policy is on the line below it.
     line_end = grid.get_segment(term.end + 2).end
-    if denial := find_next(grid.list_terms(Concept.NON_REFUNDABLE), term.start):
-        region = Span(region.start, min(region.end, denial.start))
-    dates = [
-        date
-        for date in list_between(document.dates, region.start, region.end)
-        if date.value <= plan.date
-        and (
-            date.value > document.reference.day
-            or date.value == plan.date
-            or not document.reference.is_sent_date
-        )
-        and (date.start < line_end or not date.labels or date.is_unrelated)
-    ]
-    if dates:
-        times = list_between(
-            document.times, max(term.start, dates[0].start - MAX_TIME_OFFSET), dates[0].end + 14
-        )
-        deadline = datetime.combine(dates[0].value, times[0].value if times else time())
-        offset = parse_utc_offset(grid.text[times[0].end : times[0].end + 12]) if times else None
-        return deadline if offset is None else deadline.replace(tzinfo=timezone(offset))
-    return _read_relative_deadline(document, Span(term.start, min(region.end, line_end)), plan)
+    denial = find_next(grid.list_terms(Concept.NON_REFUNDABLE), term.start)
+    end = min(term.end + MAX_DEADLINE_OFFSET, denial.start if denial else len(grid.text))
+    reference = document.reference
+    # A fee that applies from the day of booking leaves no time to cancel.
+    earliest = (
+        min(reference.day + timedelta(days=1), start.date()) if reference.is_sent_date else date.min
+    )
+    for token in list_between(document.dates, term.start, end):
+        is_schedule_date = token.start >= line_end and token.labels and not token.is_unrelated
+        if earliest <= token.value <= start.date() and not is_schedule_date:
+            return _add_printed_time(document, term, token)
+    return _read_relative_deadline(document, Span(term.start, min(end, line_end)), start)
 
 
-def _read_relative_deadline(document: Document, region: Span, plan: ParsedPlan) -> datetime | None:
+def _add_printed_time(document: Document, term: Term, token: DateToken) -> datetime:
+    search_start = max(term.start, token.start - MAX_TIME_OFFSET)
+    times = list_between(document.times, search_start, token.end + MAX_SUFFIX_LENGTH)
+    if not times:
+        return datetime.combine(token.value, time())
+    offset = parse_utc_offset(document.grid.text[times[0].end : times[0].end + MAX_SUFFIX_LENGTH])
+    return datetime.combine(
+        token.value, times[0].value, None if offset is None else timezone(offset)
+    )
+
+
+def _read_relative_deadline(document: Document, region: Span, start: datetime) -> datetime | None:
     """Read "48 hours before arrival" and "by 6 PM on the day of arrival"."""
     grid = document.grid
-    assert plan.date is not None
     times = list_between(document.times, region.start, region.end)
     term = find_next(grid.list_terms(Concept.DAYS_BEFORE, Concept.HOURS_BEFORE), region.start)
     count = COUNT_PATTERN.search(grid.text, term.start - 5, term.start) if term else None
     if term and count and term.start < region.end:
         if Concept.HOURS_BEFORE in term.concepts:
-            start = datetime.combine(plan.date, plan.start_time or time())
             return start - timedelta(hours=int(count[1]))
-        day = plan.date - timedelta(days=int(count[1]))
+        day = start.date() - timedelta(days=int(count[1]))
         return datetime.combine(day, times[0].value if times else time())
     if times and DAY_OF_ARRIVAL_PATTERN.search(grid.folded, region.start, region.end):
-        return datetime.combine(plan.date, times[0].value)
+        return datetime.combine(start.date(), times[0].value)
     return None

@@ -1,24 +1,27 @@
 """Finds what a booking cost."""
 
 import re
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.entities.prices import (
     AMOUNT,
-    CURRENCIES_BY_SYMBOL,
     CURRENCY_PATTERN,
     SHARED_SYMBOLS,
     PriceToken,
     parse_amount,
+    parse_currency,
 )
 from waylark.features.email_parsing.text.grid import Term
 from waylark.features.email_parsing.text.labels import iterate_values
-from waylark.features.email_parsing.text.spans import Span, list_between
+from waylark.features.email_parsing.text.spans import Span, find_next, list_between
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
 LABEL_RANKS = {Concept.GRAND_TOTAL: 0, Concept.TOTAL: 0, Concept.PRICE: 1}
 MAX_LINES_TO_AMOUNT = 3
+MAX_ADJACENT_GAP = 12
+MAX_ROW_AMOUNTS = 12
 MAX_LABEL_LINE_LENGTH = 130
 BARE_AMOUNT_PATTERN = re.compile(rf"{AMOUNT}(?<=[.,]\d\d)")
 CURRENCIES_BY_COUNTRY = {
@@ -46,16 +49,14 @@ def find_totals(document: Document) -> list[TotalMention]:
 
 def choose_total(document: Document, mentions: list[TotalMention]) -> PriceToken | None:
     """Return the largest of the best-labelled amounts, since the others are parts of it."""
-    if not mentions:
-        amounts = {price.amount for price in document.prices}
-        line = document.grid.get_segment(document.prices[0].start) if len(amounts) == 1 else None
-        is_alone = line is not None and line.text == document.grid.get_text(document.prices[0])
-        return document.prices[0] if is_alone else None
-    best_rank = min(mention.rank for mention in mentions)
-    prices = [mention.price for mention in mentions if mention.rank == best_rank]
-    # A later amount in another currency is a conversion of the first.
-    same_currency = [price for price in prices if price.currency == prices[0].currency]
-    return max(same_currency, key=lambda price: price.amount)
+    if mentions:
+        best_rank = min(mention.rank for mention in mentions)
+        return _find_largest([mention.price for mention in mentions if mention.rank == best_rank])
+    # A ticket with one amount, on a line of its own, needs no label.
+    if len({price.amount for price in document.prices}) != 1:
+        return None
+    grid, price = document.grid, document.prices[0]
+    return price if grid.get_segment(price.start).text == grid.get_text(price) else None
 
 
 def resolve_currency(
@@ -77,46 +78,54 @@ def resolve_currency(
 
 
 def _find_label_price(document: Document, label: Term) -> PriceToken | None:
-    grid = document.grid
-    segment = grid.get_segment(label.start)
-    if len(segment.text) > MAX_LABEL_LINE_LENGTH:
-        adjacent = list_between(document.prices, label.end, label.end + 12)
-        return adjacent[0] if adjacent and Concept.PRICE not in label.concepts else None
-    row = grid.rows[segment.row]
-    if own_line := list_between(document.prices, label.end, segment.end):
-        if Concept.PRICE not in label.concepts or own_line[0].start - label.end <= 12:
-            return own_line[0]
+    grid, prices = document.grid, document.prices
+    line = grid.get_segment(label.start)
+    is_vague = Concept.PRICE in label.concepts
+    is_prose = len(line.text) > MAX_LABEL_LINE_LENGTH
+    following = find_next(prices, label.end)
+    if is_prose and is_vague:
         return None
-    # A row may have an amount for each passenger, and then their sum.
-    if own_row := list_between(document.prices, label.end, row[-1][-1].end):
-        same_cell = list_between(own_row, label.end, grid.get_cell(segment)[-1].end)
-        return (
-            same_cell[0]
-            if same_cell
-            else max(
-                own_row, key=lambda price: price.amount * (price.currency == own_row[0].currency)
-            )
-        )
-    if list_between(document.prices, segment.start, label.start):
-        return list_between(document.prices, segment.start, label.start)[-1]
+    if is_prose or (following and following.start < line.end):
+        max_gap = MAX_ADJACENT_GAP if is_prose or is_vague else MAX_LABEL_LINE_LENGTH
+        return following if following and following.start - label.end <= max_gap else None
+    if following and following.start < grid.get_cell(line)[-1].end:
+        return following
+    if in_row := list_between(prices, label.end, grid.rows[line.row][-1][-1].end)[:MAX_ROW_AMOUNTS]:
+        # A row may have an amount for each passenger, and then their sum.
+        return _find_largest(in_row)
+    if preceding := list_between(prices, line.start, label.start):
+        return preceding[-1]
+    return _find_price_below(document, label)
+
+
+def _find_price_below(document: Document, label: Term) -> PriceToken | None:
+    grid = document.grid
+    line = grid.get_segment(label.start)
     values = list(iterate_values(grid, label))
-    if Concept.PRICE not in label.concepts and len(row) == 1:
-        values += grid.segments[segment.index + 1 : segment.index + 1 + MAX_LINES_TO_AMOUNT]
+    if Concept.PRICE not in label.concepts and len(grid.rows[line.row]) == 1:
+        values += grid.segments[line.index + 1 : line.index + 1 + MAX_LINES_TO_AMOUNT]
     for value in values:
-        prices = list_between(document.prices, value.start, value.end)
-        if prices and prices[0].start - value.start <= 12:
-            return prices[0]
-        if (match := BARE_AMOUNT_PATTERN.fullmatch(grid.text, value.start, value.end)) and (
-            currency := _find_only_currency(document, segment)
+        if prices := list_between(
+            document.prices, value.start, min(value.end, value.start + MAX_ADJACENT_GAP)
         ):
-            return PriceToken(value.start, value.end, parse_amount(match[0], currency), currency)
-        if value.start >= segment.end and grid.get_text(value)[:1].isdigit():
-            break
+            return prices[0]
+        text = grid.get_text(value)
+        if BARE_AMOUNT_PATTERN.fullmatch(text) and (currency := _find_currency(document, line)):
+            return PriceToken(value.start, value.end, parse_amount(text, currency), currency)
+        if value.start >= line.end and text[0].isdigit():
+            # The label has a value, in points or as a duration.
+            return None
     return None
 
 
-def _find_only_currency(document: Document, label_line: Span) -> str | None:
-    stated = CURRENCY_PATTERN.search(document.grid.text, label_line.start, label_line.end)
-    if stated:
-        return CURRENCIES_BY_SYMBOL.get(stated[0], stated[0].replace("Kr", "kr"))
+def _find_largest(prices: Sequence[PriceToken]) -> PriceToken:
+    # A later amount in another currency is a conversion of the first.
+    same_currency = (price for price in prices if price.currency == prices[0].currency)
+    return max(same_currency, key=lambda price: price.amount)
+
+
+def _find_currency(document: Document, label_line: Span) -> str | None:
+    """Return the currency in a label such as "Total (EUR)", else that of the first price."""
+    if stated := CURRENCY_PATTERN.search(document.grid.text, label_line.start, label_line.end):
+        return parse_currency(stated[0])
     return document.prices[0].currency if document.prices else None

@@ -6,29 +6,29 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 from functools import cache
 
-from waylark.core.airports import Airport, find_airport
+from waylark.core.airports import Airport, calculate_distance_km, find_airport
 from waylark.features.email_parsing.text.folding import fold_text
 from waylark.features.email_parsing.text.grid import TextGrid
 from waylark.features.email_parsing.text.phrases import PhraseIndex
 from waylark.features.email_parsing.text.spans import Span, get_start, list_between, overlaps_any
 from waylark.features.email_parsing.vocabulary.tables import VOCABULARY_DIRECTORY
 
-CODE_PATTERN = re.compile(r"(?<![\w/])[A-Z]{3}(?!\w)|(?<=[A-Z]{3}/)[A-Z]{3}(?!\w)")
+# The last two alternatives are the halves of an agency's route, as in `FRAJFK HK1`.
+CODE_PATTERN = re.compile(
+    r"\b[A-Z]{3}\b|\b[A-Z]{3}(?=[A-Z]{3} HK\d)|(?<=\b[A-Z]{3})[A-Z]{3}(?= HK\d)"
+)
 ROUTE_SEPARATOR = r" ?(?:[-–—>→➔➝✈/]{1,2}|to) ?"
 ROUTE_BEFORE_PATTERN = re.compile(rf"\b[A-Z]{{3}}{ROUTE_SEPARATOR}\Z")
 ROUTE_AFTER_PATTERN = re.compile(rf"{ROUTE_SEPARATOR}[A-Z]{{3}}\b")
-TIME_BEFORE_PATTERN = re.compile(r"\d:\d\d(?: ?[AP]M)? \Z")
-TIME_AFTER_PATTERN = re.compile(r" \d\d?:\d\d")
+CAPITALS_BEFORE_PATTERN = re.compile(r"\b([A-Z]{3,19}|TO|IN|OF|EL|WE) \Z")
+CAPITALS_AFTER_PATTERN = re.compile(r" ([A-Z]{3,19}|TO|BE|A)\b")
+CLOCK_TIME_PATTERN = re.compile(r"\d:\d")
+CODE_OPENING_PATTERN = re.compile(r"(?:(?! to )[^\n\t\v→>-]){0,25}\(")
 GENERIC_NAME_PATTERN = re.compile(r"\b(?:airport|international|intl|regional|municipal|field)\b")
-# These are the codes of small airfields, and far more often something else in a booking.
-ABBREVIATIONS = frozenset(
-    "ADT CHD INF CET GMT UTC BST EST EDT CST CDT MST MDT PST PDT SAS TAP KLM LOT ANA GOL ITA JAL"
-    " VAT TAX USA PDF FAQ APP NEW OLD YES ECO BAG DEP ARR MRS EUR USD GBP CHF SEK NOK DKK CAD AUD"
-    " API PIN ETA SMS MON TUE WED THU FRI SUN JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC".split()
-)
 GENERIC_SHORT_NAMES = {"capital", "county", "island", "metropolitan", "national", "north", "south"}
 MIN_NAME_LENGTH = 5
 MAX_MERGE_DISTANCE = 45
+MAX_SERVED_DISTANCE_KM = 130
 
 
 @dataclass(frozen=True, slots=True)
@@ -41,7 +41,9 @@ class AirportMention(Span):
 @dataclass(frozen=True)
 class _AirportTable:
     names: PhraseIndex[Airport]
-    bare_codes: frozenset[str]
+    major_codes: frozenset[str]
+    word_codes: frozenset[str]
+    abbreviations: frozenset[str]
 
 
 def find_airport_mentions(grid: TextGrid, excluded: Sequence[Span]) -> list[AirportMention]:
@@ -65,50 +67,76 @@ def find_airport_mentions(grid: TextGrid, excluded: Sequence[Span]) -> list[Airp
     return _resolve_cities(mentions)
 
 
+@cache
+def load_airport_cities() -> frozenset[tuple[str, str]]:
+    """Return the folded name and the country of each city that has a major airport."""
+    airports = filter(None, map(find_airport, _load_table().major_codes))
+    return frozenset((fold_text(airport.city), airport.country) for airport in airports)
+
+
 def _find_codes(grid: TextGrid, names: list[AirportMention]) -> Iterator[AirportMention]:
-    text = grid.text
-    for match in CODE_PATTERN.finditer(text):
-        start, end = match.span()
+    for match in CODE_PATTERN.finditer(grid.text):
         airport = find_airport(match[0])
-        if airport is None or match[0] in ABBREVIATIONS:
+        if airport is None or match[0] in _load_table().abbreviations:
             continue
-        is_code = (
-            match[0] in _load_table().bare_codes
-            or (text[start - 1] in "([" and text[end : end + 1] in (")", "]"))
-            or (text[start - 1] == "(" and text[end : end + 2] in (" -", "-"))
-            or grid.get_segment(start).text == match[0]
-            or ROUTE_BEFORE_PATTERN.search(text, max(start - 8, 0), start)
-            or ROUTE_AFTER_PATTERN.match(text, end)
-            or _is_beside_time(text, start, end)
-            or any(airport in name.airports for name in list_between(names, start - 25, end + 3))
+        start, end = match.span()
+        is_beside_name = any(
+            airport in name.airports for name in list_between(names, start - 25, end + 3)
         )
-        if is_code:
+        if (
+            is_beside_name
+            or _is_major_code(grid.text, start, end)
+            or _is_marked_as_code(grid, start, end)
+        ):
             yield AirportMention(start, end, (airport,), has_code=True)
 
 
-def _is_beside_time(text: str, start: int, end: int) -> bool:
-    """Return True for `DEN 09:35` and `09:35 DEN`, but not for `09:35 DEN HAAG`."""
-    before, after = text[max(start - 10, 0) : start], text[end : end + 6]
-    if TIME_AFTER_PATTERN.match(after):
-        return not before[-2:].isupper()
-    return TIME_BEFORE_PATTERN.search(before) is not None and not after[:3].isupper()
+def _is_major_code(text: str, start: int, end: int) -> bool:
+    table, code = _load_table(), text[start:end]
+    return code in table.major_codes and not (
+        code in table.word_codes and _is_among_capitals(text, start, end)
+    )
+
+
+def _is_marked_as_code(grid: TextGrid, start: int, end: int) -> bool:
+    """Return True for three letters in parentheses, in a route, or alone on a line."""
+    text = grid.text
+    return bool(
+        (text[start - 1] in "([" and text.startswith((")", "]", " -"), end))
+        or grid.get_segment(start).text == text[start:end]
+        or ROUTE_BEFORE_PATTERN.search(text, max(start - 8, 0), start)
+        or ROUTE_AFTER_PATTERN.match(text, end)
+    )
+
+
+def _is_among_capitals(text: str, start: int, end: int) -> bool:
+    """Return True for the DEN of `DEN HAAG`, but not for that of `DEN LAX` or `9:35 AM DEN`."""
+    neighbors = [
+        CAPITALS_BEFORE_PATTERN.search(text, max(start - 20, 0), start),
+        CAPITALS_AFTER_PATTERN.match(text, end),
+    ]
+    return any(word and word[1] not in _load_table().major_codes for word in neighbors)
 
 
 def _merge_mentions(
     grid: TextGrid, first: AirportMention, second: AirportMention
 ) -> AirportMention | None:
+    """Return the two as one mention, if they are neighboring names of the same airport."""
+    if grid.measure_distance(first, second) > MAX_MERGE_DISTANCE:
+        return None
     gap = grid.text[first.end : second.start]
-    if grid.measure_distance(first, second) > MAX_MERGE_DISTANCE or re.search(r"\d:\d", gap):
+    if CLOCK_TIME_PATTERN.search(gap) or (first.has_code and (second.has_code or "\n" in gap)):
         return None
     shared = tuple(airport for airport in first.airports if airport in second.airports)
-    if first.has_code and second.has_code or (shared and "\n" in gap and first.has_code):
-        return None
-    # In `Portland, ME (PWM)`, the code overrides the name.
-    if not shared and second.has_code and re.fullmatch(r"[^\n\t\v→>-]{0,25}\(", gap):
-        shared = second.airports if " to " not in gap else ()
-    if not shared:
-        return None
-    return AirportMention(first.start, second.end, shared, first.has_code or second.has_code)
+    # In `Portland, ME (PWM)` and `Milan BGY`, the code overrides the name.
+    if not shared and second.has_code:
+        distance_km = calculate_distance_km(first.airports[0], second.airports[0])
+        if CODE_OPENING_PATTERN.fullmatch(gap) or (
+            gap == " " and distance_km <= MAX_SERVED_DISTANCE_KM
+        ):
+            shared = second.airports
+    has_code = first.has_code or second.has_code
+    return AirportMention(first.start, second.end, shared, has_code) if shared else None
 
 
 def _resolve_cities(mentions: list[AirportMention]) -> list[AirportMention]:
@@ -131,12 +159,17 @@ def _load_table() -> _AirportTable:
     reserved_names = GENERIC_SHORT_NAMES | {fold_text(airport.city) for airport in airports}
     for airport in airports:
         aliases = [table["city_names"].get(airport.city), table["airport_names"].get(airport.code)]
-        for name in [airport.city, *",".join(filter(None, aliases)).split(",")]:
+        for name in [airport.city, airport.name, *",".join(filter(None, aliases)).split(",")]:
             names.add_phrase(name, airport)
         short_name = _shorten_name(airport)
         if len(short_name) >= MIN_NAME_LENGTH and short_name not in reserved_names:
             names.add_phrase(short_name, airport)
-    return _AirportTable(names, frozenset(major_codes) - set(table["word_codes"].split()))
+    return _AirportTable(
+        names,
+        frozenset(major_codes),
+        frozenset(table["word_codes"].split()),
+        frozenset(table["abbreviations"].split()),
+    )
 
 
 def _shorten_name(airport: Airport) -> str:

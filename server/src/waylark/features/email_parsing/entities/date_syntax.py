@@ -2,17 +2,15 @@
 
 import calendar
 import re
-from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
-from functools import cache
 from typing import NamedTuple
 
-from babel.dates import get_day_names, get_month_names
-
-from waylark.features.email_parsing.text.folding import fold_text
 from waylark.features.email_parsing.text.spans import Span, get_start, overlaps_any
-from waylark.features.email_parsing.vocabulary.tables import LANGUAGES
+from waylark.features.email_parsing.vocabulary.calendar_names import (
+    load_month_numbers,
+    load_weekday_numbers,
+)
 
 LETTERS_PATTERN = re.compile(r"[a-z]{3,}")
 ORDINAL = r"(?:st|nd|rd|th|er|o|°|:e|\.)?"
@@ -31,21 +29,22 @@ DAY_AFTER_PATTERN = re.compile(
 LONG_YEAR_PATTERN = re.compile(r"\.?,?\s?[-/]?(?:del? )?(20\d\d)(?!\d|[.,:]\d\d\b(?![:.]\d))")
 SHORT_YEAR_PATTERN = re.compile(rf"\.?(?P<gap>,? ?'|[-/ ]|, |)(?P<year>\d\d){NOT_A_TIME}")
 LEADING_YEAR_PATTERN = re.compile(r"(?<![\w#])(?<![a-z#] )(20\d\d)\.?[ /-]\Z")
-YEAR_FIRST_PATTERN = re.compile(r"(?<![\d/.-])(20\d\d)[-/.年] ?(\d\d?)[-/.月] ?(\d\d?)(?!\d)日?")
+YEAR_FIRST_PATTERN = re.compile(
+    r"(?=2)(?<![\d/.-])(20\d\d)[-/.年] ?(\d\d?)[-/.月] ?(\d\d?)(?!\d)日?"
+)
 YEAR_LAST_PATTERN = re.compile(
-    r"(?<![\d/])(?<!\d[.:])(\d\d?)(?P<separator>[-/.]) ?(\d\d?)(?P=separator)"
+    r"(?=\d)(?<![\d/])(?<!\d[.:])(\d\d?)(?P<separator>[-/.]) ?(\d\d?)(?P=separator)"
     r"(?: ?(20\d\d)|(\d\d))(?![\d/]|[.:]\d)"
 )
-NO_YEAR_PATTERN = re.compile(r"(?<![\d/.:])(\d\d?)(?:/(\d\d?)|\.(\d\d?)\.)(?![\d/])")
+NO_YEAR_PATTERN = re.compile(r"(?=\d)(?<![\d/.:])(\d\d?)(?:/(\d\d?)|\.(\d\d?)\.)(?![\d/])")
 FOLLOWING_TIME_PATTERN = re.compile(r"[\s,•·|-]{1,3}(?:[a-z]{1,4} )?\d\d?[:h]\d\d")
 WEEKDAY_BEFORE_PATTERN = re.compile(
-    r"(?<![a-z0-9])([a-z]{3,10}|[a-z]{2}(?![\n\t\v]))(?:-feira)?\.?,?\s?(?:[-·•] |the |den |le |, )?\Z"
+    r"(?<![a-z0-9])([a-z]{3,10}|[a-z]{2}(?![\n\t\v]))"
+    r"(?:-feira)?\.?,?\s?(?:[-·•] |the |den |le |, )?\Z"
 )
 WEEKDAY_AFTER_PATTERN = re.compile(r",? \(?([a-z]{3,10})\)?(?![ ,.]{0,3}\w)")
 # These abbreviations are also English words, so they need more context to be a month.
-AMBIGUOUS_MONTHS = frozenset({"out", "set", "ago", "gen", "mag", "led", "pro", "lis"})
-EXTRA_MONTH_NAMES = {"sept": 9, "mrz": 3, "maerz": 3, "janner": 1, "setiembre": 9, "fev": 2}
-EXTRA_WEEKDAY_NAMES = {"tues": 1, "weds": 2, "thur": 3, "thurs": 3}
+AMBIGUOUS_MONTHS = frozenset({"out", "set", "ago", "gen", "mag"})
 LEAP_YEAR = 2000
 
 
@@ -67,13 +66,13 @@ class DateMatch(Span):
     """True for the 9 of `9-14 August`, which may be an unrelated number."""
 
 
-def match_dates(folded: str, reference_year: int) -> list[DateMatch]:
+def match_dates(folded: str, reference_year: int, language: str | None) -> list[DateMatch]:
     """Return the dates in `folded`, in order. Each span includes the weekday before it."""
     candidates = [*_match_numeric_dates(folded), *_match_named_dates(folded, reference_year)]
     matches: list[DateMatch] = []
     for match in sorted(candidates, key=get_start):
         if match.readings and not overlaps_any(matches, match.start, match.end):
-            matches.append(_add_weekday(folded, match, matches[-1].end if matches else 0))
+            matches.append(_add_weekday(folded, match, matches[-1].end if matches else 0, language))
     return matches
 
 
@@ -102,7 +101,7 @@ def _create_numeric_match(
 
 
 def _match_named_dates(folded: str, reference_year: int) -> Iterator[DateMatch]:
-    months = _load_month_numbers()
+    months = load_month_numbers()
     consumed_end = 0
     for word in LETTERS_PATTERN.finditer(folded):
         if word[0] not in months:
@@ -138,10 +137,10 @@ def _is_month_first(
     if word[0] in AMBIGUOUS_MONTHS or not _is_same_date(folded, after, word.start()):
         return False
     next_word = LETTERS_PATTERN.search(folded, after.end(), after.end() + 16)
-    if word[0] == "mar" and next_word and next_word[0] in _load_month_numbers():
+    if word[0] == "mar" and next_word and next_word[0] in load_month_numbers():
         # `mar.` is Tuesday in French, Italian and Spanish.
         return next_word[0] in ("mar", "apr") and "," in folded[after.end() : next_word.start()]
-    if before is None or LONG_YEAR_PATTERN.match(folded, after.end()) and after["gap"] == " ":
+    if before is None or (after["gap"] == " " and LONG_YEAR_PATTERN.match(folded, after.end())):
         return True
     return before["gap"] in ("\n", "\t", "\v") and after["gap"] == " " and int(after["day"]) < 24
 
@@ -202,34 +201,14 @@ def _create_readings(year: int | None, month: int, day: int) -> tuple[DateReadin
 
 def _find_weekday_before(folded: str, min_start: int, position: int) -> re.Match[str] | None:
     match = WEEKDAY_BEFORE_PATTERN.search(folded, max(min_start, position - 22), position)
-    return match if match and match[1] in _load_weekday_numbers() else None
+    return match if match and match[1] in load_weekday_numbers(None) else None
 
 
-def _add_weekday(folded: str, match: DateMatch, min_start: int) -> DateMatch:
+def _add_weekday(folded: str, match: DateMatch, min_start: int, language: str | None) -> DateMatch:
     before = _find_weekday_before(folded, min_start, match.start)
     word = before or WEEKDAY_AFTER_PATTERN.match(folded, match.end)
-    weekdays = _load_weekday_numbers().get(word[1]) if word else None
+    weekdays = load_weekday_numbers(language).get(word[1]) if word else None
     if word is None or weekdays is None:
         return match
     start, end = min(word.start(), match.start), max(word.end(), match.end)
     return replace(match, start=start, end=end, weekdays=frozenset(weekdays))
-
-
-@cache
-def _load_month_numbers() -> dict[str, int]:
-    numbers = dict(EXTRA_MONTH_NAMES)
-    for language in LANGUAGES:
-        for width in ("wide", "abbreviated"):
-            for number, name in get_month_names(width, locale=language).items():
-                numbers[fold_text(name).rstrip(".")] = number
-    return numbers
-
-
-@cache
-def _load_weekday_numbers() -> dict[str, set[int]]:
-    numbers = defaultdict(set, {name: {day} for name, day in EXTRA_WEEKDAY_NAMES.items()})
-    for language in LANGUAGES:
-        for width in ("wide", "abbreviated"):
-            for number, name in get_day_names(width, locale=language).items():
-                numbers[fold_text(name).rstrip(".").removesuffix("-feira")].add(number)
-    return dict(numbers)

@@ -47,7 +47,7 @@ class DateToken(Span):
 
 
 def find_dates(grid: TextGrid, reference: DateReference, language: str) -> list[DateToken]:
-    matches = match_dates(grid.folded, reference.day.year)
+    matches = match_dates(grid.folded, reference.day.year, language)
     years = {
         (reading.month, reading.day): reading.year
         for match in matches
@@ -124,6 +124,12 @@ def _decide_order(
         return day_first_score > month_first_score, True
     if language != "en":
         return True, True
+    # The dates of one booking are days apart in the right order, and months apart in the other.
+    day_first_months, month_first_months = (
+        len({match.readings[index].month for match in ambiguous}) for index in (0, 1)
+    )
+    if day_first_months != month_first_months:
+        return day_first_months < month_first_months, False
     has_day_first_hint = DAY_FIRST_HINT_PATTERN.search(grid.text) is not None
     return has_day_first_hint or not MONTH_FIRST_HINT_PATTERN.search(grid.text), False
 

@@ -6,7 +6,7 @@ from decimal import Decimal
 
 from waylark.features.email_parsing.text.spans import Span
 
-# Codes that are also words or airports (ALL, TOP, MAD) are left out unless they are common.
+# The ISO 4217 codes that travelers meet. The full list has many words, such as ALL and TOP.
 CURRENCY_CODES = (
     "USD|EUR|GBP|CHF|SEK|NOK|DKK|ISK|CAD|AUD|NZD|JPY|CNY|HKD|SGD|TWD|KRW|INR|THB|MYR|IDR|PHP|VND"
     "|AED|SAR|QAR|KWD|BHD|OMR|JOD|ILS|TRY|EGP|MAD|TND|ZAR|KES|NGN|MUR|BRL|MXN|ARS|CLP|COP|PEN|UYU"
@@ -19,15 +19,19 @@ CURRENCIES_BY_SYMBOL = {
     **{"C$": "CAD", "CA $": "CAD", "NZ$": "NZD", "HK$": "HKD", "S$": "SGD", "MX$": "MXN"},
     **{"NT$": "TWD", "RMB": "CNY", "CN¥": "CNY", "JP¥": "JPY", "円": "JPY", "元": "CNY"},
     **{"Euro": "EUR", "Euros": "EUR", "euro": "EUR", "euros": "EUR", "Rs.": "INR", "Fr.": "CHF"},
+    **{"Kr": "kr", "KR": "kr"},
 }
-SHARED_SYMBOLS = ("$", "¥", "kr", "Kr")
+SHARED_SYMBOLS = ("$", "¥", "kr")
+# These are also airports, or a weekday as in `Fr. 14.05.`, so their amount must have decimals.
+AMBIGUOUS_SYMBOLS = ("MAD", "PEN", "CRC", "Fr.")
 SYMBOLS = sorted([*CURRENCIES_BY_SYMBOL, *SHARED_SYMBOLS], key=len, reverse=True)
 CURRENCY_PATTERN = re.compile(
-    rf"(?<![A-Za-z])(?<![A-Z]\d)(?:{CURRENCY_CODES}|{'|'.join(map(re.escape, SYMBOLS))})(?![A-Za-z])"
+    rf"(?<![A-Za-z])(?<![A-Z]\d)"
+    rf"(?:{CURRENCY_CODES}|{'|'.join(map(re.escape, SYMBOLS))})(?![A-Za-z])"
 )
-AMOUNT = (
-    r"(?P<amount>\d{1,3}(?:[ .,'’]\d{3}|,\d\d(?=,\d{3})){1,4}(?:[.,]\d\d?)?|\d{1,9}(?:[.,]\d\d?)?)"
-)
+# Groups of three digits, or of two in India, then optional decimals.
+GROUPED_DIGITS = r"\d{1,3}(?:[ .,'’]\d{3}|,\d\d(?=,\d{3})){1,4}"
+AMOUNT = rf"(?P<amount>(?:{GROUPED_DIGITS}|\d{{1,9}})(?:[.,]\d\d?)?)"
 AMOUNT_AFTER_PATTERN = re.compile(
     rf"\)?[.:]?\s?[$€£¥]?\s?{AMOUNT}(?![\d:]|[.,/]\d|(?<!\d\d)[A-Z])"
     rf"(?: ?(?P<code>{CURRENCY_CODES})\b(?! ?\d))?"
@@ -40,7 +44,7 @@ THREE_DECIMAL_CURRENCIES = frozenset({"KWD", "BHD", "OMR", "JOD", "TND"})
 class PriceToken(Span):
     amount: Decimal
     currency: str
-    """An ISO 4217 code, or one of SHARED_SYMBOLS in lowercase."""
+    """An ISO 4217 code, or one of SHARED_SYMBOLS."""
 
 
 def find_prices(text: str) -> list[PriceToken]:
@@ -53,14 +57,16 @@ def find_prices(text: str) -> list[PriceToken]:
         before = AMOUNT_BEFORE_PATTERN.search(text, search_start, symbol.start())
         after = AMOUNT_AFTER_PATTERN.match(text, symbol.end())
         match = _choose_amount(before, after)
-        # `Fr. 14.05.` is a Friday in German.
-        if match is None or (symbol[0] == "Fr." and text[match.end() :][:1] in (".", " ")):
+        if match is None or (symbol[0] in AMBIGUOUS_SYMBOLS and not _is_exact_amount(text, match)):
             continue
-        printed = match.groupdict().get("code") or symbol[0]
-        currency = CURRENCIES_BY_SYMBOL.get(printed, printed.replace("Kr", "kr"))
+        currency = parse_currency(match.groupdict().get("code") or symbol[0])
         start, end = min(match.start(), symbol.start()), max(match.end(), symbol.end())
         tokens.append(PriceToken(start, end, parse_amount(match["amount"], currency), currency))
     return tokens
+
+
+def parse_currency(printed: str) -> str:
+    return CURRENCIES_BY_SYMBOL.get(printed, printed)
 
 
 def parse_amount(printed: str, currency: str) -> Decimal:
@@ -70,6 +76,11 @@ def parse_amount(printed: str, currency: str) -> Decimal:
     if len(groups) > 1 and len(groups[-1]) <= decimal_places:
         return Decimal(f"{''.join(groups[:-1])}.{groups[-1]}")
     return Decimal("".join(groups))
+
+
+def _is_exact_amount(text: str, match: re.Match[str]) -> bool:
+    has_decimals = match["amount"][-3:-2] in (".", ",")
+    return has_decimals and not text.startswith(".", match.end("amount"))
 
 
 def _choose_amount(

@@ -1,35 +1,43 @@
-"""Finds the names that may be railway stations. There is no table of them, so this goes by form."""
+"""Finds train numbers, and the phrases that have the form of a station's name."""
 
 import re
+from collections.abc import Iterator
 from dataclasses import dataclass
 
-from waylark.core.cities import City, find_city
+from waylark.core.cities import City
 from waylark.features.email_parsing.document import Document
+from waylark.features.email_parsing.entities.cities import find_likely_city
 from waylark.features.email_parsing.entities.dates import SCHEDULE_LABELS
+from waylark.features.email_parsing.text.grid import Segment, TextGrid
 from waylark.features.email_parsing.text.spans import Span, get_start, list_between, mask_spans
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
+TRAIN_CATEGORIES = (
+    "ICE|IC|EC|ECE|EN|NJ|RJX?|RE|RB|IRE?|TER|AVE|FLX|AP|ES|EST|THA|FR"
+    "|(?i:TGV(?: inoui| lyria)?|ouigo|alvia|avlo|iryo|italo|frecciarossa(?: 1000)?|frecciargento"
+    "|regionale|intercity|intercités|intercidades|alfa pendular|eurostar|acela|northeast regional)"
+)
+NUMBER_END = r"(?![\w:]|[.,]\d)"
 TRAIN_NUMBER_PATTERN = re.compile(
-    r"(?<![\w-])(?P<kind>ICE|IC|EC|ECE|EN|NJ|RJX?|RE|RB|IRE?|TGV(?: INOUI| inOui| Lyria)?|TER|OUIGO|Ouigo|AVE|ALVIA|Alvia|AVLO|Avlo|FLX"
-    r"|AP|ES|EST|THA|FR|Frecciarossa(?: 1000)?|FRECCIAROSSA|Frecciargento|Italo|ITALO|Regionale|Intercity|Intercités|Acela|Eurostar|Iryo|iryo"
-    r"|Alfa Pendular|Intercidades|Northeast Regional)[ \t]?(?:[nN][o°.]{1,2} ?|#)?(?P<number>\d{1,5})(?![\w:]|[.,]\d)"
+    rf"(?<![\w-])(?P<category>{TRAIN_CATEGORIES})[ \t]?(?:[nN][o°.]{{1,2}} ?|#)?"
+    rf"(?P<number>\d{{1,5}}){NUMBER_END}"
 )
-LABELLED_NUMBER_PATTERN = re.compile(
-    r"[.°: #]{0,4}\s?(?P<number>[A-Z]{0,2}\d{1,5})(?![\w:]|[.,]\d)"
-)
+LABELLED_NUMBER_PATTERN = re.compile(rf"[.°: #]{{0,4}}\s?([A-Z]{{0,2}}\d{{1,5}}){NUMBER_END}")
+# Up to eight words without digits, the first of them capitalized.
 NAME_PATTERN = re.compile(r"[^\W\d_a-zß-ÿ][^\W\d]*(?:[ ,.'’()&-]{1,3}[^\W\d]+){0,7}[.)]?")
 ROUTE_SEPARATOR_PATTERN = re.compile(
     r" (?:/|to|TO|nach|naar|till|vers|à|a|para) | ?(?:-?>|[→➔–—]) ?| - ?"
 )
+# The `de` of `Gare de Lyon` is part of the name, although it is also the French for "from".
+NAME_PARTICLE_PATTERN = re.compile(r"\w[ -](?:de|da|an|van|DE|DA)[ -][^\W\d]")
 LABEL_CONCEPTS = SCHEDULE_LABELS | (
     {Concept.ORIGIN, Concept.DESTINATION, Concept.OUTBOUND, Concept.INBOUND, Concept.OTHER_TIME}
     | {Concept.TRAIN, Concept.RAIL_TRAVEL, Concept.RAIL_BRAND, Concept.SEAT, Concept.COACH}
     | {Concept.CABIN, Concept.TRAVELERS, Concept.BOOKING, Concept.CONFIRMATION_CODE, Concept.TOTAL}
 )
-NAME_PARTICLE_PATTERN = re.compile(r"\w[ -](?:de|da|an|van|DE|DA)[ -][^\W\d]")
 MASK = "\x03"
 MAX_LINE_LENGTH = 130
-UNKNOWN_NAME_COST = 110
+MIN_SENTENCE_LENGTH = 30
 
 
 @dataclass(frozen=True, slots=True)
@@ -40,64 +48,68 @@ class TrainMention(Span):
 @dataclass(frozen=True, slots=True)
 class StationMention(Span):
     name: str
-    cost: int
-    """Zero for a name with a city or a word for "station" in it."""
+    is_certain: bool
+    """True for a name with a city or a word for "station" in it."""
 
 
 def find_train_mentions(document: Document) -> list[TrainMention]:
     grid = document.grid
     mentions = [
-        TrainMention(*match.span(), f"{match['kind']} {match['number']}")
+        TrainMention(*match.span(), f"{match['category']} {match['number']}")
         for match in TRAIN_NUMBER_PATTERN.finditer(grid.text, document.body.start)
     ]
-    mentions += [
-        TrainMention(label.start, match.end(), match["number"])
-        for label in grid.list_terms(Concept.TRAIN)
-        if (match := LABELLED_NUMBER_PATTERN.match(grid.text, label.end))
-        if not list_between(document.dates, label.end, match.end())
-    ]
+    for label in grid.list_terms(Concept.TRAIN):
+        match = LABELLED_NUMBER_PATTERN.match(grid.text, label.end)
+        if match and not document.has_entity(Span(*match.span(1))):
+            mentions.append(TrainMention(label.start, match.end(), match[1]))
     return sorted(mentions, key=get_start)
 
 
-def find_station_mentions(document: Document, trains: list[TrainMention]) -> list[StationMention]:
+def find_station_mentions(
+    document: Document, trains: list[TrainMention], region: Span
+) -> list[StationMention]:
+    """Return the capitalized phrases in `region` that are not labels, dates or other values."""
     grid = document.grid
     labels = [
         term
-        for term in grid.terms
-        if term.concepts & LABEL_CONCEPTS and not _is_inside_name(grid.text, term)
+        for term in list_between(grid.terms, region.start, region.end)
+        if term.concepts & LABEL_CONCEPTS
+        and not NAME_PARTICLE_PATTERN.fullmatch(grid.text, term.start - 2, term.end + 2)
     ]
-    entities = [*labels, *document.dates, *document.times, *document.prices, *trains]
-    text = mask_spans(grid.text, entities, MASK)
+    text = mask_spans(
+        grid.text, [*labels, *document.dates, *document.times, *document.prices, *trains], MASK
+    )
     text = ROUTE_SEPARATOR_PATTERN.sub(lambda match: MASK * len(match[0]), text)
-    mentions = []
-    for segment in grid.segments[2:]:
-        if len(segment.text) > MAX_LINE_LENGTH:
-            continue
-        for match in NAME_PATTERN.finditer(text, segment.start, segment.end):
-            name = _trim_name(match[0])
-            lowercase_word_count = sum(len(word) > 3 and word.islower() for word in name.split())
-            if len(name) > 2 and lowercase_word_count < 2:
-                has_station_word = list_between(grid.list_terms(Concept.STATION), *match.span())
-                is_place = bool(has_station_word) or find_station_city(name) is not None
-                mentions.append(
-                    StationMention(*match.span(), name, 0 if is_place else UNKNOWN_NAME_COST)
-                )
-    return mentions
+    return [
+        mention
+        for line in list_between(grid.segments, region.start, region.end)
+        if len(line.text) <= MAX_LINE_LENGTH
+        for mention in _iterate_names(grid, text, line)
+    ]
 
 
-def find_station_city(station_name: str) -> City | None:
+def find_station_city(station_name: str, country: str | None = None) -> City | None:
     """Return the city that `station_name` starts with, as in `Paris Gare de Lyon`."""
     words = re.split(r"[ ,(/-]+", station_name)
-    prefixes = (" ".join(words[:count]) for count in (3, 2, 1))
-    return next(filter(None, map(find_city, prefixes)), None)
+    cities = (find_likely_city(" ".join(words[:count]), country) for count in (3, 2, 1))
+    return next(filter(None, cities), None)
 
 
-def _is_inside_name(text: str, term: Span) -> bool:
-    """Return True for a short word between two names, such as the `de` of `Gare de Lyon`."""
-    return NAME_PARTICLE_PATTERN.fullmatch(text, term.start - 2, term.end + 2) is not None
+def _iterate_names(grid: TextGrid, masked_text: str, line: Segment) -> Iterator[StationMention]:
+    is_sentence = len(line.text) > MIN_SENTENCE_LENGTH and line.text.endswith((".", "!"))
+    for match in NAME_PATTERN.finditer(masked_text, line.start, line.end):
+        name = _trim_name(match[0])
+        lowercase_word_count = sum(len(word) > 3 and word.islower() for word in name.split())
+        if len(name) <= 2 or lowercase_word_count > 1:
+            continue
+        station_words = list_between(grid.list_terms(Concept.STATION), *match.span())
+        is_certain = bool(station_words or find_station_city(name))
+        if is_certain or not is_sentence:
+            yield StationMention(*match.span(), name, is_certain)
 
 
 def _trim_name(name: str) -> str:
+    """Remove the half of a parenthesis that the name was cut in."""
     name = name.strip(" ,-")
     if name.count("(") > name.count(")"):
         return name.rpartition("(")[0].strip()

@@ -29,7 +29,7 @@ def _read_flattened_headers(
     headers = [
         group for group in group_nearby_spans(terms, MAX_HEADER_GAP) if _is_header(group, times)
     ]
-    labels = {}
+    labels: dict[TimeToken, frozenset[Concept]] = {}
     for header, next_header in zip(headers, [*headers[1:], None], strict=False):
         end = next_header[0].start if next_header else len(grid.text)
         first_time = find_next(times, header[-1].end)

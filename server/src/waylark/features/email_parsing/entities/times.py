@@ -18,17 +18,18 @@ UNRELATED_TIME_LABELS = UNRELATED_DATE_LABELS | {Concept.OTHER_TIME}
 DATE_MASK = "\x01"
 PRICE_MASK = "\x02"
 TIME_PATTERN = re.compile(
-    r"(?<![\d+#/])(?<!\d[:.,])(?<![a-su-z])(?<!gmt-)(?<!utc-)(?:"
+    r"(?=[\dmn])(?<![\d+#])(?<!\d[:.,])(?<![a-su-z])(?<!gmt-)(?<!utc-)(?:"
     r"(?P<hour>\d\d?)(?:(?P<separator>[:.]| ?h ?|u)(?P<minute>\d\d)(?::\d\d)?|(?P<compact>\d\d))?"
-    r"(?!\d|[.,/]\d)(?:(?:\s?(?P<meridiem>[ap])\.? ?m\b\.?|(?P<letter>[ap])\b)"
+    r"(?!\d|[.,]\d)(?:(?:\s?(?P<meridiem>[ap])\.? ?m\b\.?|(?P<letter>[ap])\b)"
     r"| ?(?P<unit>uhr|uur|hours|hrs|hs|h|noon|midnight)\b)?"
-    r"|(?<![a-z])(?P<word>noon|midday|midnight|midi|mediodia|mezzogiorno)\b)"
+    r"|(?<![a-z])(?P<word>noon|midday|midnight|mediodia|mezzogiorno)\b)"
 )
 TIME_PREFIX_PATTERN = re.compile(
     r"\b(?:kl|klockan|om|ore|alle|um|las|as|das|avant|apres|des|a partir de)\.? \Z"
 )
 OTHER_UNIT_PATTERN = re.compile(r" ?(?:m|min|mins|minutes|mn|kg|km|%|miles|std)\b| ?%")
-ADJACENT_DATE_PATTERN = re.compile(rf"{DATE_MASK}[ \t,-]{{1,3}}(?:at )?\Z")
+# In an agency's receipt, the times follow the date or the status code HK1.
+ADJACENT_DATE_PATTERN = re.compile(rf"(?:{DATE_MASK}|\bhk\d)[ \t,/-]{{1,3}}(?:at )?\Z")
 RANGE_PATTERN = re.compile(r" ?(?:-|to|until|till|and|bis|a|as|tot|alle|→)(?: kl\.?)? ?")
 DAY_OFFSET_PATTERN = re.compile(r"\s?\(?(?:[jd] ?)?(?:\+ ?([12])|(-1) ?d)(?![\d:.]| \d{3}| ?\(\d)")
 UTC_OFFSET_PATTERN = re.compile(r"(?:GMT|UTC| )([+-])(\d\d?):?(\d\d)?\b")
@@ -80,15 +81,9 @@ def find_times(
         is_labelled = label is not None and grid.measure_distance(label, span) <= MAX_LABEL_DISTANCE
         if not _is_time(text, match, language, has_colon_times, is_labelled or follows_time):
             continue
-        # A label applies to the first time after it on its row, or to a range.
-        is_spent = label is previous_label and not is_range_end and "\n" not in gap
-        if label and Concept.OTHER_TIME in label.concepts and span.start - label.end < MAX_GAP:
-            # In `Duration 2h 15m 08:50`, the label has its value already.
-            is_spent |= (
-                not is_range_end
-                and DURATION_PATTERN.search(text, label.start - 2, span.start) is not None
-                and grid.get_segment(label.start).end > span.start
-            )
+        # A label applies to the first value after it on its row, which may be a range.
+        has_earlier_time = label is previous_label and "\n" not in gap
+        is_spent = not is_range_end and (has_earlier_time or _has_duration(grid, label, span))
         previous_label = label
         labels = label.concepts if label and not is_spent else frozenset()
         if is_range_end:
@@ -115,6 +110,16 @@ def parse_utc_offset(text: str) -> timedelta | None:
         if name in UTC_OFFSET_HOURS:
             return timedelta(hours=UTC_OFFSET_HOURS[name])
     return None
+
+
+def _has_duration(grid: TextGrid, label: Term | None, time_span: Span) -> bool:
+    """Return True for `Duration 2h 15m 08:50`, where the label is not that of the time."""
+    if label is None or Concept.OTHER_TIME not in label.concepts:
+        return False
+    is_same_line = grid.get_segment(label.start) is grid.get_segment(time_span.start)
+    return is_same_line and bool(
+        DURATION_PATTERN.search(grid.folded, label.start - 2, time_span.start)
+    )
 
 
 def _read_time(match: re.Match[str]) -> time | None:

@@ -23,7 +23,7 @@ class _Start:
 
 
 def extract_appointment(document: Document, plan_type: PlanTypeName) -> list[Draft]:
-    dates = document.schedule_dates or [date for date in document.dates if not date.is_unrelated]
+    dates = document.list_plan_dates()
     starts = [_Start(date, _find_start_time(document, date)) for date in dates]
     if not starts:
         return []
@@ -50,7 +50,9 @@ def extract_appointment(document: Document, plan_type: PlanTypeName) -> list[Dra
 
 def _find_start_time(document: Document, date: DateToken) -> TimeToken | None:
     grid = document.grid
-    times = document.schedule_times or [time for time in document.times if not time.is_unrelated]
+    times = document.schedule_times or [
+        time for time in document.times if not time.is_unrelated or Concept.DOORS in time.labels
+    ]
     previous = find_previous(times, date.start)
     if previous and previous.is_range_end:
         previous = find_previous(times, previous.start)

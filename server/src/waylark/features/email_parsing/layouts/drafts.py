@@ -19,3 +19,7 @@ def flag_field(plan: ParsedPlan, field_name: str) -> None:
     """Ask the traveler to check the field of `plan` whose snake_case name is `field_name`."""
     if to_camel(field_name) not in plan.review_fields:
         plan.review_fields.append(to_camel(field_name))
+
+
+def is_schedule_flagged(plan: ParsedPlan) -> bool:
+    return not {"type", "date", "startTime"}.isdisjoint(plan.review_fields)

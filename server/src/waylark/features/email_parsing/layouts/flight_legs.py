@@ -8,24 +8,35 @@ from functools import cache
 from waylark.core.airports import Airport
 from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.entities.airports import AirportMention
+from waylark.features.email_parsing.entities.flight_numbers import FlightKey
+from waylark.features.email_parsing.entities.times import TimeToken
+from waylark.features.email_parsing.layouts.changes import list_superseded
 from waylark.features.email_parsing.layouts.flight_schedule import (
     infer_arrival_date,
     is_plausible_flight,
 )
 from waylark.features.email_parsing.layouts.flight_times import TimedFlight
-from waylark.features.email_parsing.layouts.legs import (
+from waylark.features.email_parsing.layouts.leg_dates import (
     LegDates,
-    LegTimes,
     assign_dates,
-    assign_places,
     find_arrival_date,
     find_departure_date,
-    list_superseded_legs,
+)
+from waylark.features.email_parsing.layouts.legs import (
+    LegTimes,
+    assign_places,
 )
 from waylark.features.email_parsing.text.grid import TextGrid
 from waylark.features.email_parsing.text.spans import Span
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
+SCORE_PER_TIME = 5
+PLAUSIBILITY_SCORES = {True: 5, None: 0, False: -4}
+RIGHT_LABEL_SCORE = 2
+WRONG_LABEL_SCORE = -8
+NUMBER_DISTANCE_PER_POINT = 90
+TIME_DISTANCE_PER_POINT = 200
+# Costs are in the unit of TextGrid.measure_distance.
 IMPLAUSIBLE_ROUTE_COST = 400
 NAME_ONLY_COST = 25
 PROSE_COST = 120
@@ -42,10 +53,20 @@ class FlightLeg(TimedFlight):
     is_superseded: bool
 
     @property
+    def flight_key(self) -> FlightKey | None:
+        return self.flight.key if self.flight else None
+
+    @property
     def departure(self) -> datetime:
         return datetime.combine(
             find_departure_date(self.times, self.dates), self.times.departure.value
         )
+
+    @property
+    def arrival(self) -> datetime | None:
+        if self.arrival_date is None or self.times.arrival is None:
+            return None
+        return datetime.combine(self.arrival_date, self.times.arrival.value)
 
     @property
     def span(self) -> Span:
@@ -56,7 +77,6 @@ class FlightLeg(TimedFlight):
 def complete_legs(
     document: Document,
     flights: Sequence[TimedFlight],
-    airports: Sequence[AirportMention],
 ) -> list[FlightLeg]:
     """Return a leg for each of `flights`, unless no date can be found for it."""
     grid = document.grid
@@ -72,15 +92,13 @@ def complete_legs(
 
     def calculate_route_cost(
         index: int, origin: AirportMention, destination: AirportMention
-    ) -> int | None:
-        if origin.airports[0].city == destination.airports[0].city:
-            return None
+    ) -> int:
         is_plausible = check_route(index, origin.airports[0], destination.airports[0])
         cost = _calculate_mention_cost(grid, origin) + _calculate_mention_cost(grid, destination)
         return cost + IMPLAUSIBLE_ROUTE_COST * (is_plausible is False)
 
-    routes = assign_places(grid, times, airports, calculate_route_cost)
-    superseded_flags = list_superseded_legs(grid, [leg_times.span for leg_times in times])
+    routes = assign_places(grid, times, document.airports, calculate_route_cost, _is_same_city)
+    superseded_flags = list_superseded(grid, [leg_times.span for leg_times in times])
     legs = []
     for timed, leg_dates, route, is_superseded in zip(
         flights, dates, routes, superseded_flags, strict=True
@@ -107,14 +125,29 @@ def complete_legs(
 def score_leg(grid: TextGrid, leg: FlightLeg) -> float:
     """Return the evidence for `leg`. A score of zero or less rejects it."""
     departure, arrival = leg.times.departure, leg.times.arrival
-    score: float = 10 if arrival else 6
-    score += {True: 5, False: -4, None: 0}[leg.is_plausible]
-    score += 2 * (Concept.DEPARTURE in departure.labels) - 8 * (Concept.ARRIVAL in departure.labels)
+    score = (
+        SCORE_PER_TIME
+        + PLAUSIBILITY_SCORES[leg.is_plausible]
+        - leg.cost / NUMBER_DISTANCE_PER_POINT
+    )
+    score += _score_labels(departure, expected=Concept.DEPARTURE, opposite=Concept.ARRIVAL)
     if arrival:
-        score += 2 * (Concept.ARRIVAL in arrival.labels) - 8 * (Concept.DEPARTURE in arrival.labels)
-        score -= grid.measure_distance(departure, arrival) / 200
-        score -= 8 * (arrival.is_range_end != departure.is_range_end and departure.is_range_end)
-    return score - leg.cost / 90
+        score += (
+            SCORE_PER_TIME - grid.measure_distance(departure, arrival) / TIME_DISTANCE_PER_POINT
+        )
+        score += _score_labels(arrival, expected=Concept.ARRIVAL, opposite=Concept.DEPARTURE)
+    # In `18:10 - 19:55`, the second time cannot start a leg.
+    return score + WRONG_LABEL_SCORE * departure.is_range_end
+
+
+def _score_labels(time: TimeToken, expected: Concept, opposite: Concept) -> int:
+    return RIGHT_LABEL_SCORE * (expected in time.labels) + WRONG_LABEL_SCORE * (
+        opposite in time.labels
+    )
+
+
+def _is_same_city(first: AirportMention, second: AirportMention) -> bool:
+    return first.airports[0].city == second.airports[0].city
 
 
 def _calculate_mention_cost(grid: TextGrid, mention: AirportMention) -> int:

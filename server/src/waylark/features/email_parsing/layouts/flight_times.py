@@ -6,7 +6,7 @@ from enum import Enum, auto
 
 from waylark.features.email_parsing.entities.flight_numbers import FlightMention
 from waylark.features.email_parsing.entities.times import TimeToken
-from waylark.features.email_parsing.layouts.legs import MAX_TIME_GAP, LegTimes
+from waylark.features.email_parsing.layouts.legs import MAX_TIME_GAP, LegTimes, can_be_one_leg
 from waylark.features.email_parsing.text.grid import TextGrid
 from waylark.features.email_parsing.text.spans import list_between
 from waylark.features.email_parsing.vocabulary.concepts import Concept
@@ -17,12 +17,14 @@ MAX_TIMES_PER_SIDE = 4
 MAX_SAME_FLIGHT_RUN = 20
 
 
-class NumberPosition(Enum):
-    """Where a template prints the flight number in relation to the two times."""
+class FlightLayout(Enum):
+    """The order in which a template prints a leg's flight number and times."""
 
-    BEFORE = auto()
-    BETWEEN = auto()
-    AFTER = auto()
+    NUMBER_FIRST = auto()
+    NUMBER_BETWEEN_TIMES = auto()
+    NUMBER_LAST = auto()
+    NUMBER_THEN_DEPARTURE_ONLY = auto()
+    DEPARTURE_ONLY_THEN_NUMBER = auto()
 
 
 @dataclass(frozen=True)
@@ -37,9 +39,9 @@ def list_timed_flights(
     grid: TextGrid,
     flights: Sequence[FlightMention],
     times: Sequence[TimeToken],
-    position: NumberPosition,
+    layout: FlightLayout,
 ) -> list[TimedFlight]:
-    """Return the legs that result if every flight number is at `position`."""
+    """Return the legs that result if every flight is printed in `layout`."""
     flights_by_times: dict[LegTimes, TimedFlight] = {}
     seen_keys = set()
     for index, flight in enumerate(flights):
@@ -51,7 +53,7 @@ def list_timed_flights(
         before = list_between(times, max(start, flight.start - reach), flight.start)
         after = list_between(times, flight.end, min(end, flight.end + reach))
         leg_times = _choose_times(
-            grid, before[-MAX_TIMES_PER_SIDE:], after[:MAX_TIMES_PER_SIDE], position
+            grid, before[-MAX_TIMES_PER_SIDE:], after[:MAX_TIMES_PER_SIDE], layout
         )
         is_repeat = flight.key in seen_keys
         seen_keys.add(flight.key)
@@ -73,30 +75,34 @@ def _measure_number_distance(grid: TextGrid, flight: FlightMention, times: LegTi
 
 
 def _choose_times(
-    grid: TextGrid,
-    before: Sequence[TimeToken],
-    after: Sequence[TimeToken],
-    position: NumberPosition,
+    grid: TextGrid, before: Sequence[TimeToken], after: Sequence[TimeToken], layout: FlightLayout
 ) -> LegTimes | None:
-    if position is NumberPosition.BETWEEN:
-        return _create_times(grid, before[-1], after[0]) if before and after else None
-    if position is NumberPosition.AFTER:
-        if len(before) > 1 and grid.measure_distance(before[-2], before[-1]) <= MAX_TIME_GAP:
-            if Concept.DEPARTURE not in before[-1].labels:
-                return _create_times(grid, before[-2], before[-1])
-        return LegTimes(before[-1], None) if before else None
-    if not after:
-        return None
-    labelled = (index for index, time in enumerate(after[:2]) if Concept.DEPARTURE in time.labels)
-    departure, *rest = after[next(labelled, 0) :]
-    # A heading often repeats the departure time.
+    match layout:
+        case FlightLayout.NUMBER_FIRST if len(after) > 1:
+            return _choose_following_times(grid, after)
+        case FlightLayout.NUMBER_BETWEEN_TIMES if before and after:
+            return _create_times(grid, before[-1], after[0])
+        case FlightLayout.NUMBER_LAST if len(before) > 1:
+            return _create_times(grid, before[-2], before[-1])
+        case FlightLayout.NUMBER_FIRST | FlightLayout.NUMBER_THEN_DEPARTURE_ONLY if after:
+            return LegTimes(after[0], None)
+        case FlightLayout.NUMBER_LAST | FlightLayout.DEPARTURE_ONLY_THEN_NUMBER if before:
+            return LegTimes(before[-1], None)
+    return None
+
+
+def _choose_following_times(grid: TextGrid, times: Sequence[TimeToken]) -> LegTimes:
+    labelled = (index for index, time in enumerate(times[:2]) if Concept.DEPARTURE in time.labels)
+    departure, *rest = times[next(labelled, 0) :]
+    # A heading often repeats the departure time. Within one row, the equal time is the arrival.
     is_repeat = len(rest) > 1 and rest[0].value == departure.value
-    if is_repeat and grid.get_segment(rest[0].start).row != grid.get_segment(departure.start).row:
+    if is_repeat and not grid.is_same_row(departure, rest[0]):
         departure, *rest = rest
     arrival = next((time for time in rest[:2] if Concept.ARRIVAL in time.labels), None)
     return _create_times(grid, departure, arrival or next(iter(rest), None))
 
 
 def _create_times(grid: TextGrid, departure: TimeToken, arrival: TimeToken | None) -> LegTimes:
-    is_near = arrival is not None and grid.measure_distance(departure, arrival) <= MAX_TIME_GAP
-    return LegTimes(departure, arrival if is_near else None)
+    return LegTimes(
+        departure, arrival if arrival and can_be_one_leg(grid, departure, arrival) else None
+    )

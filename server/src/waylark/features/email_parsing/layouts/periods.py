@@ -1,35 +1,42 @@
 """Reads a labelled start and end, such as check-in and check-out, or pick-up and drop-off."""
 
+import datetime as dt
 from collections.abc import Iterator, Sequence, Set
 from dataclasses import dataclass
-from datetime import timedelta
-from itertools import pairwise
+from itertools import groupby, pairwise
 
 from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.entities.dates import DateToken
 from waylark.features.email_parsing.entities.times import TimeToken
+from waylark.features.email_parsing.limits import MAX_PERIODS, enforce_size_limit
 from waylark.features.email_parsing.text.grid import Term
 from waylark.features.email_parsing.text.labels import is_heading
-from waylark.features.email_parsing.text.spans import Span, find_previous, list_between
+from waylark.features.email_parsing.text.spans import (
+    Span,
+    find_next,
+    group_nearby_spans,
+    list_between,
+)
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
 MAX_VALUE_OFFSET = 260
 MAX_LABEL_GAP = 700
-MAX_PRECEDING_DATE_GAP = 40
-MAX_PERIOD = timedelta(days=370)
+MAX_PRECEDING_DATE_OFFSET = 65
+MAX_LEADING_TIME_GAP = 16
+MAX_TRAILING_TIME_GAP = 110
+MAX_TIME_OFFSET = 70
+MAX_DAY_COUNT = 370
+EARLIEST_END = dt.time(9)
+
+TimeRange = list[TimeToken]
 
 
 @dataclass(frozen=True)
 class Period:
     start_date: DateToken
     end_date: DateToken
-    start_region: Span | None = None
-    """The text that the start label governs; None when the labels come before both values."""
-    end_region: Span | None = None
-
-    @property
-    def span(self) -> Span:
-        return Span(self.start_date.start, self.end_date.end)
+    span: Span
+    """The two dates and their labels."""
 
     @property
     def is_uncertain(self) -> bool:
@@ -46,15 +53,22 @@ class PeriodLabels:
     end: Set[Concept]
 
 
+def create_period(start_date: DateToken, end_date: DateToken, *labels: Span) -> Period:
+    spans = [start_date, end_date, *labels]
+    span = Span(min(span.start for span in spans), max(span.end for span in spans))
+    return Period(start_date, end_date, span)
+
+
 def find_labelled_periods(document: Document, concepts: PeriodLabels) -> list[Period]:
     """Return the distinct periods. Labels in sentences count only when no heading gives one."""
     labels = _list_labels(document, concepts)
     headings = [label for label in labels if is_heading(document.grid, label)]
     for candidates in (headings, labels):
         periods: dict[object, Period] = {}
-        for period in _iterate_periods(document, candidates, concepts):
-            if timedelta() <= period.end_date.value - period.start_date.value <= MAX_PERIOD:
+        for period in _iterate_periods(document.schedule_dates, candidates, concepts):
+            if 0 <= period.day_count <= MAX_DAY_COUNT:
                 periods.setdefault((period.start_date.value, period.end_date.value), period)
+        enforce_size_limit(len(periods), MAX_PERIODS)
         if periods:
             return list(periods.values())
     return []
@@ -62,25 +76,43 @@ def find_labelled_periods(document: Document, concepts: PeriodLabels) -> list[Pe
 
 def find_period_times(
     document: Document, period: Period, concepts: PeriodLabels
-) -> tuple[Sequence[TimeToken], Sequence[TimeToken]]:
+) -> tuple[TimeRange, TimeRange]:
     """Return the start and the end, each as no time, one time or the two times of a range."""
-    times = document.schedule_times
-    if period.start_region and period.end_region:
-        start = _read_time_range(times, period.start_region)
-        end = _read_time_range(times, period.end_region)
-        if end and end[0].labels & concepts.start:
-            end = []
-    else:
-        region = Span(period.span.start - 12, period.span.end + MAX_VALUE_OFFSET // 2)
-        start = _read_time_range(times, region)
-        end = _read_time_range(times, Span(start[-1].end, region.end)) if start else []
-        is_labelled = any(time.labels & concepts.end for time in start[:1])
-        if not end or is_labelled and not any(time.labels & concepts.start for time in start):
-            start, end = [], []
-    return (
-        start or _find_labelled_time(document, concepts.start, concepts),
-        end or _find_labelled_time(document, concepts.end, concepts),
+    nearby = list_between(
+        document.schedule_times,
+        period.span.start - MAX_LEADING_TIME_GAP,
+        period.span.end + MAX_TRAILING_TIME_GAP,
     )
+    ranges = _group_ranges(nearby)
+    # Whatever the layout, two times beside the dates are the start and the end, in that order.
+    if len(ranges) == 2 and Concept.CHECK_IN not in ranges[1][0].labels:
+        return ranges[0], ranges[1]
+    labels = _list_labels(document, concepts)
+    # The labels from the period on come first, then those above it.
+    regions = sorted(
+        _iterate_label_regions(document, labels), key=lambda item: item[0].start < period.span.start
+    )
+
+    def find_range(expected: Set[Concept]) -> TimeRange:
+        matching = (region for label, region in regions if label.concepts & expected)
+        found = (
+            _group_ranges(list_between(document.schedule_times, region.start, region.end))
+            for region in matching
+        )
+        return next((ranges[0] for ranges in found if ranges), [])
+
+    start, end = find_range(concepts.start), find_range(concepts.end)
+    if not start and len(ranges) > 1:
+        return ranges[0], ranges[1]
+    # `15:00 - 11:00` is not the desk's hours but the check-in and the check-out.
+    shared = start or end
+    if (
+        len(shared) == 2
+        and not (start and end)
+        and EARLIEST_END <= shared[1].value < shared[0].value
+    ):
+        return shared[:1], shared[1:]
+    return start, end
 
 
 def _list_labels(document: Document, concepts: PeriodLabels) -> list[Term]:
@@ -91,74 +123,69 @@ def _list_labels(document: Document, concepts: PeriodLabels) -> list[Term]:
     ]
 
 
-def _iterate_periods(
-    document: Document, labels: list[Term], concepts: PeriodLabels
-) -> Iterator[Period]:
-    runs: list[list[Term]] = []
-    for label in labels:
-        is_same_kind = runs and bool(label.concepts & concepts.start) == bool(
-            runs[-1][0].concepts & concepts.start
-        )
-        if is_same_kind and label.start - runs[-1][-1].end <= MAX_VALUE_OFFSET:
-            runs[-1].append(label)
+def _iterate_label_regions(document: Document, labels: list[Term]) -> Iterator[tuple[Term, Span]]:
+    """Yield each label with the text after it, up to the next label."""
+    ends = [*(label.start for label in labels[1:]), len(document.grid.text)]
+    for label, end in zip(labels, ends, strict=False):
+        date = find_next(document.schedule_dates, label.end)
+        has_date = date is not None and date.start < min(end, label.end + MAX_VALUE_OFFSET)
+        values_start = date.end if date and has_date else label.end
+        yield label, Span(label.end, min(end, values_start + MAX_TIME_OFFSET))
+
+
+def _group_ranges(times: Sequence[TimeToken]) -> list[TimeRange]:
+    ranges: list[TimeRange] = []
+    for time in times:
+        if ranges and time.is_range_end:
+            ranges[-1].append(time)
         else:
-            runs.append([label])
+            ranges.append([time])
+    return ranges
+
+
+def _iterate_periods(
+    dates: list[DateToken], labels: list[Term], concepts: PeriodLabels
+) -> Iterator[Period]:
+    # A run is several labels of one kind, such as "Pick-up location" and "Pick-up date".
+    runs = [
+        (is_start, run)
+        for is_start, same_kind in groupby(
+            labels, lambda label: bool(label.concepts & concepts.start)
+        )
+        for run in group_nearby_spans(list(same_kind), MAX_VALUE_OFFSET)
+    ]
     consumed_end = 0
-    for start_run, end_run in pairwise(runs):
-        is_pair = start_run[0].concepts & concepts.start and end_run[0].concepts & concepts.end
-        if is_pair and end_run[0].start - start_run[-1].end <= MAX_LABEL_GAP:
-            period = _read_period(document, start_run, end_run)
-            if period and period.span.start >= consumed_end:
-                consumed_end = period.span.end
+    for (is_start, start_run), (is_next_start, end_run) in pairwise(runs):
+        if is_start and not is_next_start and end_run[0].start - start_run[-1].end <= MAX_LABEL_GAP:
+            period = _read_period(dates, start_run, end_run)
+            if period and period.start_date.start >= consumed_end:
+                consumed_end = period.end_date.end
                 yield period
 
 
-def _read_period(document: Document, start_run: list[Term], end_run: list[Term]) -> Period | None:
-    dates = document.schedule_dates
-    end_region = Span(end_run[0].end, end_run[-1].end + MAX_VALUE_OFFSET)
-    end_dates = list_between(dates, end_region.start, end_region.end)
-    # The last start label that has a date is the one that pairs with the end label.
+def _read_period(
+    dates: list[DateToken], start_run: list[Term], end_run: list[Term]
+) -> Period | None:
+    end_label = end_run[0]
+    end_dates = list_between(dates, end_label.end, end_run[-1].end + MAX_VALUE_OFFSET)
     for label in reversed(start_run):
-        start_region = Span(label.end, min(label.end + MAX_VALUE_OFFSET, end_run[0].start))
-        start_dates = list_between(dates, start_region.start, start_region.end)
+        start_dates = list_between(
+            dates, label.end, min(label.end + MAX_VALUE_OFFSET, end_label.start)
+        )
         if not start_dates:
             continue
-        start_region = Span(_find_region_start(start_run, label), end_run[0].start)
-        preceding = find_previous(dates, label.start)
-        is_preceded = (
-            preceding is not None and label.start - preceding.end <= MAX_PRECEDING_DATE_GAP
-        )
-        if end_dates and end_dates[0].value > start_dates[0].value - timedelta(
-            days=not is_preceded
-        ):
-            return Period(start_dates[0], end_dates[0], start_region, end_region)
-        if preceding and is_preceded:
+        above = list_between(dates, label.start - MAX_PRECEDING_DATE_OFFSET, label.start)
+        if end_dates and (end_dates[0].value - start_dates[0].value).days >= bool(above):
+            return create_period(start_dates[0], end_dates[0], label, end_label)
+        if above:
             # Each date is printed above its label.
-            return Period(preceding, start_dates[-1], start_region, end_region)
-    if len(end_dates) > 1 and end_run[0].start - start_run[-1].end <= MAX_VALUE_OFFSET // 2:
-        return Period(end_dates[0], end_dates[1])
+            return create_period(above[-1], start_dates[-1], end_label)
+    # The labels are side by side, with both dates below or above them.
+    start_label = start_run[-1]
+    above = list_between(
+        dates, start_label.start - 2 * MAX_PRECEDING_DATE_OFFSET, start_label.start
+    )
+    pair = end_dates[:2] if len(end_dates) > 1 else above[-2:]
+    if len(pair) == 2 and end_label.start - start_label.end <= MAX_VALUE_OFFSET // 2:
+        return create_period(pair[0], pair[1], start_label, end_label)
     return None
-
-
-def _find_region_start(run: list[Term], label: Term) -> int:
-    return next(term.end for term in run if label.start - term.end <= MAX_VALUE_OFFSET // 2)
-
-
-def _read_time_range(times: Sequence[TimeToken], region: Span) -> Sequence[TimeToken]:
-    found = list_between(times, region.start, region.end)[:2]
-    return found if len(found) == 2 and found[1].is_range_end else found[:1]
-
-
-def _find_labelled_time(
-    document: Document, expected: Set[Concept], concepts: PeriodLabels
-) -> Sequence[TimeToken]:
-    """Find a time that is stated apart from its date, as in "Check-in starts at 3 PM"."""
-    labels = _list_labels(document, concepts)
-    ends = [*(label.start for label in labels[1:]), len(document.grid.text)]
-    for label, end in zip(labels, ends, strict=False):
-        region = Span(label.end, min(end, label.end + 60))
-        if label.concepts & expected and (
-            times := _read_time_range(document.schedule_times, region)
-        ):
-            return times
-    return []

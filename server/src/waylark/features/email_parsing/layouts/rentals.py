@@ -7,6 +7,7 @@ from waylark.features.email_parsing.layouts.drafts import Draft, flag_field
 from waylark.features.email_parsing.layouts.periods import (
     Period,
     PeriodLabels,
+    create_period,
     find_labelled_periods,
     find_period_times,
 )
@@ -49,7 +50,7 @@ def extract_rentals(document: Document, needs_labels: bool) -> list[Draft]:
 
 
 def _find_unlabelled_periods(document: Document) -> list[Period]:
-    periods = (Period(first, second) for first, second in pairwise(document.schedule_dates))
+    periods = (create_period(first, second) for first, second in pairwise(document.schedule_dates))
     return [
         period
         for period in periods

@@ -44,6 +44,16 @@ def score_plan_types(document: Document) -> dict[PlanTypeName, float]:
     return {plan_type: _score_plan_type(document, plan_type) for plan_type in EVIDENCE_CONCEPTS}
 
 
+def rank_plan_types(document: Document) -> list[PlanTypeName]:
+    """Return the types that `document` may be about, the most likely first."""
+    scores = score_plan_types(document)
+    min_score = MIN_EVIDENCE_SHARE * max(scores.values())
+    candidates = (
+        name for name in scores if scores[name] >= min_score and _has_specific_term(document, name)
+    )
+    return sorted(candidates, key=lambda name: -scores[name])
+
+
 def extract_drafts(document: Document, is_cancellation: bool) -> list[Draft]:
     """Return the plans in `document`: of one type or, for a package, of several."""
     scores = score_plan_types(document)
@@ -53,7 +63,7 @@ def extract_drafts(document: Document, is_cancellation: bool) -> list[Draft]:
         drafts = [draft for draft in drafts if draft.plan.end_time and draft.plan.dep_airport]
     if drafts:
         return drafts + _extract_labelled_periods(document, scores)
-    return _extract_labelled_periods(document, scores) or _extract_best_type(document, scores)
+    return _extract_labelled_periods(document, scores) or _extract_best_type(document)
 
 
 def _score_plan_type(document: Document, plan_type: PlanTypeName) -> float:
@@ -82,16 +92,8 @@ def _extract_labelled_periods(document: Document, scores: dict[PlanTypeName, flo
     return drafts
 
 
-def _extract_best_type(document: Document, scores: dict[PlanTypeName, float]) -> list[Draft]:
-    min_score = MIN_EVIDENCE_SHARE * max(scores.values())
-    ranked = sorted(
-        (
-            name
-            for name in scores
-            if scores[name] >= min_score and _has_specific_term(document, name)
-        ),
-        key=lambda name: -scores[name],
-    )
+def _extract_best_type(document: Document) -> list[Draft]:
+    ranked = rank_plan_types(document)
     for plan_type in ranked:
         # A ticket whose legs cannot be read must not become an event.
         if plan_type in ("restaurant", "activity") and ranked[0] in ("flight", "car", "train"):

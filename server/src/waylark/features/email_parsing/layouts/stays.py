@@ -6,11 +6,12 @@ from datetime import timedelta
 from itertools import pairwise
 
 from waylark.features.email_parsing.document import Document
+from waylark.features.email_parsing.layouts.changes import list_superseded
 from waylark.features.email_parsing.layouts.drafts import Draft, flag_field
-from waylark.features.email_parsing.layouts.legs import list_superseded_legs
 from waylark.features.email_parsing.layouts.periods import (
     Period,
     PeriodLabels,
+    create_period,
     find_labelled_periods,
     find_period_times,
 )
@@ -42,7 +43,7 @@ def extract_stays(document: Document, needs_check_in_label: bool) -> list[Draft]
             or _find_unlabelled_periods(document, night_counts)
         )
     periods = [period for period in periods if period.day_count > 0]
-    superseded_flags = list_superseded_legs(document.grid, [period.span for period in periods])
+    superseded_flags = list_superseded(document.grid, [period.span for period in periods])
     current = [
         period for period, is_old in zip(periods, superseded_flags, strict=True) if not is_old
     ]
@@ -80,8 +81,10 @@ def read_night_counts(grid: TextGrid) -> set[int]:
 
 def _find_unlabelled_periods(document: Document, night_counts: set[int]) -> list[Period]:
     """Find `May 3 - May 5`, two dates that are the stated nights apart, or one date and nights."""
-    dates = document.schedule_dates or [date for date in document.dates if not date.is_unrelated]
-    periods = [Period(first, second) for first, second in pairwise(dates)]
+    if not night_counts and not document.grid.list_terms(Concept.RESERVATION):
+        return []
+    dates = document.list_plan_dates()
+    periods = [create_period(first, second) for first, second in pairwise(dates)]
     matching = [period for period in periods if period.day_count in night_counts]
     ranges = [
         period
@@ -96,5 +99,5 @@ def _find_unlabelled_periods(document: Document, night_counts: set[int]) -> list
     arrival = next((date for date in dates if date.labels & ALL_STAY_LABELS.start), None)
     if arrival and len(night_counts) == 1:
         end_value = arrival.value + timedelta(days=min(night_counts))
-        return [Period(arrival, replace(arrival, value=end_value))]
+        return [create_period(arrival, replace(arrival, value=end_value))]
     return []

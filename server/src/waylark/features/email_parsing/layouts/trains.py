@@ -1,6 +1,9 @@
 """Extracts train journeys. Many tickets print no train number, so legs are anchored on times."""
 
-from datetime import timedelta
+from collections import defaultdict
+from collections.abc import Iterable, Iterator
+from dataclasses import dataclass
+from datetime import datetime, timedelta
 from functools import partial
 
 from waylark.features.email_parsing.document import Document
@@ -11,81 +14,105 @@ from waylark.features.email_parsing.entities.stations import (
     find_station_mentions,
     find_train_mentions,
 )
+from waylark.features.email_parsing.entities.times import TimeToken
+from waylark.features.email_parsing.layouts.changes import list_superseded
 from waylark.features.email_parsing.layouts.drafts import Draft, flag_field
-from waylark.features.email_parsing.layouts.legs import (
+from waylark.features.email_parsing.layouts.leg_dates import (
     LegDates,
-    LegTimes,
-    Option,
     advance_connections,
     assign_dates,
+    find_arrival_date,
+)
+from waylark.features.email_parsing.layouts.legs import (
+    MAX_PLACE_DISTANCE,
+    LegTimes,
+    Option,
     assign_places,
     choose_consistent_options,
-    find_arrival_date,
-    list_superseded_legs,
     pair_times,
 )
 from waylark.features.email_parsing.limits import MAX_PLANS, enforce_size_limit
 from waylark.features.email_parsing.result import ParsedPlan
 from waylark.features.email_parsing.text.grid import TextGrid
-from waylark.features.email_parsing.text.spans import find_next, find_previous
+from waylark.features.email_parsing.text.spans import Span, find_next, find_previous
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
 MAX_NUMBER_DISTANCE = 350
 MAX_LINE_LENGTH = 170
+# A group booking repeats each leg for each passenger.
+MAX_TIME_COUNT = 20 * MAX_PLANS
+UNCERTAIN_STATION_COST = 330
 STAY_LABELS = frozenset({Concept.CHECK_IN, Concept.CHECK_OUT, Concept.PICKUP})
 
 
+@dataclass(frozen=True)
+class _TrainLeg:
+    draft: Draft
+    dates: LegDates
+
+
 def extract_trains(document: Document) -> list[Draft]:
+    times = [time for time in document.schedule_times if _is_train_time(document.grid, time)]
+    enforce_size_limit(len(times), MAX_TIME_COUNT)
+    if not times:
+        return []
+    legs = _drop_repeated_legs(_iterate_legs(document, pair_times(document.grid, times)))
+    plans = [leg.draft.plan for leg in legs]
+    advance_connections(plans, [leg.dates for leg in legs])
+    read_times = {time for plan in plans for time in (plan.start_time, plan.end_time)}
+    if plans and any(time.value not in read_times for time in times):
+        flag_field(plans[0], "start_time")
+    return [leg.draft for leg in legs]
+
+
+def _is_train_time(grid: TextGrid, time: TimeToken) -> bool:
+    is_prose = len(grid.get_segment(time.start).text) > MAX_LINE_LENGTH
+    return not time.labels & STAY_LABELS and (Concept.DEPARTURE in time.labels or not is_prose)
+
+
+def _iterate_legs(document: Document, legs: list[LegTimes]) -> Iterator[_TrainLeg]:
     grid = document.grid
-    times = [
-        time
-        for time in document.schedule_times
-        if not time.labels & STAY_LABELS
-        and (
-            Concept.DEPARTURE in time.labels
-            or len(grid.get_segment(time.start).text) <= MAX_LINE_LENGTH
-        )
-    ]
-    legs = pair_times(grid, times)
-    enforce_size_limit(len(legs), 10 * MAX_PLANS)
     trains = find_train_mentions(document)
-    stations = find_station_mentions(document, trains)
+    starts = [leg.span.start for leg in legs] or [0]
+    region = Span(
+        max(starts[0] - MAX_PLACE_DISTANCE, document.body.start), starts[-1] + MAX_PLACE_DISTANCE
+    )
+    stations = find_station_mentions(document, trains, region)
+    routes = assign_places(
+        grid, legs, stations, partial(_calculate_route_cost, grid), _is_same_station
+    )
+    numbers = choose_consistent_options([_list_number_options(grid, trains, leg) for leg in legs])
+    superseded_flags = list_superseded(grid, [leg.span for leg in legs])
     has_arrivals = any(leg.arrival for leg in legs)
-    drafts_by_departure: dict[object, tuple[Draft, LegDates]] = {}
     for leg, dates, route, train, is_superseded in zip(
-        legs,
-        assign_dates(document, legs),
-        assign_places(grid, legs, stations, partial(_calculate_route_cost, grid)),
-        choose_consistent_options([_list_number_options(grid, trains, leg) for leg in legs]),
-        list_superseded_legs(grid, [leg.span for leg in legs]),
-        strict=True,
+        legs, assign_dates(document, legs), routes, numbers, superseded_flags, strict=True
     ):
+        # Among complete legs, a lone time needs a label or a train number to be a departure.
         is_leg = (
             leg.arrival or train or Concept.DEPARTURE in leg.departure.labels or not has_arrivals
         )
         if dates and route and is_leg and not is_superseded:
-            plan = _create_plan(leg, dates, route, train)
-            kept = drafts_by_departure.get((plan.date, plan.start_time))
-            # The shortest leg of a departure is the train; a longer one is the whole journey.
-            if kept is None or _rank_leg(plan) < _rank_leg(kept[0].plan):
-                drafts_by_departure[plan.date, plan.start_time] = Draft(plan, leg.span), dates
-    drafts = [draft for draft, _ in drafts_by_departure.values()]
-    advance_connections(
-        [draft.plan for draft in drafts], [dates for _, dates in drafts_by_departure.values()]
-    )
-    read_times = {time for draft in drafts for time in (draft.plan.start_time, draft.plan.end_time)}
-    if drafts and any(time.value not in read_times for time in times):
-        flag_field(drafts[0].plan, "start_time")
-    return drafts
+            yield _TrainLeg(Draft(_create_plan(leg, dates, route, train), leg.span), dates)
+
+
+def _drop_repeated_legs(legs: Iterable[_TrainLeg]) -> list[_TrainLeg]:
+    """Keep the shortest leg of each departure: a longer one is a summary of the whole journey."""
+    legs_by_departure: defaultdict[object, list[_TrainLeg]] = defaultdict(list)
+    for leg in legs:
+        legs_by_departure[leg.draft.plan.date, leg.draft.plan.start_time].append(leg)
+    return [min(repeats, key=_rank_leg) for repeats in legs_by_departure.values()]
+
+
+def _is_same_station(first: StationMention, second: StationMention) -> bool:
+    return first.name.casefold() == second.name.casefold()
 
 
 def _calculate_route_cost(
     grid: TextGrid, _index: int, origin: StationMention, destination: StationMention
-) -> int | None:
-    if origin.name == destination.name:
-        return None
+) -> int:
+    cost = UNCERTAIN_STATION_COST * sum(not station.is_certain for station in (origin, destination))
     is_route = ROUTE_SEPARATOR_PATTERN.fullmatch(grid.text, origin.end, destination.start)
-    return (origin.cost + destination.cost) * (1 if is_route else 3)
+    return cost // 3 if is_route else cost
 
 
 def _list_number_options(
@@ -126,10 +153,14 @@ def _create_plan(
     if dates.departure.is_uncertain:
         flag_field(plan, "date")
     for field_name, station in zip(("dep_station", "arr_station"), route, strict=True):
-        if station.cost:
+        if not station.is_certain:
             flag_field(plan, field_name)
     return plan
 
 
-def _rank_leg(plan: ParsedPlan) -> tuple[bool, str, bool]:
-    return plan.end_time is None, f"{plan.end_date} {plan.end_time}", plan.train_number is None
+def _rank_leg(leg: _TrainLeg) -> tuple[datetime, bool]:
+    plan = leg.draft.plan
+    end = (
+        datetime.combine(plan.end_date, plan.end_time) if plan.end_date and plan.end_time else None
+    )
+    return end or datetime.max, plan.train_number is None

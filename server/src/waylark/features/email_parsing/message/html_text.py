@@ -8,17 +8,26 @@ import re
 
 from selectolax.lexbor import LexborHTMLParser, LexborNode
 
+from waylark.features.email_parsing.limits import (
+    MAX_HTML_LENGTH,
+    MAX_HTML_TAGS,
+    MAX_HTML_TOKEN_LENGTH,
+    enforce_size_limit,
+)
+
 BLOCK_TAGS = frozenset(
     {"address", "article", "blockquote", "br", "caption", "center", "dd", "div", "dl", "dt"}
     | {"footer", "h1", "h2", "h3", "h4", "h5", "h6", "header", "hr", "li", "ol", "p", "section"}
     | {"table", "td", "th", "ul"}
 )
 # Struck-out text is a superseded time or price.
-IGNORED_TAGS = frozenset(
-    {"head", "script", "style", "title", "template", "svg", "s", "strike", "del", "-comment"}
+IGNORED_TAGS = frozenset({"head", "script", "style", "title", "template", "svg", "del", "-comment"})
+BLOCK_STYLE_PATTERN = re.compile("display:(?:inline-)?block")
+DATA_URL_PATTERN = re.compile(r";base64,[\w+/=\r\n]+")
+FORMATTING_TAG_PATTERN = re.compile(
+    r"(</?)(?:(?P<struck>s|strike)|a|b|big|code|em|font|i|nobr|small|strong|tt|u)(?=[\s/>])",
+    re.IGNORECASE,
 )
-IGNORED_STYLE_PATTERN = re.compile(r"display\s{0,3}:\s{0,3}none|line-through", re.IGNORECASE)
-BLOCK_STYLE_PATTERN = re.compile(r"display\s{0,3}:\s{0,3}(?:inline-)?block", re.IGNORECASE)
 WHITESPACE_PATTERN = re.compile(r"\s+")
 # Marks the edge of an inline element. CSS may put a margin there, so `Boston` and `18:30` in
 # adjacent elements are separate values, although an edge may also fall inside a word.
@@ -33,6 +42,20 @@ MAX_LINES_PER_CELL = 6
 MAX_DEPTH = 200
 
 
+def parse_html(html: str) -> LexborHTMLParser:
+    """Raise LimitExceededError when `html` would take too long to parse."""
+    markup = DATA_URL_PATTERN.sub("", html)
+    enforce_size_limit(len(markup), MAX_HTML_LENGTH)
+    enforce_size_limit(markup.count("<"), MAX_HTML_TAGS)
+    enforce_size_limit(max(map(len, markup.split(">"))), MAX_HTML_TOKEN_LENGTH)
+    # HTML5 reopens every unclosed formatting element in each new block, which takes quadratic
+    # memory. `span` and `del` mean the same here and are not reopened.
+    markup = FORMATTING_TAG_PATTERN.sub(
+        lambda tag: tag[1] + ("del" if tag["struck"] else "span"), markup
+    )
+    return LexborHTMLParser(markup)
+
+
 def render_html(tree: LexborHTMLParser) -> str:
     fragments: list[str] = []
     if tree.body is not None:
@@ -43,25 +66,37 @@ def render_html(tree: LexborHTMLParser) -> str:
 
 def _render_children(node: LexborNode, fragments: list[str], depth: int) -> None:
     for child in node.iter(include_text=True):
-        tag = child.tag
-        if tag == "-text":
+        if child.tag == "-text":
             fragments.append(WHITESPACE_PATTERN.sub(" ", child.text_content or ""))
-            continue
-        style = child.attributes.get("style") or "" if tag not in IGNORED_TAGS else ""
-        if tag in IGNORED_TAGS or IGNORED_STYLE_PATTERN.search(style):
-            continue
-        if tag == "pre" or depth >= MAX_DEPTH:
-            fragments.append(f"\n{_read_preformatted_text(child)}\n")
-        elif tag == "tr":
-            fragments.append(f"\n{_render_row(child, depth)}\n")
-        elif tag == "img":
-            fragments.append(" ")
-        else:
-            is_block = tag in BLOCK_TAGS or BLOCK_STYLE_PATTERN.search(style)
-            separator = "\n" if is_block else "" if tag == "wbr" else INLINE_BOUNDARY
-            fragments.append(separator)
-            _render_children(child, fragments, depth + 1)
-            fragments.append(separator)
+        elif _is_visible(child):
+            _render_element(child, fragments, depth)
+
+
+def _render_element(element: LexborNode, fragments: list[str], depth: int) -> None:
+    tag = element.tag
+    if tag == "pre" or depth >= MAX_DEPTH:
+        fragments.append(f"\n{_read_preformatted_text(element)}\n")
+    elif tag == "tr":
+        fragments.append(f"\n{_render_row(element, depth)}\n")
+    elif tag == "img":
+        fragments.append(" ")
+    elif tag != "wbr":
+        is_block = tag in BLOCK_TAGS or BLOCK_STYLE_PATTERN.search(_read_style(element))
+        separator = "\n" if is_block else INLINE_BOUNDARY
+        fragments.append(separator)
+        _render_children(element, fragments, depth + 1)
+        fragments.append(separator)
+
+
+def _read_style(element: LexborNode) -> str:
+    return (element.attributes.get("style") or "").lower().replace(" ", "")
+
+
+def _is_visible(element: LexborNode) -> bool:
+    if element.tag in IGNORED_TAGS:
+        return False
+    style = _read_style(element)
+    return "display:none" not in style and "line-through" not in style
 
 
 def _read_preformatted_text(node: LexborNode) -> str:
@@ -73,11 +108,7 @@ def _read_preformatted_text(node: LexborNode) -> str:
 
 def _render_row(row: LexborNode, depth: int) -> str:
     cells: list[list[str]] = []
-    for cell in row.iter():
-        if cell.tag in IGNORED_TAGS:
-            continue
-        if IGNORED_STYLE_PATTERN.search(cell.attributes.get("style") or ""):
-            continue
+    for cell in filter(_is_visible, row.iter()):
         fragments: list[str] = []
         _render_children(cell, fragments, depth + 1)
         if lines := _split_lines(fragments):

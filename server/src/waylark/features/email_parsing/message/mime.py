@@ -4,13 +4,17 @@ import itertools
 from contextlib import suppress
 from dataclasses import dataclass, field
 from datetime import UTC, datetime
-from email import message_from_bytes, policy
+from email import message_from_bytes
 from email.message import Message
+from email.policy import Policy, compat32
+from email.policy import default as default_policy
 from email.utils import parsedate_to_datetime
 from pathlib import PurePosixPath
 
 from waylark.features.email_parsing.limits import (
+    MAX_BOUNDARY_COMPARISONS,
     MAX_MESSAGE_BYTES,
+    MAX_MESSAGE_LINES,
     MAX_MIME_PARTS,
     MAX_NESTED_MESSAGES,
     LimitExceededError,
@@ -57,16 +61,20 @@ class _MessageReader:
         self._part_counter = itertools.count()
 
     def read_bytes(self, raw_message: bytes, depth: int) -> MailMessage:
+        line_count = max(raw_message.count(b"\n"), raw_message.count(b"\r"))
+        enforce_size_limit(line_count, MAX_MESSAGE_LINES)
+        boundary_count = min(raw_message.lower().count(b"multipart/"), MAX_MIME_PARTS)
+        enforce_size_limit(line_count * boundary_count, MAX_BOUNDARY_COMPARISONS)
         # compat32 is several times faster than the default policy, which reparses each header
         # on every access.
-        counting_policy = policy.compat32.clone(message_factory=self._create_part)
+        counting_policy = compat32.clone(message_factory=self._create_part)
         content = raw_message.removeprefix(b"\xef\xbb\xbf").lstrip()
         return self._read(message_from_bytes(content, policy=counting_policy), depth)
 
-    def _create_part(self, **_options: object) -> Message:
+    def _create_part(self, policy: "Policy[Message]") -> Message:
         if next(self._part_counter) >= MAX_MIME_PARTS:
             raise LimitExceededError(FailureReason.TOO_MANY_PARTS)
-        return _BoundedHeaderMessage()
+        return _BoundedHeaderMessage(policy)
 
     def _read(self, source: Message, depth: int) -> MailMessage:
         if depth > MAX_NESTED_MESSAGES:
@@ -119,7 +127,7 @@ def _decode_header(source: Message, name: str) -> str:
 
 
 def _decode_text_header(value: str) -> str:
-    return " ".join(str(policy.default.header_fetch_parse("subject", value)).split())
+    return " ".join(str(default_policy.header_fetch_parse("subject", value)).split())
 
 
 def _read_date(source: Message) -> datetime | None:

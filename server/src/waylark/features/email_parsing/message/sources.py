@@ -4,15 +4,13 @@ from collections.abc import Iterator
 from dataclasses import dataclass, field
 from datetime import datetime
 
-from selectolax.lexbor import LexborHTMLParser
-
-from waylark.features.email_parsing.limits import MAX_HTML_TAGS, MAX_TEXT_LENGTH, enforce_size_limit
+from waylark.features.email_parsing.limits import MAX_TEXT_LENGTH
 from waylark.features.email_parsing.message.forwards import (
     parse_header_date,
     split_forwarded_sections,
     strip_subject_prefix,
 )
-from waylark.features.email_parsing.message.html_text import render_html
+from waylark.features.email_parsing.message.html_text import parse_html, render_html
 from waylark.features.email_parsing.message.mime import PDF_TYPE, MailMessage
 from waylark.features.email_parsing.message.normalization import (
     normalize_line,
@@ -46,8 +44,7 @@ def iterate_sources(message: MailMessage, received_at: datetime) -> Iterator[Sou
     attachment_texts = _read_attachments(message)
     markup_items: list[JsonObject] = []
     if message.html:
-        enforce_size_limit(message.html.count("<"), MAX_HTML_TAGS)
-        tree = LexborHTMLParser(message.html)
+        tree = parse_html(message.html)
         markup_items = read_markup_items(tree)
         text = normalize_rendered_html(render_html(tree))
         yield from _split_sources(message, text, received_at, attachment_texts, markup_items)

@@ -1,5 +1,6 @@
 """Combines the plans from markup with those read from the printed text."""
 
+from waylark.features.email_parsing.layouts.drafts import is_schedule_flagged
 from waylark.features.email_parsing.result import ParsedPlan
 
 SCHEDULE_FIELDS = ("date", "start_time", "end_date", "end_time")
@@ -51,7 +52,7 @@ def _is_same_plan(plan: ParsedPlan, printed: ParsedPlan, is_only_plan: bool) -> 
 
 
 def _merge_printed_plan(plan: ParsedPlan, printed: ParsedPlan) -> None:
-    is_schedule_certain = not {"date", "startTime"} & set(printed.review_fields)
+    is_schedule_certain = not is_schedule_flagged(printed)
     is_markup_in_utc = "startTime" in plan.review_fields
     is_same_day = plan.date == printed.date
     if printed.start_time and (

@@ -87,6 +87,9 @@ class TextGrid:
     def get_cell(self, segment: Segment) -> Cell:
         return self.rows[segment.row][segment.column]
 
+    def is_same_row(self, first: Span, second: Span) -> bool:
+        return self.get_segment(first.start).row == self.get_segment(second.start).row
+
     def measure_distance(self, first: Span, second: Span) -> int:
         """Return the characters between two spans, plus a weight for each break between them."""
         if first.start > second.start:

@@ -9,6 +9,7 @@ from waylark.features.email_parsing.text.spans import Span, list_between
 from waylark.features.email_parsing.vocabulary.concepts import BRAND_CONCEPTS, Concept
 
 MAX_LABEL_GAP = 70
+MAX_LABEL_LENGTH = 120
 MAX_HEADING_OFFSET = 16
 MAX_HEADER_ROW_DISTANCE = 25
 MIN_STACKED_LABELS = 3
@@ -73,6 +74,8 @@ def is_label(grid: TextGrid, segment: Segment) -> bool:
     """Return True when `segment` names a value and holds none."""
     if segment.text.endswith(":"):
         return True
+    if len(segment.text) > MAX_LABEL_LENGTH:
+        return False
     terms = list_between(grid.terms, segment.start, segment.end)
     length = sum(term.end - term.start + 1 for term in terms if term.concepts - VALUE_CONCEPTS)
     return length / len(segment.text) >= MIN_LABEL_COVERAGE and not DIGIT_PATTERN.search(

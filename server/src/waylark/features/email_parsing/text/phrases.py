@@ -39,8 +39,9 @@ class PhraseIndex(Generic[ValueT]):
         """
         texts = words.texts
         covered_count = 0
-        for index, word in enumerate(texts):
-            phrase, word_count, values = word, index + 1, None
+        first_indexes = [index for index, word in enumerate(texts) if word in self._prefixes]
+        for index in first_indexes:
+            phrase, word_count, values = texts[index], index + 1, None
             while phrase in self._prefixes:
                 if word_count > covered_count and phrase in self._values:
                     values, covered_count = self._values[phrase], word_count

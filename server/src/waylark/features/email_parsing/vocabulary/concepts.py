@@ -25,7 +25,7 @@ class Concept(StrEnum):
     BOOKED_AT = auto()
     OTHER_DATE = auto()
     OTHER_TIME = auto()
-    NEXT_DAY = auto()
+    DOORS = auto()
     NIGHTS = auto()
 
     # Section headings
