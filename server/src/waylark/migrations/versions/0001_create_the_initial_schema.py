@@ -376,6 +376,7 @@ def upgrade() -> None:
                 "import_failed",
                 "imported_to_shared_trip",
                 "move_suggestion",
+                "affected_plans",
                 "invite",
                 "membership_changed",
                 "cancellation_reminder",
