@@ -2,7 +2,8 @@ import { getStringAsync, setStringAsync } from "expo-clipboard";
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { buildAccount, buildHotel, buildTrip, TRIP_ID } from "@/test/factories";
-import { flushUpdates, renderApp } from "@/test/render-app";
+import { pressControl } from "@/test/press-control";
+import { renderApp } from "@/test/render-app";
 
 jest.mock("expo-clipboard", () => ({
   getStringAsync: jest.fn(),
@@ -33,16 +34,11 @@ const failedEmail = buildEmail({
   planIds: [],
 });
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await flushUpdates();
-}
-
 describe("the import inbox", () => {
   it("offers the forwarding address when it is empty", async () => {
     await renderApp({ url: "/imports" });
 
-    await pressButton("Copy address");
+    await pressControl("Copy address");
 
     expect(setStringAsync).toHaveBeenCalledWith(buildAccount().forwardingAddress);
   });
@@ -65,8 +61,8 @@ describe("the import inbox", () => {
   it("clears the count of failed imports on Trips once it is opened", async () => {
     await renderApp({ records: { trips: [buildTrip()], inboundEmails: [failedEmail] } });
 
-    await pressButton(/^Import inbox, 1/);
-    await pressButton("Back");
+    await pressControl(/^Import inbox, 1/);
+    await pressControl("Back");
 
     expect(screen.getByRole("button", { name: "Import inbox" })).toBeOnTheScreen();
   });
@@ -104,7 +100,7 @@ describe("a failed import", () => {
     expect(screen.getByText("Couldn’t load the text")).toBeOnTheScreen();
 
     app.api.isOnline = true;
-    await pressButton("Try again");
+    await pressControl("Try again");
 
     expect(screen.getByText("See you at the pier at ten.")).toBeOnTheScreen();
   });
@@ -112,8 +108,8 @@ describe("a failed import", () => {
   it("opens the plan form for the chosen trip from Add manually", async () => {
     await renderApp(options);
 
-    await pressButton("Add manually");
-    await pressButton(/Lisbon/);
+    await pressControl("Add manually");
+    await pressControl(/Lisbon/);
 
     expect(screen).toHavePathname("/sheets/plan");
     expect(screen).toHaveSearchParams(expect.objectContaining({ tripId: TRIP_ID }));
@@ -122,7 +118,7 @@ describe("a failed import", () => {
   it("can be deleted", async () => {
     const app = await renderApp(options);
 
-    await pressButton("Delete email");
+    await pressControl("Delete email");
 
     expect(app.api.listRequests("DELETE /imports/email-1")).toHaveLength(1);
   });
@@ -152,7 +148,7 @@ describe("Check details", () => {
   it("clears when the traveler confirms", async () => {
     const app = await renderApp(options);
 
-    await pressButton("Looks right");
+    await pressControl("Looks right");
 
     expect(screen.queryByText("Check details")).toBeNull();
     expect(await app.listQueuedChanges()).toMatchObject([{ fields: { reviewFields: [] } }]);
@@ -166,8 +162,8 @@ describe("pasting a confirmation", () => {
     jest.mocked(getStringAsync).mockResolvedValue("Check-in: May 4");
     const app = await renderApp({ url, api: { "POST /imports": () => ({ body: buildEmail() }) } });
 
-    await pressButton("Paste from clipboard");
-    await pressButton("Import");
+    await pressControl("Paste from clipboard");
+    await pressControl("Import");
 
     expect(app.api.listRequests("POST /imports")[0].body).toEqual({ text: "Check-in: May 4" });
     expect(screen).toHavePathname("/imports/email-1");
@@ -176,7 +172,7 @@ describe("pasting a confirmation", () => {
   it("asks for text when the field is empty", async () => {
     await renderApp({ url });
 
-    await pressButton("Import");
+    await pressControl("Import");
 
     expect(screen.getByText("Paste the text of your confirmation.")).toBeOnTheScreen();
   });
@@ -185,7 +181,7 @@ describe("pasting a confirmation", () => {
     await renderApp({ url, isOnline: false });
     fireEvent.changeText(screen.getByLabelText("Confirmation text"), "Check-in: May 4");
 
-    await pressButton("Import");
+    await pressControl("Import");
 
     expect(screen.getByText(/reach Waylark/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue("Check-in: May 4")).toBeOnTheScreen();
@@ -200,7 +196,7 @@ describe("the forwarding settings", () => {
     const app = await renderApp({ url: "/settings/senders", api: { [route]: acceptRequest } });
     fireEvent.changeText(screen.getByLabelText("Add an address"), " maya@work.example ");
 
-    await pressButton("Add sender");
+    await pressControl("Add sender");
 
     expect(app.api.listRequests(route)[0].body).toEqual({ email: "maya@work.example" });
   });
@@ -211,7 +207,7 @@ describe("the forwarding settings", () => {
     const api = { [route]: acceptRequest };
     const app = await renderApp({ url: "/settings/senders", account, api });
 
-    await pressButton("Remove maya@work.example");
+    await pressControl("Remove maya@work.example");
 
     expect(app.api.listRequests(route)).toHaveLength(1);
   });
@@ -221,7 +217,7 @@ describe("the forwarding settings", () => {
     const app = await renderApp({ url: "/settings/forwarding", api });
     app.api.enqueuePull({ account: buildAccount({ forwardingAddress: "new@in.waylark.example" }) });
 
-    await pressButton("Replace address");
+    await pressControl("Replace address");
 
     expect(screen.getByText("new@in.waylark.example")).toBeOnTheScreen();
   });
@@ -230,7 +226,7 @@ describe("the forwarding settings", () => {
     const dialogs = { confirm: async () => false };
     const app = await renderApp({ url: "/settings/forwarding", services: { dialogs } });
 
-    await pressButton("Replace address");
+    await pressControl("Replace address");
 
     expect(app.api.listRequests("POST /forwarding/address")).toEqual([]);
   });

@@ -1,8 +1,9 @@
 import { openURL } from "expo-linking";
-import { fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 
 import { buildHotel, buildNotice, buildTrip, TRIP_ID } from "@/test/factories";
-import { flushUpdates, renderApp } from "@/test/render-app";
+import { pressControl } from "@/test/press-control";
+import { renderApp } from "@/test/render-app";
 
 jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),
@@ -16,11 +17,6 @@ function renderNotice(fields: object, { trips = [buildTrip()], api = {} } = {}) 
   return renderApp({ url: "/alerts", records: { trips, plans: [hotel], notices }, api });
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await flushUpdates();
-}
-
 describe("a notice", () => {
   it.each([
     [{ kind: "import_failed", subjectId: "email-1" }, "/imports/email-1"],
@@ -32,7 +28,7 @@ describe("a notice", () => {
   ])("with %j opens %s and becomes read", async (fields, expectedPath) => {
     const app = await renderNotice(fields);
 
-    await pressButton(/A notice/);
+    await pressControl(/A notice/);
 
     expect(screen).toHavePathname(expectedPath);
     expect(await app.listQueuedChanges()).toMatchObject([
@@ -48,7 +44,7 @@ describe("a notice", () => {
       { api },
     );
 
-    await pressButton("Allow this sender");
+    await pressControl("Allow this sender");
 
     expect(app.api.listRequests(route)[0].body).toEqual({ email: "maya@work.example" });
   });
@@ -56,7 +52,7 @@ describe("a notice", () => {
   it("offers Paste for an unverified sender", async () => {
     await renderNotice({ kind: "unverified_sender", senderEmail: "maya@example.com" });
 
-    await pressButton("Paste");
+    await pressControl("Paste");
 
     expect(screen).toHavePathname("/sheets/paste-confirmation");
   });
@@ -69,7 +65,7 @@ describe("a notice", () => {
       { api: { [route]: () => ({ status: 204 }) } },
     );
 
-    await pressButton("Confirm with Google");
+    await pressControl("Confirm with Google");
 
     expect(app.api.listRequests(route)[0].body).toEqual({ email: "maya@gmail.com" });
     expect(openURL).toHaveBeenCalledWith(linkUrl);
@@ -78,7 +74,7 @@ describe("a notice", () => {
   it("disappears when dismissed", async () => {
     await renderNotice({ kind: "double_booking", planId: hotel.id });
 
-    await pressButton("Dismiss");
+    await pressControl("Dismiss");
 
     expect(screen.queryByText("A notice")).toBeNull();
   });
@@ -94,7 +90,7 @@ describe("a move suggestion", () => {
   it("names who gains access before it moves the booking", async () => {
     const app = await renderNotice(suggestion, { trips });
 
-    await pressButton("Move to Portugal");
+    await pressControl("Move to Portugal");
 
     expect(app.services.dialogs.confirm).toHaveBeenCalledWith(
       expect.objectContaining({ message: expect.stringMatching(/^Mia Tanaka will see/) }),
@@ -107,7 +103,7 @@ describe("a move suggestion", () => {
   it("keeps the emptied trip while the server has not accepted the move", async () => {
     const app = await renderNotice(suggestion, { trips });
 
-    await pressButton("Move to Portugal");
+    await pressControl("Move to Portugal");
 
     const changes = await app.listQueuedChanges();
     expect(changes.map(({ collection }) => collection)).not.toContain("trips");
