@@ -24,7 +24,8 @@ class SocketChangePublisher:
         # Socket.IO treats an empty list of rooms as a broadcast to every user.
         if user_ids:
             rooms = [str(user_id) for user_id in user_ids]
-            self._manager.emit(CHANGED_EVENT, None, namespace="/", room=rooms)
+            # The stubs omit that `room` may be a list.
+            self._manager.emit(CHANGED_EVENT, None, namespace="/", room=rooms)  # type: ignore[arg-type]
 
 
 def get_channel_name(settings: Settings) -> str:

@@ -89,7 +89,7 @@ def count_pull_queries(traveler, engine):
 
 
 def test_query_count_does_not_grow_with_trips_or_plans(traveler, trip_id, engine):
-    traveler.create_flight(trip_id)
+    traveler.upload_attachment(traveler.create_flight(trip_id))
     small_query_count = count_pull_queries(traveler, engine)
     for _ in range(5):
         traveler.upload_attachment(traveler.create_hotel(traveler.create_trip()))

@@ -6,15 +6,12 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Connection
-from sqlmodel import select
 
 from waylark.core.errors import AuthenticationError
 from waylark.features.accounts.service import build_account, get_user
 from waylark.features.common.runtime import Transaction
 from waylark.features.sync import pull_queries
 from waylark.features.sync.schemas import PullRequest, PullResponse, RemovedRecord
-from waylark.features.sync.user_collections import USER_COLLECTION_TABLES
-from waylark.features.trips.records import build_trip_records
 from waylark.models.sync import Collection
 
 # The version that stands for "send everything".
@@ -37,32 +34,37 @@ def pull_changes(transaction: Transaction, user_id: UUID, request: PullRequest) 
     )
     changes = ChangeSet()
 
-    visible_trips = connection.execute(pull_queries.VISIBLE_TRIPS, {"user_id": user_id}).all()
+    rows = connection.execute(pull_queries.VERSIONS, {"user_id": user_id}).all()
+    if not rows:
+        raise AuthenticationError(f"user {user_id} no longer exists")
+
+    visible_trips = [row for row in rows if row.id]
     known_versions = request.trip_versions
-    changed_trips = [trip for trip in visible_trips if trip.version != known_versions.get(trip.id)]
     base_versions = {
         trip.id: choose_base_version(known_versions.get(trip.id), trip.version, trip.purged_version)
-        for trip in changed_trips
+        for trip in visible_trips
+        if trip.version != known_versions.get(trip.id)
     }
-    if changed_trips:
-        changes.upserts[Collection.TRIPS] = build_trip_records(connection, changed_trips)
+    if base_versions:
+        trips = connection.execute(pull_queries.CHANGED_TRIPS, bind_versions(base_versions)).all()
+        changes.upserts[Collection.TRIPS] = [trip._asdict() for trip in trips]
         collect_plans(connection, base_versions, changes)
-        collect_attachments(transaction, user_id, base_versions, changes)
-        collect_tombstones(connection, base_versions, changes)
+        if any(trip.has_changed_attachments for trip in trips):
+            collect_attachments(transaction, user_id, base_versions, changes)
+        if any(trip.has_new_tombstones for trip in trips):
+            collect_tombstones(connection, base_versions, changes)
 
-    user_version = connection.execute(pull_queries.USER_VERSION, {"user_id": user_id}).first()
-    if user_version is None:
-        raise AuthenticationError(f"user {user_id} no longer exists")
+    user_version = rows[0].user_version
     user_base_version = choose_base_version(
-        request.user_version, user_version.version, user_version.purged_version
+        request.user_version, user_version, rows[0].user_purged_version
     )
     account = None
-    if user_base_version != user_version.version:
+    if user_base_version != user_version:
         account = build_account(transaction, get_user(transaction, user_id))
         collect_user_records(transaction, user_id, user_base_version, changes)
 
     return PullResponse(
-        user_version=user_version.version,
+        user_version=user_version,
         is_user_snapshot=user_base_version == SNAPSHOT,
         snapshot_trip_ids=[key for key, version in base_versions.items() if version == SNAPSHOT],
         removed_trip_ids=list(known_versions.keys() - {trip.id for trip in visible_trips}),
@@ -122,9 +124,9 @@ def collect_tombstones(
 def collect_user_records(
     transaction: Transaction, user_id: UUID, base_version: int, changes: ChangeSet
 ) -> None:
-    for collection, table in USER_COLLECTION_TABLES.items():
-        query = select(table).where(table.user_id == user_id, table.version > base_version)
-        for record in transaction.session.exec(query):
+    parameters = {"user_id": user_id, "base_version": base_version}
+    for collection, query in pull_queries.CHANGED_USER_RECORDS.items():
+        for record in transaction.session.scalars(query, parameters):
             if record.deleted_at is None:
                 changes.upserts[collection].append(record)
             elif base_version != SNAPSHOT:
