@@ -32,6 +32,7 @@ const PRESENTATIONS: Record<NoticeRecord["kind"], NoticePresentation> = {
   import_failed: { icon: "error", tone: "warning" },
   imported_to_shared_trip: { icon: "people", tone: "action" },
   move_suggestion: { icon: "merge", tone: "action", Actions: MoveAction },
+  affected_plans: { icon: "warning", tone: "warning", isDismissible: true },
   invite: { icon: "personAdd", tone: "action" },
   membership_changed: { icon: "people", tone: "secondary" },
   cancellation_reminder: { icon: "clock", tone: "warning" },

@@ -14,6 +14,7 @@ class NoticeKind(StrEnum):
     IMPORT_FAILED = "import_failed"
     IMPORTED_TO_SHARED_TRIP = "imported_to_shared_trip"
     MOVE_SUGGESTION = "move_suggestion"
+    AFFECTED_PLANS = "affected_plans"
     INVITE = "invite"
     MEMBERSHIP_CHANGED = "membership_changed"
     CANCELLATION_REMINDER = "cancellation_reminder"

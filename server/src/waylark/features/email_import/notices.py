@@ -145,6 +145,21 @@ def create_move_suggestion(
     )
 
 
+def create_affected_plans_notice(
+    transaction: Transaction, user_id: UUID, leg: Plan, plans: list[Plan], *, is_cancelled: bool
+) -> None:
+    titles = join_names([plan.title for plan in plans])
+    create_notice(
+        transaction,
+        user_id,
+        NoticeKind.AFFECTED_PLANS,
+        title=f"Your {leg.type} {'is cancelled' if is_cancelled else 'dates changed'}",
+        body=f"Still {'planned' if is_cancelled else 'on the old dates'}: {titles}.",
+        trip_id=leg.trip_id,
+        group_key=str(leg.booking_id),
+    )
+
+
 def join_names(names: list[str]) -> str:
     if len(names) > MAX_LISTED_NAME_COUNT + 1:
         names = [*names[:MAX_LISTED_NAME_COUNT], f"{len(names) - MAX_LISTED_NAME_COUNT} others"]

@@ -5,6 +5,10 @@ from uuid import UUID, uuid4
 
 from waylark.features.common.runtime import Transaction
 from waylark.features.email_import import notices
+from waylark.features.email_import.reconciliation.affected_plans import (
+    list_journeys,
+    report_affected_plans,
+)
 from waylark.features.email_import.reconciliation.cancellations import (
     list_code_cancellations,
     list_plan_cancellations,
@@ -61,6 +65,7 @@ def reconcile_email(
     overlapping_trips = find_trips_for_plans(transaction, user_id, incoming_plans)
     known_plans, trips = lock_known_plans(transaction, user_id, descriptions, overlapping_trips)
     previous_ranges = {trip_id: find_plan_range(transaction, trip_id) for trip_id in trips}
+    previous_journeys = list_journeys(known_plans)
     matches = match_bookings(incoming_plans, known_plans)
 
     default_trip = None
@@ -90,6 +95,8 @@ def reconcile_email(
     if default_trip:
         created_plans = [plan for plan in plans if plan.id in writer.created_plan_ids]
         report_assignment(transaction, default_trip, created_plans, overlapping_trips)
+    for journey in previous_journeys:
+        report_affected_plans(transaction, user_id, journey, writer.list_written_plans())
 
     is_plan_omitted = len(incoming_plans) < len(parsed_email.plans)
     is_partial = is_plan_omitted or any(plan.review_fields for plan in plans)

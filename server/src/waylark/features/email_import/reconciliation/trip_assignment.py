@@ -25,6 +25,9 @@ class DateRange:
     def count_common_days(self, other: "DateRange") -> int:
         return max(0, (min(self.end, other.end) - max(self.start, other.start)).days + 1)
 
+    def contains_range(self, other: "DateRange") -> bool:
+        return self.start <= other.start and other.end <= self.end
+
 
 @dataclass(frozen=True)
 class OverlappingTrips:
