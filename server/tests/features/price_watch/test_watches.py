@@ -83,6 +83,30 @@ def test_legs_in_two_trips_are_priced_once_as_a_whole(
     assert get_watch()["planId"] == outbound_id
 
 
+@pytest.mark.parametrize(
+    ("second_leg", "expected_title"),
+    [
+        ({}, "Round trip to Chicago"),
+        ({"arrAirport": "JFK"}, "Ticket to Chicago"),
+        (
+            {"arrAirport": "DEN", "date": "2027-05-13", "endDate": "2027-05-13"}
+            | {"startTime": "20:00", "endTime": "23:30"},
+            "Ticket to Denver",
+        ),
+    ],
+    ids=["round trip", "open jaw", "connection"],
+)
+def test_alert_for_several_legs_is_named_after_their_destination(
+    traveler, trip_id, book_flight, quote_price, list_open_alerts, second_leg, expected_title
+):
+    outbound_id = book_flight()
+    traveler.create_flight(trip_id, bookingId=outbound_id, **RETURN_LEG | second_leg)
+
+    quote_price(outbound_id, "250")
+
+    assert list_open_alerts()[0]["title"] == expected_title
+
+
 def test_companions_plan_with_the_same_booking_id_is_not_a_leg(
     trip_id, book_flight, quote_price, add_companion, list_open_alerts
 ):

@@ -58,7 +58,7 @@ def build_claim_fields(booking: Booking, option: ClaimOption) -> dict[str, Any]:
     return {
         "plan_id": plan.id,
         "trip_id": plan.trip_id,
-        "title": plan.title,
+        "title": booking.title,
         "timezone": plan.timezone,
         "price_paid": booking.price_paid,
         "currency": booking.currency,

@@ -2,8 +2,9 @@
 
 import hashlib
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from decimal import Decimal
+from itertools import pairwise
 from typing import Any, NamedTuple
 from uuid import UUID, uuid5
 
@@ -13,6 +14,7 @@ from waylark.models.plans import Plan, PlanType
 from waylark.models.trips import Source
 
 WATCHED_TYPES = frozenset({PlanType.FLIGHT, PlanType.HOTEL, PlanType.CAR})
+MAX_LAYOVER_DURATION = timedelta(hours=24)
 # A change to one of these makes it another product, with another price history.
 PRODUCT_FIELDS = (
     "type",
@@ -105,6 +107,22 @@ class Booking:
     def direction_count(self) -> int:
         is_round_trip = self.first_leg.dep_airport == self.legs[-1].arr_airport
         return 2 if len(self.legs) > 1 and is_round_trip else 1
+
+    @property
+    def title(self) -> str:
+        """The price covers every leg, so a booking with several is named after its destination."""
+        if self.first_leg.type is not PlanType.FLIGHT or len(self.legs) == 1:
+            return self.first_leg.title
+        is_round_trip = self.direction_count == 2
+        stay_duration, leg_before_stay = max(
+            ((onward.starts_at - leg.ends_at, leg) for leg, onward in pairwise(self.legs)),
+            key=lambda stay: stay[0],
+        )
+        has_stay = is_round_trip or stay_duration > MAX_LAYOVER_DURATION
+        airport = find_airport((leg_before_stay if has_stay else self.legs[-1]).arr_airport or "")
+        if airport is None:
+            return self.first_leg.title
+        return f"{'Round trip' if is_round_trip else 'Ticket'} to {airport.city}"
 
     def list_countries(self) -> list[str]:
         """Return the country of each known airport, in order of travel."""
