@@ -7,6 +7,7 @@ function addFirebase(config: ExpoConfig): ExpoConfig {
     ...config,
     ios: { ...config.ios, googleServicesFile: FIREBASE_FILES.ios },
     android: { ...config.android, googleServicesFile: FIREBASE_FILES.android },
+    extra: { ...config.extra, hasFirebase: true },
     plugins: [
       ...(config.plugins ?? []),
       // Firebase's Swift packages do not support the static linkage set in app.json.

@@ -7,9 +7,10 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { AppearanceProvider } from "@/components/appearance-provider";
 import { DataProvider } from "@/components/data-provider";
+import { ErrorRecovery } from "@/components/ui/error-recovery";
 import { useSession } from "@/hooks/use-session";
 
-export { ErrorRecovery as ErrorBoundary } from "@/components/ui/error-recovery";
+export const ErrorBoundary = ErrorRecovery;
 
 function SessionNavigator() {
   const isSignedIn = useSession().status === "signedIn";
@@ -19,7 +20,7 @@ function SessionNavigator() {
   }, []);
 
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={ErrorRecovery}>
       <Stack.Protected guard={isSignedIn}>
         <Stack.Screen name="(app)" />
       </Stack.Protected>

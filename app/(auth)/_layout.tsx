@@ -1,7 +1,5 @@
 import { Stack } from "expo-router";
 
-export { ErrorRecovery as ErrorBoundary } from "@/components/ui/error-recovery";
-
 export const unstable_settings = { anchor: "welcome" };
 
 export default function SignedOutLayout() {

@@ -1,4 +1,4 @@
-import type { ErrorBoundaryProps } from "expo-router";
+import { router, type ErrorBoundaryProps } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect } from "react";
 import { ScrollView } from "react-native";
@@ -8,9 +8,10 @@ import { createStylesHook } from "@/hooks/use-theme";
 import { redactError } from "@/libs/redact-error";
 import { SPACING } from "@/libs/theme";
 
+import { Button } from "./button";
 import { ErrorState } from "./empty-state";
 
-/** The view that a layout exports as `ErrorBoundary`. */
+/** Replaces a screen or a layout that throws while it renders. */
 export function ErrorRecovery({ error, retry }: ErrorBoundaryProps) {
   const styles = useStyles();
   const { crashReporter } = useServices();
@@ -28,6 +29,7 @@ export function ErrorRecovery({ error, retry }: ErrorBoundaryProps) {
         message="Your trips are safe. Try again to get back to them."
         onRetry={retry}
       />
+      {router.canGoBack() && <Button variant="plain" label="Go back" onPress={router.back} />}
     </ScrollView>
   );
 }
