@@ -1,3 +1,4 @@
+import { AfterPull } from "@/components/sync/after-pull";
 import { EmptyState, ErrorState } from "@/components/ui/empty-state";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { useSyncStatus } from "@/hooks/use-sync-status";
@@ -19,12 +20,14 @@ export function RecordPlaceholder({ noun, queries }: RecordPlaceholderProps) {
   if (firstSync === "loading") return <SkeletonList />;
   if (queries.some(({ isPending }) => isPending)) return null;
   return (
-    <EmptyState
-      icon="trash"
-      tone="secondary"
-      title={`This ${noun} is no longer here`}
-      message="It was deleted, or is no longer shared with you."
-      action={{ label: "Go back", onPress: goBack }}
-    />
+    <AfterPull>
+      <EmptyState
+        icon="trash"
+        tone="secondary"
+        title={`This ${noun} is no longer here`}
+        message="It was deleted, or is no longer shared with you."
+        action={{ label: "Go back", onPress: goBack }}
+      />
+    </AfterPull>
   );
 }

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 
+import { AfterPull } from "@/components/sync/after-pull";
 import { EmptyState, ErrorState } from "@/components/ui/empty-state";
 import { SkeletonList } from "@/components/ui/skeleton";
 import type { TripsStatus } from "@/hooks/use-trips";
@@ -16,12 +17,14 @@ export function TripPlaceholder({ status, onRetry, subject = "trip" }: TripPlace
   if (status === "syncing") return <SkeletonList rowCount={5} />;
   if (status === "failed") return <ErrorState onRetry={onRetry} />;
   return (
-    <EmptyState
-      icon="luggage"
-      tone="secondary"
-      title={`This ${subject} is no longer here`}
-      message="It was deleted, or it’s no longer shared with you."
-      action={{ label: "Back to Trips", onPress: () => router.dismissTo("/") }}
-    />
+    <AfterPull>
+      <EmptyState
+        icon="luggage"
+        tone="secondary"
+        title={`This ${subject} is no longer here`}
+        message="It was deleted, or it’s no longer shared with you."
+        action={{ label: "Back to Trips", onPress: () => router.dismissTo("/") }}
+      />
+    </AfterPull>
   );
 }
