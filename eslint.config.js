@@ -63,6 +63,20 @@ module.exports = defineConfig([
           selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
           message: "Pass a browser stand-in from dev/ instead of testing Platform.OS.",
         },
+        {
+          selector:
+            "MemberExpression[property.name=/^[gs]et(FullYear|Month|Date|Day|Hours|Minutes)$/]",
+          message: "Hermes keeps the previous UTC offset after a change of zone: use libs/time.",
+        },
+        {
+          selector:
+            "MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]",
+          message: "Hermes implements only Collator, DateTimeFormat and NumberFormat.",
+        },
+        {
+          selector: "MemberExpression[property.name=/^(toSorted|groupBy)$/]",
+          message: "Not available in every Hermes release: use sort on a copy, or libs/group-by.",
+        },
       ],
     },
   },

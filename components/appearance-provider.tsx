@@ -3,17 +3,12 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { useColorScheme } from "react-native";
-import { FadeInDown, FadeOut } from "react-native-reanimated";
-import { Toaster } from "sonner-native";
 
 import { ICON_FONTS } from "@/components/ui/icon";
+import { ToastHost } from "@/components/ui/toast-host";
 import { useStoredAppearance } from "@/hooks/use-appearance";
 import { THEMES, type Theme } from "@/libs/theme";
 import { ThemeContext } from "@/libs/theme/context";
-
-// Clears the tab bar.
-const TOAST_OFFSET = 96;
-const TOAST_ANIMATION = { enter: FadeInDown, exit: FadeOut };
 
 function createNavigationTheme({ scheme, colors }: Theme) {
   const baseTheme = scheme === "dark" ? DarkTheme : DefaultTheme;
@@ -41,7 +36,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
       <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
         <StatusBar style={scheme === "dark" ? "light" : "dark"} />
         {children}
-        <Toaster position="bottom-center" offset={TOAST_OFFSET} animation={TOAST_ANIMATION} />
+        <ToastHost />
       </ThemeProvider>
     </ThemeContext>
   );

@@ -2,7 +2,7 @@ import { AccessibilityInfo, Pressable, StyleSheet, Text, View } from "react-nati
 import { toast } from "sonner-native";
 
 import { MIN_TOUCH_SIZE, RADII, SPACING, THEMES } from "@/libs/theme";
-import { TYPOGRAPHY } from "@/libs/theme/typography";
+import { MAX_FONT_SCALE, TYPOGRAPHY } from "@/libs/theme/typography";
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
@@ -16,14 +16,18 @@ interface ToastViewProps {
 function ToastView({ message, isError, onUndo }: ToastViewProps) {
   return (
     <View style={[styles.toast, isError && styles.errorToast]}>
-      <Text style={styles.message}>{message}</Text>
+      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.message}>
+        {message}
+      </Text>
       {onUndo && (
         <Pressable
           role="button"
           onPress={onUndo}
           style={({ pressed }) => [styles.button, pressed && styles.pressed]}
         >
-          <Text style={styles.buttonLabel}>Undo</Text>
+          <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.buttonLabel}>
+            Undo
+          </Text>
         </Pressable>
       )}
     </View>

@@ -5,6 +5,7 @@ import { ROW_PADDING } from "@/components/ui/divider";
 import { IconCircle } from "@/components/ui/icon-circle";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import { useNow } from "@/hooks/use-now";
 import { createStylesHook } from "@/hooks/use-theme";
 import { formatAge } from "@/libs/format/durations";
@@ -28,14 +29,15 @@ interface FeedRowProps {
 
 export function FeedRow({ icon, tone, title, body, time, isUnread, ...props }: FeedRowProps) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const age = formatAge(time, useNow());
   const label = [isUnread && "Unread", title, body, age].filter(Boolean).join(", ");
   const content = (
     <>
       <IconCircle icon={icon} tone={tone} size={ICON_SIZE} />
       <View style={styles.text}>
-        <View style={styles.heading}>
-          <Text variant="rowTitle" style={styles.title}>
+        <View style={!isTextLarge && styles.heading}>
+          <Text variant="rowTitle" style={!isTextLarge && styles.title}>
             {title}
           </Text>
           <View style={styles.age}>

@@ -9,6 +9,7 @@ import { IconCircle, PLAN_TYPE_ICONS } from "@/components/ui/icon-circle";
 import { Tag } from "@/components/ui/tag";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import { HOLD_DURATION_MS } from "@/hooks/use-plan-drag";
 import { SPACING } from "@/libs/theme";
 import type { PlanRowDescription } from "@/libs/timeline/describe-plan-row";
@@ -51,6 +52,8 @@ function DetailLine({ row }: PlanRowProps) {
 
 export function PlanRowContent({ row }: PlanRowProps) {
   const { width, fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
+  const gateChip = row.gate ? <GateChip gate={row.gate} /> : null;
   const isLanding = row.type === "flight" && row.phase === "end";
   return (
     <View style={styles.content}>
@@ -77,8 +80,9 @@ export function PlanRowContent({ row }: PlanRowProps) {
             ))}
           </View>
         )}
+        {isTextLarge && gateChip && <View style={styles.tags}>{gateChip}</View>}
       </View>
-      {row.gate ? <GateChip gate={row.gate} /> : null}
+      {!isTextLarge && gateChip}
     </View>
   );
 }

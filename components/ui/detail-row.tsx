@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useCopyToClipboard } from "@/hooks/use-copy-to-clipboard";
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import { MIN_TOUCH_SIZE, SPACING } from "@/libs/theme";
 
 import { ROW_PADDING } from "./divider";
@@ -18,15 +19,21 @@ interface DetailRowProps {
 
 export function DetailRow({ label, value, isCopyable, onPress }: DetailRowProps) {
   const copyToClipboard = useCopyToClipboard();
+  const isStacked = useIsTextLarge();
+  const rowStyle = [styles.row, isStacked && styles.stackedRow];
   const content = (
     <>
-      <Text variant="callout" color="secondary" style={styles.label}>
+      <Text
+        variant="callout"
+        color="secondary"
+        style={isStacked ? styles.stackedLabel : styles.label}
+      >
         {label}
       </Text>
       <Text
         variant="callout"
         color={onPress ? "action" : "text"}
-        align="right"
+        align={isStacked ? undefined : "right"}
         style={styles.value}
       >
         {value}
@@ -37,7 +44,7 @@ export function DetailRow({ label, value, isCopyable, onPress }: DetailRowProps)
 
   if (onPress) {
     return (
-      <Touchable role="link" aria-label={`${label}, ${value}`} onPress={onPress} style={styles.row}>
+      <Touchable role="link" aria-label={`${label}, ${value}`} onPress={onPress} style={rowStyle}>
         {content}
       </Touchable>
     );
@@ -47,14 +54,14 @@ export function DetailRow({ label, value, isCopyable, onPress }: DetailRowProps)
       <Touchable
         aria-label={`Copy ${label}, ${value}`}
         onPress={() => copyToClipboard(value)}
-        style={styles.row}
+        style={rowStyle}
       >
         {content}
       </Touchable>
     );
   }
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={rowStyle}>
       {content}
     </View>
   );
@@ -70,5 +77,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   label: { maxWidth: "50%", marginRight: SPACING.md },
+  stackedRow: { flexWrap: "wrap" },
+  stackedLabel: { width: "100%" },
   value: { flex: 1 },
 });

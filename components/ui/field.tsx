@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import { createStylesHook } from "@/hooks/use-theme";
 import { RADII, SPACING } from "@/libs/theme";
 
@@ -8,7 +9,6 @@ import { Text } from "./text";
 
 export const FIELD_HEIGHT = 45;
 export const FIELD_PADDING = 13;
-const STACKED_FONT_SCALE = 1.3;
 
 export interface FieldProps {
   label: string;
@@ -74,7 +74,7 @@ export function FieldValue({ text, placeholder, trailing }: FieldValueProps) {
 /** Places fields side by side in equal columns, or stacks them at large text sizes. */
 export function FieldRow({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  const isStacked = useWindowDimensions().fontScale > STACKED_FONT_SCALE;
+  const isStacked = useIsTextLarge();
   return (
     <View style={isStacked ? styles.stack : styles.row}>
       {Children.map(children, (child) =>

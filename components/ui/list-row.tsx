@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import { useServices } from "@/hooks/use-services";
 import { playHaptic } from "@/libs/haptics";
 import { RADII, SPACING, TILE_COLORS } from "@/libs/theme";
@@ -29,7 +30,8 @@ function RowContent({
   iconColor = "blue",
   leading,
   isDestructive,
-}: RowContentProps) {
+  children,
+}: RowContentProps & { children?: ReactNode }) {
   const tileStyle = { backgroundColor: TILE_COLORS[iconColor] };
   return (
     <>
@@ -50,6 +52,7 @@ function RowContent({
         ) : (
           subtitle
         )}
+        {children}
       </View>
     </>
   );
@@ -74,10 +77,13 @@ export function ListRow({
   accessibilityLabel,
   ...contentProps
 }: ListRowProps) {
+  const isValueBelow = useIsTextLarge();
   const content = (
     <>
-      <RowContent {...contentProps} />
-      {value ? (
+      <RowContent {...contentProps}>
+        {value && isValueBelow ? <Text color="secondary">{value}</Text> : null}
+      </RowContent>
+      {value && !isValueBelow ? (
         <Text color="secondary" align="right" style={styles.value}>
           {value}
         </Text>

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { FlatList, Modal, StyleSheet, View } from "react-native";
+import { FlatList, Modal, Platform, StyleSheet, View } from "react-native";
 
 import { normalizeSearchText } from "@/libs/format/text";
 import { SPACING } from "@/libs/theme";
@@ -81,6 +81,8 @@ export function PickerModal<Value extends string>({
           keyExtractor={(option) => option.value}
           keyboardShouldPersistTaps="handled"
           automaticallyAdjustKeyboardInsets
+          // Android ignores the prop above, so its keyboard would cover the last options.
+          keyboardDismissMode={Platform.select({ android: "on-drag" })}
           contentContainerStyle={[contentPadding, styles.list]}
           ItemSeparatorComponent={OptionSeparator}
           ListEmptyComponent={

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStylesHook } from "@/hooks/use-theme";
 import { goBack } from "@/libs/navigation";
 import { MIN_TOUCH_SIZE, SPACING } from "@/libs/theme";
+import { MAX_TITLE_FONT_SCALE } from "@/libs/theme/typography";
 
 import { FLOATING_BUTTON_SIZE } from "./floating-add-button";
 import { ButtonPill, IconButton } from "./icon-button";
@@ -47,6 +48,8 @@ export function ScreenBody({
           // Leaves room for the hint or error under the focused field.
           bottomOffset={56}
           keyboardShouldPersistTaps="handled"
+          // The number pads of iOS have no key that closes them.
+          keyboardDismissMode="interactive"
           style={styles.fill}
           contentContainerStyle={[styles.content, contentPadding]}
         >
@@ -118,12 +121,22 @@ export function DetailScreen({ title, subtitle, ...props }: DetailScreenProps) {
       </ButtonPill>
       <View style={styles.fill}>
         {title ? (
-          <Text role="heading" variant="headline" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="headline"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            numberOfLines={1}
+          >
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="detail" color="secondary" numberOfLines={1}>
+          <Text
+            variant="detail"
+            color="secondary"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            numberOfLines={1}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -2,7 +2,7 @@ import { TextInput, View } from "react-native";
 
 import { createStylesHook, useTheme } from "@/hooks/use-theme";
 import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/libs/theme";
-import { TYPOGRAPHY } from "@/libs/theme/typography";
+import { MAX_FONT_SCALE, TYPOGRAPHY } from "@/libs/theme/typography";
 
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
@@ -33,7 +33,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.input}
       />
       {value !== "" && (

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import { SPACING } from "@/libs/theme";
 
 import { Button } from "./button";
@@ -15,8 +16,9 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, detail, action, isCompact }: SectionHeaderProps) {
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isTextLarge && styles.wrapping]}>
       <Text
         role="heading"
         variant={isCompact ? "headline" : "section"}
@@ -43,6 +45,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     paddingTop: SPACING.sm,
   },
+  wrapping: { flexWrap: "wrap", rowGap: 0 },
   title: { flexGrow: 1, flexShrink: 1 },
   detail: { flexShrink: 1 },
   // Keeps the 44 pt target without making the header taller.

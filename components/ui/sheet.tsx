@@ -6,6 +6,7 @@ import { createStylesHook, useTheme } from "@/hooks/use-theme";
 import { goBack } from "@/libs/navigation";
 import { MIN_TOUCH_SIZE, SHEET_THEMES, SPACING } from "@/libs/theme";
 import { ThemeContext } from "@/libs/theme/context";
+import { MAX_TITLE_FONT_SCALE } from "@/libs/theme/typography";
 
 import { ScreenBody } from "./screen";
 import { Text } from "./text";
@@ -73,7 +74,13 @@ function SheetHeader({ title, close, action }: SheetHeaderProps) {
       <View style={styles.leading}>
         <HeaderButton {...close} weight="regular" />
       </View>
-      <Text role="heading" variant="headline" numberOfLines={1} style={styles.title}>
+      <Text
+        role="heading"
+        variant="headline"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        numberOfLines={1}
+        style={styles.title}
+      >
         {title}
       </Text>
       <View style={styles.trailing}>
@@ -104,7 +111,12 @@ function HeaderButton({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors.action} />
       ) : (
-        <Text variant="headline" weight={weight} color="action" maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="headline"
+          weight={weight}
+          color="action"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {label}
         </Text>
       )}

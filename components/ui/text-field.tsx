@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps } from "react-native";
 
 import { createStylesHook, useTheme } from "@/hooks/use-theme";
 import { SPACING } from "@/libs/theme";
-import { TYPOGRAPHY } from "@/libs/theme/typography";
+import { MAX_FONT_SCALE, TYPOGRAPHY } from "@/libs/theme/typography";
 
 import { FIELD_HEIGHT, FIELD_PADDING, FieldFrame, type FieldProps } from "./field";
 
@@ -36,7 +36,7 @@ export function TextField({
       <TextInput
         aria-label={accessibilityLabel}
         placeholderTextColor={colors.secondary}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onChangeText={onChange}
         onFocus={(event) => {
           setIsFocused(true);

@@ -2,7 +2,13 @@ import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 
 
 import { createStylesHook, useTheme } from "@/hooks/use-theme";
 import type { ColorName } from "@/libs/theme";
-import { FONT_WEIGHTS, TYPOGRAPHY, type TextVariant } from "@/libs/theme/typography";
+import {
+  FONT_WEIGHTS,
+  MAX_FONT_SCALE,
+  MAX_TITLE_FONT_SCALE,
+  TYPOGRAPHY,
+  type TextVariant,
+} from "@/libs/theme/typography";
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -37,7 +43,9 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={TYPOGRAPHY[variant].fontSize >= LARGE_FONT_SIZE ? 1.4 : 2}
+      maxFontSizeMultiplier={
+        TYPOGRAPHY[variant].fontSize >= LARGE_FONT_SIZE ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE
+      }
       style={[
         styles[variant],
         colorStyle,

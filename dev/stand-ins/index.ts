@@ -4,6 +4,7 @@ import { DateTimePicker } from "./date-time-picker";
 import { dialogs } from "./dialogs";
 import { filePicker } from "./file-picker";
 import { fileStore } from "./file-store";
+import { applyPresetFontScale } from "./font-scale";
 import { registerSystemFont } from "./fonts";
 import { liveActivity } from "./live-activity";
 import { MapView } from "./map";
@@ -16,6 +17,7 @@ import { systemAppearance } from "./system-appearance";
 import { TabNavigator } from "./tab-navigator";
 
 registerSystemFont();
+applyPresetFontScale();
 
 /** The browser preview's replacements for `nativeServices`. */
 export const browserServices = {

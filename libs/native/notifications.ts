@@ -58,7 +58,8 @@ export const notifications: Notifications = {
     await createChannels();
     await ExpoNotifications.scheduleNotificationAsync({
       identifier: id,
-      content,
+      // iOS is silent without this; Android takes the sound from the channel.
+      content: { ...content, sound: true },
       trigger: {
         type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
         date: triggerAt,

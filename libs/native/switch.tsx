@@ -9,7 +9,7 @@ function ignoreValueChange() {}
 export function NativeSwitch({ isOn }: SwitchProps) {
   const { scheme, colors } = use(ThemeContext);
   return (
-    <Host matchContents colorScheme={scheme} seedColor={colors.actionFill}>
+    <Host matchContents ignoreSafeArea="all" colorScheme={scheme} seedColor={colors.actionFill}>
       <Switch value={isOn} onValueChange={ignoreValueChange} />
     </Host>
   );

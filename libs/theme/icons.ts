@@ -80,7 +80,7 @@ export const ICONS = {
   refresh: { sf: "arrow.clockwise", material: "refresh" },
   restaurant: { sf: "fork.knife", material: "silverware-fork-knife" },
   search: { sf: "magnifyingglass", material: "magnify" },
-  seat: { sf: "carseat.right.fill", material: "seat-passenger" },
+  seat: { sf: "chair.lounge.fill", material: "seat-passenger" },
   send: { sf: "paperplane.fill", material: "send" },
   settings: { sf: "gearshape.fill", material: "cog" },
   share: { sf: "square.and.arrow.up", material: "share-variant" },

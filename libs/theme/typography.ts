@@ -7,6 +7,11 @@ export const FONT_WEIGHTS = {
   bold: "700",
 } as const;
 
+/** The largest multiple of its size that text grows to with the phone's text size setting. */
+export const MAX_FONT_SCALE = 2;
+/** The limit for text that is already large, and for one-line headers. */
+export const MAX_TITLE_FONT_SCALE = 1.4;
+
 export const TYPOGRAPHY = {
   hero: { fontSize: 44, lineHeight: 52, fontWeight: "700", letterSpacing: -1 },
   largeTitle: { fontSize: 34, lineHeight: 41, fontWeight: "700", letterSpacing: -0.8 },

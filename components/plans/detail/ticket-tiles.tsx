@@ -38,15 +38,15 @@ function Tile({
   );
 }
 
-/** What staff ask for on a flight or train: the confirmation code, coach and seat. */
+/** What staff ask for on a flight or train: the coach, seat and confirmation code. */
 export function TicketTiles({ plan }: { plan: PlanRecord }) {
   const { confirmationCode, coachNumber, seat } = plan;
   if (!confirmationCode && !coachNumber && !seat) return null;
   return (
     <View style={styles.row}>
-      {confirmationCode ? <Tile label="Confirmation" value={confirmationCode} isCopyable /> : null}
       {coachNumber ? <Tile label="Coach" value={coachNumber} /> : null}
       {seat ? <Tile label="Seat" value={seat} /> : null}
+      {confirmationCode ? <Tile label="Confirmation" value={confirmationCode} isCopyable /> : null}
     </View>
   );
 }

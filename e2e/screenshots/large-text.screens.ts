@@ -1,0 +1,54 @@
+import type { Page } from "@playwright/test";
+
+import { captureScreen, expect, getSeededAccount, openApp, pullRecords, test } from "../support";
+
+const TALL_HEIGHT = 1700;
+
+test.beforeEach(({ page }) =>
+  page.addInitScript(() => Object.assign(globalThis, { WAYLARK_FONT_SCALE: 2 })),
+);
+
+async function captureRoute(page: Page, name: string, url: string, height?: number) {
+  await page.goto(url);
+  await expect(page.getByRole("button").first()).toBeVisible();
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeHidden();
+  await captureScreen(page, `large-text-${name}`, { height });
+}
+
+test("signed-out screens at 200% text size", async ({ page }) => {
+  await captureRoute(page, "welcome", "/welcome");
+  await captureRoute(page, "sign-up", "/sign-up");
+});
+
+test("trips and plans at 200% text size", async ({ page }) => {
+  const account = await getSeededAccount("pro");
+  const { plans } = await pullRecords(account);
+  const flight = plans.find(({ title }) => title === "Boston to Lisbon");
+  const hotel = plans.find(({ title }) => title === "The Langham");
+  await openApp(page, account);
+
+  await captureRoute(page, "trips", "/", TALL_HEIGHT);
+  await captureRoute(page, "timeline", `/trips/${flight?.tripId}`, TALL_HEIGHT);
+  await captureRoute(page, "flight", `/plans/${flight?.id}`, TALL_HEIGHT);
+  await captureRoute(page, "hotel", `/plans/${hotel?.id}`, TALL_HEIGHT);
+  await captureRoute(page, "plan-form", `/sheets/plan?tripId=${flight?.tripId}`, TALL_HEIGHT);
+  await captureRoute(page, "share-trip", `/sheets/share-trip?tripId=${flight?.tripId}`);
+  await captureRoute(page, "documents", `/trips/${flight?.tripId}/documents`);
+});
+
+test("alerts and settings at 200% text size", async ({ page }) => {
+  const account = await getSeededAccount("pro");
+  const { priceAlerts } = await pullRecords(account);
+  await openApp(page, account);
+
+  await captureRoute(page, "alerts", "/alerts", TALL_HEIGHT);
+  await captureRoute(page, "claim", `/claims/${priceAlerts[0]?.id}`, TALL_HEIGHT);
+  await captureRoute(page, "settings", "/settings", TALL_HEIGHT);
+  await captureRoute(page, "imports", "/imports");
+});
+
+test("the paywall at 200% text size", async ({ page }) => {
+  await openApp(page, await getSeededAccount("free"));
+
+  await captureRoute(page, "paywall", "/paywall", TALL_HEIGHT);
+});
