@@ -4,7 +4,7 @@ from sqlalchemy import and_, or_
 from sqlmodel import col, delete, select
 
 from waylark.features.accounts.profile import lock_member_trips
-from waylark.features.accounts.service import get_user
+from waylark.features.accounts.service import lock_user
 from waylark.features.attachments.storage import get_content_path
 from waylark.features.common.runtime import Transaction
 from waylark.features.plans.queries import list_trip_plans
@@ -23,8 +23,8 @@ DELETE_FILES_TASK = "accounts.delete_files"
 def delete_account(transaction: Transaction, user_id: UUID) -> None:
     """Delete the user and, by cascade, their trips, mail, tokens and private records."""
     session = transaction.session
+    user = lock_user(transaction, user_id)
     trips = [trip for trip in lock_member_trips(transaction, user_id) if not trip.deleted_at]
-    user = get_user(transaction, user_id)
     session.exec(delete(TripMember).where(col(TripMember.user_id) == user_id))
     for trip in trips:
         if trip.owner_id == user_id:

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlmodel import col, select
 
-from waylark.features.accounts.service import get_user
+from waylark.features.accounts.service import lock_user
 from waylark.features.common.runtime import Transaction
 from waylark.features.sharing.offers import refresh_trip_offers
 from waylark.features.trips.access import lock_trip
@@ -10,9 +10,9 @@ from waylark.models.trips import Trip, TripMember
 
 
 def rename_user(transaction: Transaction, user_id: UUID, display_name: str) -> None:
+    lock_user(transaction, user_id).display_name = display_name
     # Each trip lists its members by name, so their devices must pull it again.
     trips = lock_member_trips(transaction, user_id)
-    get_user(transaction, user_id).display_name = display_name
     transaction.mark_user_changed(user_id)
     for trip in trips:
         if trip.owner_id == user_id:

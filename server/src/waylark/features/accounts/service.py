@@ -55,6 +55,20 @@ def get_user(transaction: Transaction, user_id: UUID) -> User:
     return user
 
 
+def find_locked_user(transaction: Transaction, user_id: UUID) -> User | None:
+    """Take this lock before any trip's. It does not block inserts that refer to the user."""
+    return transaction.session.get(
+        User, user_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
+def lock_user(transaction: Transaction, user_id: UUID) -> User:
+    user = find_locked_user(transaction, user_id)
+    if user is None:
+        raise AuthenticationError(f"user {user_id} no longer exists")
+    return user
+
+
 def find_user_by_email(transaction: Transaction, email: str) -> User | None:
     return transaction.session.exec(select(User).where(User.email == email)).one_or_none()
 

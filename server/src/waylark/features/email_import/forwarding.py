@@ -4,24 +4,14 @@ from uuid import UUID
 
 from sqlmodel import select
 
-from waylark.core.errors import AuthenticationError, InvalidInputError
-from waylark.features.accounts.service import generate_forwarding_alias
+from waylark.core.errors import InvalidInputError
+from waylark.features.accounts.service import generate_forwarding_alias, lock_user
 from waylark.features.common.runtime import Transaction
 from waylark.features.notices.service import delete_notices
 from waylark.models.notices import NoticeKind
 from waylark.models.users import User
 
 MAX_SENDER_COUNT = 20
-
-
-def lock_user(transaction: Transaction, user_id: UUID) -> User:
-    """Serialize the user's imports. Inserts that refer to the user are not blocked."""
-    user = transaction.session.get(
-        User, user_id, with_for_update={"key_share": True}, populate_existing=True
-    )
-    if user is None:
-        raise AuthenticationError(f"user {user_id} no longer exists")
-    return user
 
 
 def find_user_by_forwarding_address(transaction: Transaction, address: str) -> User | None:

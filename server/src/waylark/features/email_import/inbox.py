@@ -6,10 +6,10 @@ from uuid import UUID, uuid4
 from sqlmodel import col, delete, select
 
 from waylark.core.errors import NotFoundError
+from waylark.features.accounts.service import lock_user
 from waylark.features.common.runtime import Transaction
 from waylark.features.common.user_records import lock_user_record
 from waylark.features.email_import.delivery import Delivery
-from waylark.features.email_import.forwarding import lock_user
 from waylark.features.email_import.notices import delete_failure_notice
 from waylark.features.email_import.text import sanitize_line
 from waylark.models.inbound_emails import InboundEmail, ParseStatus, StoredMessage

@@ -3,10 +3,11 @@
 from contextlib import suppress
 
 from waylark.core.errors import RateLimitError
+from waylark.features.accounts.service import lock_user
 from waylark.features.common.runtime import Runtime
 from waylark.features.email_import import notices
 from waylark.features.email_import.delivery import Delivery
-from waylark.features.email_import.forwarding import find_user_by_forwarding_address, lock_user
+from waylark.features.email_import.forwarding import find_user_by_forwarding_address
 from waylark.features.email_import.inbox import queue_delivery
 from waylark.features.email_import.senders.gmail_setup import (
     GMAIL_SETUP_SENDER,

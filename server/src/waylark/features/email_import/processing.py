@@ -5,9 +5,9 @@ from uuid import UUID
 
 from sqlmodel import col, or_, update
 
+from waylark.features.accounts.service import lock_user
 from waylark.features.common.runtime import Transaction
 from waylark.features.email_import import notices
-from waylark.features.email_import.forwarding import lock_user
 from waylark.features.email_import.reconciliation.documents import attach_documents
 from waylark.features.email_import.reconciliation.service import reconcile_email
 from waylark.features.email_import.schemas import MAX_TEXT_LENGTH

@@ -6,12 +6,12 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import select
 
 from waylark.core.errors import (
-    AuthenticationError,
     CapabilityUnavailableError,
     ConflictError,
     InvalidInputError,
     WaylarkError,
 )
+from waylark.features.accounts.service import lock_user
 from waylark.features.common.runtime import Runtime, Transaction
 from waylark.features.plans.queries import select_visible_plans
 from waylark.integrations.receipt_validator import Purchase
@@ -55,16 +55,9 @@ def redeem_receipt(runtime: Runtime, user_id: UUID, receipt: str) -> None:
         if purchase.expires_at <= transaction.now:
             raise InvalidInputError("the subscription has expired", code="subscription_expired")
         user = lock_user(transaction, user_id)
-        if user is None:
-            raise AuthenticationError(f"user {user_id} no longer exists")
         subscription = claim_subscription(transaction, user_id, purchase, receipt)
         apply_purchase(subscription, purchase, transaction.now)
         refresh_tier(transaction, user)
-
-
-def lock_user(transaction: Transaction, user_id: UUID) -> User | None:
-    # FOR NO KEY UPDATE, which does not block the inserts that refer to the user.
-    return transaction.session.get(User, user_id, with_for_update={"key_share": True})
 
 
 def claim_subscription(

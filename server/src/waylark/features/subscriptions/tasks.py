@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlmodel import col, select, update
 
 from waylark.core.errors import CapabilityUnavailableError
+from waylark.features.accounts.service import find_locked_user
 from waylark.features.common.runtime import Runtime
 from waylark.features.common.tasks import TaskDefinition
 from waylark.features.subscriptions.service import (
@@ -11,7 +12,6 @@ from waylark.features.subscriptions.service import (
     apply_purchase,
     fetch_purchase,
     list_subscriptions,
-    lock_user,
     refresh_tier,
 )
 from waylark.integrations.receipt_validator import Purchase
@@ -64,7 +64,7 @@ def refresh_subscriptions(runtime: Runtime, user_id: str) -> None:
                 grace_period = OUTAGE_GRACE_PERIOD
 
     with runtime.begin_transaction() as transaction:
-        user = lock_user(transaction, UUID(user_id))
+        user = find_locked_user(transaction, UUID(user_id))
         if user is None:
             return
         for subscription in list_subscriptions(transaction, user.id):
