@@ -93,6 +93,19 @@ def test_reset_of_an_unverified_account_revokes_its_assistant_tokens(
     assert authenticate_token(runtime, secret) is None
 
 
+def test_reset_of_an_unverified_account_removes_its_allowed_senders(
+    client, sign_up, request_reset_code
+):
+    response = sign_up().send_request(
+        "POST", "/forwarding/senders", json={"email": "registrant@example.com"}
+    )
+    assert response.status_code == 204
+
+    account = send_reset(client, request_reset_code()).json()["account"]
+
+    assert account["senderEmails"] == []
+
+
 def test_reset_of_a_verified_account_keeps_its_calendar_url(
     client, create_traveler, request_reset_code
 ):

@@ -62,8 +62,9 @@ def reset_password(
 
 
 def claim_unverified_account(transaction: Transaction, user: User) -> None:
-    """Someone else may have registered the address, so the tokens that they could hold end."""
+    """Someone else may have registered the address, so their means of access end."""
     user.calendar_token = generate_calendar_token()
+    user.sender_emails = []
     transaction.session.exec(delete(AssistantToken).where(col(AssistantToken.user_id) == user.id))
     mark_email_verified(transaction, user)
 
