@@ -155,11 +155,11 @@ def test_unrelated_edit_changes_no_flight_record(plan_id, traveler, send_message
     assert changes["flightStatuses"] == changes["flightEvents"] == []
 
 
-def test_plan_that_is_no_longer_a_flight_is_dropped_at_the_next_poll(
-    plan_id, traveler, run_polls, get_status
+def test_plan_that_is_no_longer_a_flight_loses_its_status_and_events(
+    plan_id, traveler, send_message
 ):
+    send_message("cancelled")
+
     traveler.update_record("plans", plan_id, type="train")
 
-    run_polls()
-
-    assert get_status() is None
+    assert list_flight_records(traveler) == []

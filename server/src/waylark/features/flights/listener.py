@@ -35,11 +35,13 @@ PLAN_EVENTS_QUERY = select(FlightEvent).where(
 
 def refresh_flight_tracking(transaction: Transaction, plans: list[Plan]) -> None:
     """Reconcile the flights that `plans` name now, and those that they named before."""
-    flight_plans = [plan for plan in plans if plan.type is PlanType.FLIGHT]
-    if not flight_plans:
+    # A plan whose type was edited can have a status and events from before the edit.
+    plan_ids = [
+        plan.id for plan in plans if plan.type is PlanType.FLIGHT or "type" in plan.field_edits
+    ]
+    if not plan_ids:
         return
-    insert_missing_flights(transaction, flight_plans)
-    plan_ids = [plan.id for plan in flight_plans]
+    insert_missing_flights(transaction, [plan for plan in plans if plan.type is PlanType.FLIGHT])
     flights = transaction.session.exec(LOCK_PLAN_FLIGHTS, params={"plan_ids": plan_ids}).all()
     if not flights:
         return
