@@ -115,7 +115,7 @@ def test_each_attached_message_adds_its_plans():
     message.add_attachment(create_message(hotel))
 
     assert [plan.title for plan in parse_message(message).plans] == [
-        "Flight to Lisbon",
+        "Boston to Lisbon",
         "Casa Azul",
     ]
 

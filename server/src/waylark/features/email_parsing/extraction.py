@@ -6,6 +6,7 @@ from waylark.features.email_parsing.details.codes import choose_code, set_code
 from waylark.features.email_parsing.details.completion import add_details
 from waylark.features.email_parsing.details.names import find_provider
 from waylark.features.email_parsing.details.payment import add_totals
+from waylark.features.email_parsing.details.places import locate_plan
 from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.entities.codes import find_codes
 from waylark.features.email_parsing.entities.dates import DateReference
@@ -17,7 +18,7 @@ from waylark.features.email_parsing.message.sources import Source
 from waylark.features.email_parsing.result import CancelledCode, ParsedPlan
 from waylark.features.email_parsing.structured.merging import merge_plans
 from waylark.features.email_parsing.structured.schema_org import read_reservations
-from waylark.features.email_parsing.validation import locate_plan, sort_plans, validate_plans
+from waylark.features.email_parsing.validation import sort_plans, validate_plans
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
 UNCERTAIN_READING_WEIGHT = 0.6
@@ -59,23 +60,31 @@ def extract_booking(source: Source) -> Extraction:
     _add_missing_codes(documents, plans)
     if not markup_plans and not is_booking(documents, plans, intent):
         return Extraction(source)
+    is_change = _apply_intent(documents[0], plans, intent)
+    _complete_plans(documents, plans, is_change)
+    if not is_change and not intent.is_cancellation:
+        _add_booking_time(source, plans)
+    validate_plans(plans, reference.day if reference.is_sent_date else None)
+    return Extraction(source, plans, is_change=is_change)
 
-    has_replacement = any(plan.status == "cancelled" for plan in plans) and any(
-        plan.status == "confirmed" for plan in plans
-    )
-    is_rebooking = has_replacement or (intent.is_change and _has_new_itinerary(documents[0]))
+
+def _apply_intent(document: Document, plans: list[ParsedPlan], intent: Intent) -> bool:
+    """Cancel `plans` if the message says so, and return whether it is a change instead."""
+    has_replacement = len({plan.status for plan in plans}) > 1
+    if has_replacement or (intent.is_change and _has_new_itinerary(document)):
+        return True
+    if intent.is_cancellation:
+        for plan in plans:
+            plan.status = "cancelled"
+    return intent.is_change and not intent.is_cancellation
+
+
+def _complete_plans(documents: list[Document], plans: list[ParsedPlan], is_change: bool) -> None:
     provider = find_provider(documents[0])
     for plan in plans:
         plan.provider = plan.provider or provider
-        if intent.is_cancellation and not is_rebooking:
-            plan.status = "cancelled"
-    is_change = is_rebooking or (intent.is_change and not intent.is_cancellation)
-    locations = [locate_plan(plan) for plan in plans]
-    add_totals(documents, plans, locations[0].country if locations[0] else None, is_change)
-    validate_plans(plans, reference.day if reference.is_sent_date else None)
-    if not is_change and not intent.is_cancellation:
-        _add_booking_time(source, plans)
-    return Extraction(source, plans, is_change=is_change)
+    first_location, *_ = [locate_plan(plan) for plan in plans]
+    add_totals(documents, plans, first_location.country if first_location else None, is_change)
 
 
 def _read_printed_plans(document: Document, intent: Intent) -> list[ParsedPlan]:
@@ -106,14 +115,11 @@ def _score_plans(plans: list[ParsedPlan]) -> float:
 
 def _add_missing_codes(documents: list[Document], plans: list[ParsedPlan]) -> None:
     """The code may be in the body when the itinerary is in an attachment, or the reverse."""
-    incomplete_plans = [plan for plan in plans if plan.confirmation_code is None]
-    mentions = (
-        [code for document in documents for code in find_codes(document)]
-        if incomplete_plans
-        else []
-    )
-    for plan in incomplete_plans:
-        if mention := choose_code(mentions, plan.type):
+    if all(plan.confirmation_code for plan in plans):
+        return
+    mentions = [mention for document in documents for mention in find_codes(document)]
+    for plan in plans:
+        if plan.confirmation_code is None and (mention := choose_code(mentions, plan.type)):
             set_code(plan, mention)
 
 

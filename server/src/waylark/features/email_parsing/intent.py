@@ -2,7 +2,6 @@
 
 import re
 from dataclasses import dataclass
-from datetime import timedelta
 
 from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.result import ParsedPlan
@@ -13,6 +12,7 @@ from waylark.features.email_parsing.vocabulary.concepts import Concept
 # A message states its purpose at the top; further down are the terms and conditions.
 OPENING_LENGTH = 900
 MAX_SENTENCE_LENGTH = 160
+TIME_LIMIT_PATTERN = re.compile(r"\?| (?:within|after|before|less|up to|by \d)")
 SENTENCE_START_PATTERN = re.compile(r"[.!?] ")
 
 
@@ -27,6 +27,10 @@ class Intent:
     has_other_subject: bool
     """The subject announces something else, such as an offer, a survey or a delivery."""
     has_other_terms: bool
+
+    @property
+    def is_announced(self) -> bool:
+        return self.has_booking_opening or self.is_cancellation or self.is_change
 
 
 def read_intent(document: Document) -> Intent:
@@ -57,33 +61,51 @@ def read_intent(document: Document) -> Intent:
 
 def is_booking(documents: list[Document], plans: list[ParsedPlan], intent: Intent) -> bool:
     """Tell a booking from an offer, a survey or a receipt that also has dates and places."""
-    reference, plan = documents[0].reference, plans[0]
-    last_day = max(filter(None, (plan.end_date or plan.date for plan in plans)))
-    is_over = reference.is_sent_date and last_day < reference.day - timedelta(days=1)
-    has_code = bool(plan.confirmation_code)
-    has_certain_code = has_code and "confirmationCode" not in plan.review_fields
-    if intent.has_other_subject or (is_over and (intent.has_other_terms or not has_certain_code)):
+    plan = plans[0]
+    if intent.has_other_subject or _is_about_the_past(documents[0], plans, intent):
         return False
-    if intent.has_other_terms and not (
-        has_certain_code and (plan.end_date or intent.has_booking_subject)
-    ):
-        return plan.type == "restaurant" and intent.has_reservation_subject
-    is_announced = intent.has_booking_opening or intent.is_cancellation or intent.is_change
-    has_attachment = len(documents) > 1
     if plan.type == "restaurant":
-        # A food order also has a restaurant and a time, but no party.
-        has_platform = bool(documents[0].grid.list_terms(Concept.DINING_BRAND))
-        has_party = bool(plan.traveler_count) or has_platform or intent.has_reservation_subject
-        return has_party and (is_announced or has_code or intent.has_reservation_subject)
+        return _is_table_booking(documents[0], plan, intent)
+    # A real confirmation may carry an offer at the top, but then it also has a code.
+    outweighs_offer = _has_certain_code(plan) and (plan.end_date or intent.has_booking_subject)
+    if intent.has_other_terms and not outweighs_offer:
+        return False
+    has_attachment = len(documents) > 1
     if plan.type == "activity":
-        if plan.start_time is None and not intent.has_event_header:
-            return False
-        return (
-            has_certain_code
-            or intent.has_booking_subject
-            or (is_announced and (has_code or has_attachment))
-        )
-    return has_certain_code or is_announced or has_attachment
+        return _is_event_booking(plan, intent, has_attachment)
+    return _has_certain_code(plan) or intent.is_announced or has_attachment
+
+
+def _has_certain_code(plan: ParsedPlan) -> bool:
+    return plan.confirmation_code is not None and "confirmationCode" not in plan.review_fields
+
+
+def _is_about_the_past(document: Document, plans: list[ParsedPlan], intent: Intent) -> bool:
+    """Return True for a statement or a review request, which is sent after the trip."""
+    last_day = max(filter(None, (plan.end_date or plan.date for plan in plans)))
+    is_over = document.reference.is_sent_date and (document.reference.day - last_day).days > 1
+    return is_over and (intent.has_other_terms or not _has_certain_code(plans[0]))
+
+
+def _is_table_booking(document: Document, plan: ParsedPlan, intent: Intent) -> bool:
+    if intent.has_reservation_subject:
+        return True
+    # A food order also has a restaurant and a time, but no party.
+    has_party = bool(plan.traveler_count or document.grid.list_terms(Concept.DINING_BRAND))
+    is_confirmed = intent.is_announced or plan.confirmation_code is not None
+    return has_party and is_confirmed and not intent.has_other_terms
+
+
+def _is_event_booking(plan: ParsedPlan, intent: Intent, has_attachment: bool) -> bool:
+    # A shop order also has a code and a date, but no time and no tickets in its subject.
+    if plan.start_time is None and not intent.has_event_header:
+        return False
+    has_ticket = plan.confirmation_code is not None or has_attachment
+    return (
+        _has_certain_code(plan)
+        or intent.has_booking_subject
+        or (intent.is_announced and has_ticket)
+    )
 
 
 def _is_conditional(grid: TextGrid, term: Term) -> bool:
@@ -91,8 +113,5 @@ def _is_conditional(grid: TextGrid, term: Term) -> bool:
     search_start = max(grid.get_segment(term.start).start, term.start - MAX_SENTENCE_LENGTH)
     boundaries = SENTENCE_START_PATTERN.finditer(grid.text, search_start, term.start)
     sentence_start = max((match.end() for match in boundaries), default=search_start)
-    is_followed_by_limit = grid.folded.startswith(
-        (" within", " after", " before", " less", " up to", " free", " by ", "?"), term.end
-    ) and not grid.folded.startswith((" by the ", " by you"), term.end)
     conditions = list_between(grid.list_terms(Concept.CONDITION), sentence_start, term.start)
-    return is_followed_by_limit or bool(conditions)
+    return bool(conditions or TIME_LIMIT_PATTERN.match(grid.folded, term.end))

@@ -5,6 +5,7 @@ from itertools import takewhile
 
 from waylark.features.email_parsing.details.locations import ends_with_locality
 from waylark.features.email_parsing.document import Document
+from waylark.features.email_parsing.entities.cities import find_likely_city, has_major_airport
 from waylark.features.email_parsing.text.grid import Segment, TextGrid
 from waylark.features.email_parsing.text.labels import DIGIT_PATTERN, read_text_value
 from waylark.features.email_parsing.text.spans import Span, find_next, list_between
@@ -35,6 +36,9 @@ POSTAL_CODE_PATTERN = re.compile(
     r"|(?:^|, )(?:\d{4,5}|\d{3} \d\d)(?: [A-Z]{2})?,? [^\W\d_a-z]"  # A number before the city
 )
 HOUSE_NUMBER_PATTERN = re.compile(r"\d{1,5},? [^\d:#]{4,40}|[^\d:#]{4,40} \d{1,4} ?[a-zA-Z]?,?")
+VENUE_PATTERN = re.compile(
+    r"[A-Z][\w'&.-]* [\w '&.-]{2,40}, (?P<city>[A-Z][\w .-]{2,25})(?:, [A-Z]{2})?"
+)
 PHONE_PATTERN = re.compile(r"(?<![\w#-])(?:\+|\(?\d)[\d ().-]{7,20}\d(?!\w)")
 TRAILING_PHONE_PATTERN = re.compile(
     r"[ ,|·•-]{0,4}(?:(?:Tel|Phone)[\w.: ]{0,8})?\+[\d ().-]{8,21}$"
@@ -45,6 +49,7 @@ FOOTER_PATTERN = re.compile(
 )
 MAX_FOOTER_MARK_OFFSET = 80
 MAX_ADDRESS_LINE_LENGTH = 140
+MAX_VENUE_LINE_INDEX = 30
 MAX_CONTINUATION_LINES = 3
 MAX_CONTINUATION_LENGTH = 50
 MAX_PHONE_OFFSET = 250
@@ -98,7 +103,9 @@ def _find_first_line(document: Document, start: int) -> Span | None:
     lines = list_between(grid.segments, start, len(grid.text))
     street = next((line for line in lines if _is_street_line(document, line)), None)
     if street is None:
-        return labelled
+        return labelled or next(
+            (line for line in lines[:MAX_VENUE_LINE_INDEX] if _is_venue_line(line)), None
+        )
     # A labelled value without a comma is more often the venue's name, above its street.
     if labelled and labelled.end <= street.end and "," in grid.get_text(labelled):
         return labelled
@@ -106,6 +113,13 @@ def _find_first_line(document: Document, start: int) -> Span | None:
     if label and label.start == street.start:
         return Span(label.end + (2 if grid.text.startswith(": ", label.end) else 1), street.end)
     return street
+
+
+def _is_venue_line(line: Segment) -> bool:
+    """Return True for a place without a street, such as `Usher Hall, Edinburgh`."""
+    match = VENUE_PATTERN.fullmatch(line.text)
+    city = find_likely_city(match["city"]) if match else None
+    return city is not None and has_major_airport(city)
 
 
 def _is_continuation(line: Segment) -> bool:
@@ -121,6 +135,8 @@ def _is_street_line(document: Document, line: Segment) -> bool:
         or not DIGIT_PATTERN.search(line.text)
         or document.has_entity(line)
     ):
+        return False
+    if list_between(grid.list_terms(Concept.TRAVELERS), line.start, line.end):
         return False
     has_address_form = (
         STREET_PATTERN.search(grid.folded, line.start, line.end)

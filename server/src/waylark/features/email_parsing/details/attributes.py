@@ -9,8 +9,10 @@ from waylark.features.email_parsing.text.labels import is_label, iterate_values,
 from waylark.features.email_parsing.text.spans import Span, find_next, list_between
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
-FLIGHT_SEAT_PATTERN = re.compile(r"\d\d?[A-L](?:, ?\d\d?[A-L]){0,8}\b")
-TRAIN_SEAT_PATTERN = re.compile(r"\d{1,3}[A-F]?(?:, ?\d{1,3}[A-F]?){0,8}\b(?![:.]\d)")
+FLIGHT_SEAT_PATTERN = re.compile(r"\d\d?[A-L](?:(?:, ?| and | & )\d\d?[A-L]){0,8}\b")
+TRAIN_SEAT_PATTERN = re.compile(
+    r"\d{1,3}[A-F]?(?:(?:, ?| and | & )\d{1,3}[A-F]?(?! [a-z]{4})){0,8}\b(?![:.]\d)"
+)
 COACH_PATTERN = re.compile(r"(?:\d{1,3}|[A-Z])\b(?![:.]\d)")
 COUNT_BEFORE_PATTERN = re.compile(r"(?<![\w.,:/-])(\d\d?) ?(?:x )?\Z")
 COUNT_PATTERN = re.compile(r"\d\d?\b(?![.,:/]\d)")
@@ -18,6 +20,9 @@ PERSON_PATTERN = re.compile(
     r"^(?:\d\. )?(?:Mr|Mrs|Ms|Miss|Mstr|Herr|Frau|Mme|Sra?)\.? (\w[\w' -]{3,50})$", re.IGNORECASE
 )
 LABELLED_NAME_PATTERN = re.compile(r"(?: \d| name)?:\s?([A-Z][^\W\d]{1,30}[ /][A-Z][^\W\d]{1,30})")
+LIST_WORD_PATTERN = re.compile(" and | & ")
+# The "2 nights, " before a room type.
+LEADING_COUNTS_PATTERN = re.compile(r"^(?:\d\d? [a-zäöü]{3,12}, ){1,3}")
 MAX_VALUE_LENGTH = 90
 MAX_BREAKDOWN_GAP = 14
 
@@ -28,7 +33,7 @@ def find_labelled_value(
     for label in list_between(grid.list_terms(concept), region.start, region.end):
         for value in iterate_values(grid, label):
             if match := pattern.match(grid.text, value.start, value.end):
-                return match[0]
+                return LIST_WORD_PATTERN.sub(", ", match[0])
     return None
 
 
@@ -51,7 +56,7 @@ def find_description(grid: TextGrid, label: Concept, start: int, *keywords: Conc
         for term in list_between(grid.list_terms(keyword), start, len(grid.text)):
             segment = grid.get_segment(term.start)
             if len(segment.text) <= MAX_VALUE_LENGTH:
-                return segment.text.rpartition(": ")[2]
+                return LEADING_COUNTS_PATTERN.sub("", segment.text.rpartition(": ")[2])
     return None
 
 

@@ -62,7 +62,7 @@ def _add_leg_details(document: Document, plan: ParsedPlan, region: Span) -> None
         return
     plan.seat = find_labelled_value(grid, Concept.SEAT, TRAIN_SEAT_PATTERN, region)
     plan.coach_number = find_labelled_value(grid, Concept.COACH, COACH_PATTERN, region)
-    plan.operator_name = find_brand(document, Concept.RAIL_BRAND)
+    plan.operator_name = find_brand(document, Concept.RAIL_BRAND, plan.provider)
 
 
 def _add_venue_details(document: Document, plan: ParsedPlan, start: int) -> None:
@@ -71,13 +71,13 @@ def _add_venue_details(document: Document, plan: ParsedPlan, start: int) -> None
     plan.address = format_address(document, address) if address else None
     plan.phone_number = find_phone_number(document, address)
     if plan.type == "car":
-        plan.company = find_brand(document, Concept.CAR_BRAND) or plan.provider
+        plan.company = find_brand(document, Concept.CAR_BRAND, plan.provider) or plan.provider
         plan.car_class = find_description(
             grid, Concept.CAR_LABEL, start, Concept.CAR_CLASS, Concept.SIMILAR_MODEL
         )
     elif plan.type == "hotel":
-        plan.property_name = find_venue_name(document, address, is_lodging=True, start=start)
+        plan.property_name = find_venue_name(document, plan, address, start)
         plan.room_type = find_description(grid, Concept.ROOM_LABEL, start, Concept.ROOM_KIND)
         plan.rate_name = find_rate_name(grid, start)
     else:
-        plan.title = find_venue_name(document, address, is_lodging=False, start=start)
+        plan.title = find_venue_name(document, plan, address, start)

@@ -6,6 +6,7 @@ from collections.abc import Iterator
 from email.utils import parseaddr
 
 from waylark.features.email_parsing.document import Document
+from waylark.features.email_parsing.result import ParsedPlan
 from waylark.features.email_parsing.text.labels import read_text_value
 from waylark.features.email_parsing.text.spans import Span, find_next, list_between
 from waylark.features.email_parsing.vocabulary.concepts import BRAND_CONCEPTS, Concept
@@ -24,7 +25,7 @@ SENTENCE_CONCEPTS = frozenset(
 )
 NAME_END_PATTERN = re.compile(r" [|(#–-]|[!,]| on \w{3}|(?<=\w{3})\.(?: |$)| No\.| for \d")
 NOT_A_NAME_PATTERN = re.compile(
-    r"@|[.:,?]$|^#?[A-Z0-9_-]{6,30}$"
+    r"@|[.:,?]$|^#?(?=\D*\d)[A-Z0-9_-]{6,30}$"
     r"|(?i:^(?:dear|hi|hello|hey|hallo|bonjour|hola|olá|ciao|hej|thanks?|mrs?|ms|your?|we)\b)"
     r"|(?i: team$)"
 )
@@ -50,12 +51,15 @@ FIRST_LINE_WEIGHT = 0.5
 
 
 def find_venue_name(
-    document: Document, address: Span | None, is_lodging: bool, start: int
+    document: Document, plan: ParsedPlan, address: Span | None, start: int
 ) -> str | None:
     """Return the name that the most independent clues agree on."""
     scores: defaultdict[str, float] = defaultdict(float)
-    for name, weight in dict.fromkeys(_iterate_clues(document, address, is_lodging, start)):
-        scores[name] += weight
+    for name, weight in dict.fromkeys(
+        _iterate_clues(document, address, plan.type == "hotel", start)
+    ):
+        if name != plan.confirmation_code:
+            scores[name] += weight
     return max(scores, key=lambda name: scores[name], default=None)
 
 
@@ -86,12 +90,18 @@ def find_provider(document: Document) -> str | None:
     )
 
 
-def find_brand(document: Document, concept: Concept) -> str | None:
-    """Return the most often printed brand of one kind."""
+def find_brand(document: Document, concept: Concept, seller: str | None) -> str | None:
+    """Return the most often printed brand of one kind, preferring any other to the `seller`."""
     grid = document.grid
     printed_names = (grid.get_text(term) for term in grid.list_terms(concept))
     counts = Counter(get_brand_name(name) for name in printed_names if not name.islower())
-    return counts.most_common(1)[0][0] if counts else None
+    is_agency = any(
+        Concept.SELLER_BRAND in term.concepts
+        for term in list_between(grid.terms, 0, document.sender.end)
+    )
+    return max(
+        counts, key=lambda name: (not is_agency or name != seller, counts[name]), default=None
+    )
 
 
 def _iterate_clues(
@@ -107,6 +117,10 @@ def _iterate_clues(
         if name and _is_name(document, name):
             is_subject = prefix.start < document.body.start
             yield grid.get_text(name), SUBJECT_SENTENCE_WEIGHT if is_subject else SENTENCE_WEIGHT
+            if is_lodging and list_between(
+                grid.list_terms(Concept.PROPERTY_KIND), name.start, name.end
+            ):
+                yield grid.get_text(name), LODGING_WORD_WEIGHT
     yield from _iterate_line_clues(document, address, is_lodging, start)
     sender_name = parseaddr(document.sender.text)[0]
     if sender_name and not list_between(grid.list_terms(*BRAND_CONCEPTS), 0, document.sender.end):

@@ -24,6 +24,7 @@ MAX_ADJACENT_GAP = 12
 MAX_ROW_AMOUNTS = 12
 MAX_LABEL_LINE_LENGTH = 130
 BARE_AMOUNT_PATTERN = re.compile(rf"{AMOUNT}(?<=[.,]\d\d)")
+NEXT_AMOUNT_PATTERN = re.compile(rf"\s{BARE_AMOUNT_PATTERN.pattern}(?!\S)")
 CURRENCIES_BY_COUNTRY = {
     "$": {"US": "USD", "CA": "CAD", "AU": "AUD", "NZ": "NZD", "MX": "MXN", "SG": "SGD"}
     | {"HK": "HKD", "AR": "ARS", "CL": "CLP", "CO": "COP"},
@@ -43,7 +44,9 @@ def find_totals(document: Document) -> list[TotalMention]:
     for label in document.grid.list_terms(*LABEL_RANKS):
         rank = min(rank for concept, rank in LABEL_RANKS.items() if concept in label.concepts)
         if price := _find_label_price(document, label):
-            mentions.append(TotalMention(label.start, label.end, price, rank))
+            mentions.append(
+                TotalMention(label.start, label.end, _read_row_total(document, price), rank)
+            )
     return mentions
 
 
@@ -52,11 +55,15 @@ def choose_total(document: Document, mentions: list[TotalMention]) -> PriceToken
     if mentions:
         best_rank = min(mention.rank for mention in mentions)
         return _find_largest([mention.price for mention in mentions if mention.rank == best_rank])
-    # A ticket with one amount, on a line of its own, needs no label.
-    if len({price.amount for price in document.prices}) != 1:
-        return None
-    grid, price = document.grid, document.prices[0]
-    return price if grid.get_segment(price.start).text == grid.get_text(price) else None
+    # The only amount on a line of its own needs no label.
+    grid = document.grid
+    prices = [
+        price
+        for price in document.prices
+        if grid.get_segment(price.start).text == grid.get_text(price)
+    ]
+    is_first = prices and prices[0] is document.prices[0]
+    return prices[0] if is_first and len({price.amount for price in prices}) == 1 else None
 
 
 def resolve_currency(
@@ -109,18 +116,41 @@ def _find_price_below(document: Document, label: Term) -> PriceToken | None:
             document.prices, value.start, min(value.end, value.start + MAX_ADJACENT_GAP)
         ):
             return prices[0]
-        text = grid.get_text(value)
-        if BARE_AMOUNT_PATTERN.fullmatch(text) and (currency := _find_currency(document, line)):
-            return PriceToken(value.start, value.end, parse_amount(text, currency), currency)
-        if value.start >= line.end and text[0].isdigit():
+        if amount := _read_bare_amount(document, value, line):
+            return amount
+        if value.start >= line.end and grid.text[value.start].isdigit():
             # The label has a value, in points or as a duration.
             return None
     return None
 
 
+def _read_row_total(document: Document, price: PriceToken) -> PriceToken:
+    """In a row of bare amounts, the columns before the largest are the parts of the total."""
+    amounts = [price]
+    while match := NEXT_AMOUNT_PATTERN.match(document.grid.text, amounts[-1].end):
+        if document.has_entity(Span(*match.span("amount"))) or len(amounts) > MAX_ROW_AMOUNTS:
+            break
+        amount = parse_amount(match["amount"], price.currency)
+        amounts.append(PriceToken(*match.span(), amount, price.currency))
+    return _find_largest(amounts)
+
+
+def _read_bare_amount(document: Document, value: Span, label_line: Span) -> PriceToken | None:
+    match = BARE_AMOUNT_PATTERN.fullmatch(document.grid.text, value.start, value.end)
+    if match is None or document.has_entity(value):
+        return None
+    currency = _find_currency(document, label_line)
+    return (
+        PriceToken(*match.span(), parse_amount(match[0], currency), currency) if currency else None
+    )
+
+
 def _find_largest(prices: Sequence[PriceToken]) -> PriceToken:
     # A later amount in another currency is a conversion of the first.
-    same_currency = (price for price in prices if price.currency == prices[0].currency)
+    currency = next(
+        (price.currency for price in prices if price.currency not in SHARED_SYMBOLS), None
+    )
+    same_currency = (price for price in prices if price.currency in (currency, *SHARED_SYMBOLS))
     return max(same_currency, key=lambda price: price.amount)
 
 

@@ -132,7 +132,9 @@ def _merge_mentions(
     if not shared and second.has_code:
         distance_km = calculate_distance_km(first.airports[0], second.airports[0])
         if CODE_OPENING_PATTERN.fullmatch(gap) or (
-            gap == " " and distance_km <= MAX_SERVED_DISTANCE_KM
+            gap.strip() in ("", "·", ",")
+            and "\t" not in gap
+            and distance_km <= MAX_SERVED_DISTANCE_KM
         ):
             shared = second.airports
     has_code = first.has_code or second.has_code

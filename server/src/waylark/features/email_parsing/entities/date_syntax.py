@@ -37,7 +37,10 @@ YEAR_LAST_PATTERN = re.compile(
     r"(?: ?(20\d\d)|(\d\d))(?![\d/]|[.:]\d)"
 )
 NO_YEAR_PATTERN = re.compile(r"(?=\d)(?<![\d/.:])(\d\d?)(?:/(\d\d?)|\.(\d\d?)\.)(?![\d/])")
-FOLLOWING_TIME_PATTERN = re.compile(r"[\s,•·|-]{1,3}(?:[a-z]{1,4} )?\d\d?[:h]\d\d")
+# Without a year or a weekday, `12/10` is a date only before a time or another date.
+DATE_CONTEXT_PATTERN = re.compile(
+    rf"[\s,•·|-]{{1,3}}(?:[a-z]{{1,4}} )?\d\d?[:h]\d\d|{RANGE_WORD}(?:zum )?\d\d?[./]\d\d?[./]"
+)
 WEEKDAY_BEFORE_PATTERN = re.compile(
     r"(?<![a-z0-9])([a-z]{3,10}|[a-z]{2}(?![\n\t\v]))"
     r"(?:-feira)?\.?,?\s?(?:[-·•] |the |den |le |, )?\Z"
@@ -84,7 +87,7 @@ def _match_numeric_dates(folded: str) -> Iterator[DateMatch]:
         yield _create_numeric_match(match, year, int(match[3]), match["separator"] == ".")
     for match in NO_YEAR_PATTERN.finditer(folded):
         has_weekday = _find_weekday_before(folded, 0, match.start()) is not None
-        if has_weekday or FOLLOWING_TIME_PATTERN.match(folded, match.end()):
+        if has_weekday or DATE_CONTEXT_PATTERN.match(folded, match.end()):
             yield _create_numeric_match(match, None, int(match[2] or match[3]), bool(match[3]))
 
 

@@ -4,6 +4,7 @@ import re
 from contextlib import suppress
 from dataclasses import dataclass
 from datetime import date, timedelta
+from itertools import pairwise
 
 from waylark.features.email_parsing.entities.date_syntax import DateMatch, DateReading, match_dates
 from waylark.features.email_parsing.text.grid import TextGrid
@@ -20,6 +21,7 @@ UNRELATED_DATE_LABELS = frozenset(
 )
 # A message can be sent a little after the date that it is about.
 PAST_TOLERANCE = timedelta(days=3)
+MIN_SPREAD_DIFFERENCE_DAYS = 20
 MONTH_FIRST_HINT_PATTERN = re.compile(r"\bUSD\b|(?<![A-Z])\$|\b[A-Z]{2},? \d{5}\b|\d ?[AP]M\b")
 DAY_FIRST_HINT_PATTERN = re.compile(r"[£€]|\b(?:EUR|GBP|AUD|NZD|INR|CHF|SGD)\b|\.(?:uk|au|nz|ie)\b")
 
@@ -125,11 +127,9 @@ def _decide_order(
     if language != "en":
         return True, True
     # The dates of one booking are days apart in the right order, and months apart in the other.
-    day_first_months, month_first_months = (
-        len({match.readings[index].month for match in ambiguous}) for index in (0, 1)
-    )
-    if day_first_months != month_first_months:
-        return day_first_months < month_first_months, False
+    day_first_spread, month_first_spread = (_measure_spread(matches, index) for index in (0, -1))
+    if abs(day_first_spread - month_first_spread) > MIN_SPREAD_DIFFERENCE_DAYS:
+        return day_first_spread < month_first_spread, False
     has_day_first_hint = DAY_FIRST_HINT_PATTERN.search(grid.text) is not None
     return has_day_first_hint or not MONTH_FIRST_HINT_PATTERN.search(grid.text), False
 
@@ -143,3 +143,14 @@ def _score_reading(
         return 0
     is_past = reference.is_sent_date and value < reference.day - PAST_TOLERANCE
     return 2 * (value.weekday() in match.weekdays) + 2 * (reading[1:] in known_days) - is_past
+
+
+def _measure_spread(matches: list[DateMatch], index: int) -> int:
+    """Return the days from each ambiguous date to the nearer of its neighbors in the text."""
+    days = [31 * match.readings[index].month + match.readings[index].day for match in matches]
+    gaps = [abs(second - first) for first, second in pairwise(days)]
+    return sum(
+        min(gaps[max(position - 1, 0) : position + 1], default=0)
+        for position, match in enumerate(matches)
+        if len(match.readings) > 1
+    )

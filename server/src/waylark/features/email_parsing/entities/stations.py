@@ -35,6 +35,8 @@ LABEL_CONCEPTS = SCHEDULE_LABELS | (
     | {Concept.TRAIN, Concept.RAIL_TRAVEL, Concept.RAIL_BRAND, Concept.SEAT, Concept.COACH}
     | {Concept.CABIN, Concept.TRAVELERS, Concept.BOOKING, Concept.CONFIRMATION_CODE, Concept.TOTAL}
 )
+TRAILING_WORD_PATTERN = re.compile(r" (?:at|on|am|um|le|à|el|a las|alle|om|op|kl)$")
+POSTAL_CODE_PATTERN = re.compile(r", \d[\d -]{2,7}\d \Z")
 MASK = "\x03"
 MAX_LINE_LENGTH = 130
 MIN_SENTENCE_LENGTH = 30
@@ -48,6 +50,7 @@ class TrainMention(Span):
 @dataclass(frozen=True, slots=True)
 class StationMention(Span):
     name: str
+    city: City | None
     is_certain: bool
     """True for a name with a city or a word for "station" in it."""
 
@@ -100,17 +103,19 @@ def _iterate_names(grid: TextGrid, masked_text: str, line: Segment) -> Iterator[
     for match in NAME_PATTERN.finditer(masked_text, line.start, line.end):
         name = _trim_name(match[0])
         lowercase_word_count = sum(len(word) > 3 and word.islower() for word in name.split())
-        if len(name) <= 2 or lowercase_word_count > 1:
+        is_address = POSTAL_CODE_PATTERN.search(masked_text, line.start, match.start())
+        if len(name) <= 2 or lowercase_word_count > 1 or is_address:
             continue
         station_words = list_between(grid.list_terms(Concept.STATION), *match.span())
-        is_certain = bool(station_words or find_station_city(name))
+        city = find_station_city(name)
+        is_certain = bool(station_words or city)
         if is_certain or not is_sentence:
-            yield StationMention(*match.span(), name, is_certain)
+            yield StationMention(*match.span(), name, city, is_certain)
 
 
 def _trim_name(name: str) -> str:
-    """Remove the half of a parenthesis that the name was cut in."""
-    name = name.strip(" ,-")
+    """Remove a trailing preposition, and the half of a parenthesis that the name was cut in."""
+    name = TRAILING_WORD_PATTERN.sub("", name.strip(" ,-"))
     if name.count("(") > name.count(")"):
         return name.rpartition("(")[0].strip()
     return name.rstrip(")") if name.count(")") > name.count("(") else name

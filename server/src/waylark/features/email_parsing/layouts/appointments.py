@@ -12,7 +12,8 @@ from waylark.features.email_parsing.text.spans import find_next, find_previous
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
 MAX_TIME_DISTANCE = 220
-MAX_END_DISTANCE = 60
+MAX_ADJACENT_DISTANCE = 60
+START_LABEL_BONUS = 30
 MIN_PROSE_LENGTH = 110
 
 
@@ -23,29 +24,32 @@ class _Start:
 
 
 def extract_appointment(document: Document, plan_type: PlanTypeName) -> list[Draft]:
-    dates = document.list_plan_dates()
-    starts = [_Start(date, _find_start_time(document, date)) for date in dates]
-    if not starts:
+    starts = [_Start(date, _find_start_time(document, date)) for date in document.list_plan_dates()]
+    start = max(starts, key=lambda start: _score_start(document, start), default=None)
+    if start is None or (start.time is None and plan_type == "restaurant"):
         return []
-    start = max(starts, key=lambda start: _score_start(document, start))
-    if start.time is None and plan_type == "restaurant":
-        return []
-    plan = ParsedPlan(
-        type=plan_type, date=start.date.value, start_time=start.time.value if start.time else None
+    plan = ParsedPlan(type=plan_type, date=start.date.value)
+    if start.time:
+        plan.start_time = start.time.value
+        _add_end(document, start.date, start.time, plan)
+    known_days = (plan.date, plan.end_date, document.reference.day)
+    has_other_start = any(
+        other.date.value not in known_days and _has_adjacent_time(document, other)
+        for other in starts
     )
-    _read_end(document, start, plan)
-    other_days = {other.date.value for other in starts if other.time} - {plan.date, plan.end_date}
-    if start.date.is_uncertain or other_days - {document.reference.day}:
+    if start.date.is_uncertain or has_other_start:
         flag_field(plan, "date")
-    other_times = {time.value for time in document.schedule_times} - {
-        plan.start_time,
-        plan.end_time,
-    }
-    if other_times and (
-        start.time is None or document.grid.measure_distance(start.date, start.time) > 60
-    ):
+    known_times = (plan.start_time, plan.end_time)
+    has_other_time = any(time.value not in known_times for time in document.schedule_times)
+    if has_other_time and not _has_adjacent_time(document, start):
         flag_field(plan, "start_time")
     return [Draft(plan, start.date)]
+
+
+def _has_adjacent_time(document: Document, start: _Start) -> bool:
+    if start.time is None:
+        return False
+    return document.grid.measure_distance(start.date, start.time) <= MAX_ADJACENT_DISTANCE
 
 
 def _find_start_time(document: Document, date: DateToken) -> TimeToken | None:
@@ -58,7 +62,9 @@ def _find_start_time(document: Document, date: DateToken) -> TimeToken | None:
         previous = find_previous(times, previous.start)
 
     def calculate_cost(time: TimeToken) -> int:
-        return grid.measure_distance(date, time) - 30 * (Concept.EVENT_START in time.labels)
+        return grid.measure_distance(date, time) - START_LABEL_BONUS * (
+            Concept.EVENT_START in time.labels
+        )
 
     nearest = min(
         filter(None, [find_next(times, date.end), previous]), key=calculate_cost, default=None
@@ -67,32 +73,34 @@ def _find_start_time(document: Document, date: DateToken) -> TimeToken | None:
 
 
 def _score_start(document: Document, start: _Start) -> float:
-    grid, reference = document.grid, document.reference
-    score = 2.0 * (Concept.EVENT_START in start.date.labels) - 4 * (
-        Concept.EVENT_END in start.date.labels
+    grid, reference, date = document.grid, document.reference, start.date
+    weighted_clues = [
+        (Concept.EVENT_START in date.labels, 2),
+        (Concept.EVENT_END in date.labels, -4),
+        (start.time is not None, 3),
+        (_has_adjacent_time(document, start), 2),
+        (len(grid.get_segment(date.start).text) >= MIN_PROSE_LENGTH, -2),
+        # The day of the message is more often the day of the purchase than of the event.
+        (date.value == reference.day, -6),
+        (reference.is_sent_date and date.value < reference.day - PAST_TOLERANCE, -9),
+    ]
+    # Of similar candidates, the first is the plan and the later ones are its end or an offer.
+    relative_position = date.start / len(grid.text)
+    return (
+        sum(weight for is_present, weight in weighted_clues if is_present) - 2.5 * relative_position
     )
-    if start.time:
-        score += 5 - min(grid.measure_distance(start.date, start.time), 120) // 40
-    score -= 2 * (len(grid.get_segment(start.date.start).text) >= MIN_PROSE_LENGTH)
-    # The day of the message is more often the day of the purchase than of the event.
-    score -= 6 * (start.date.value == reference.day)
-    score -= 9 * (reference.is_sent_date and start.date.value < reference.day - PAST_TOLERANCE)
-    # Of equal candidates, the first is the plan and the later ones are its end or an offer.
-    return score - 2.5 * (start.date is not document.dates[0]) * (start.date.start / len(grid.text))
 
 
-def _read_end(document: Document, start: _Start, plan: ParsedPlan) -> None:
-    end_time = find_next(document.schedule_times, start.time.end) if start.time else None
-    if start.time is None or end_time is None:
+def _add_end(document: Document, date: DateToken, time: TimeToken, plan: ParsedPlan) -> None:
+    end_time = find_next(document.schedule_times, time.end)
+    if end_time is None:
         return
-    end_date = find_next(document.schedule_dates, max(start.date.end, start.time.end))
-    gap = document.grid.folded[start.time.end : end_date.start if end_date else 0].strip()
-    has_end_date = gap in ("-", "to", "until") or bool(
-        end_date and Concept.EVENT_END in end_date.labels
-    )
-    if end_date and has_end_date and end_time.start - end_date.end <= MAX_END_DISTANCE:
-        plan.end_date, plan.end_time = end_date.value, end_time.value
-    elif end_time.is_range_end or Concept.EVENT_END in end_time.labels:
-        is_overnight = end_time.value < start.time.value
-        plan.end_date = start.date.value + timedelta(days=is_overnight)
+    end_date = find_next(document.schedule_dates, max(date.end, time.end))
+    if end_date and end_time.start - end_date.end <= MAX_ADJACENT_DISTANCE:
+        gap = document.grid.folded[time.end : end_date.start].strip()
+        if gap in ("-", "to", "until") or Concept.EVENT_END in end_date.labels:
+            plan.end_date, plan.end_time = end_date.value, end_time.value
+            return
+    if end_time.is_range_end or Concept.EVENT_END in end_time.labels:
+        plan.end_date = date.value + timedelta(days=end_time.value < time.value)
         plan.end_time = end_time.value

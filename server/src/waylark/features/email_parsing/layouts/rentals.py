@@ -1,5 +1,6 @@
 """Extracts car rentals."""
 
+from collections.abc import Iterator
 from itertools import islice, pairwise
 
 from waylark.features.email_parsing.document import Document
@@ -12,15 +13,16 @@ from waylark.features.email_parsing.layouts.periods import (
     find_period_times,
 )
 from waylark.features.email_parsing.result import ParsedPlan
+from waylark.features.email_parsing.text.grid import Segment, TextGrid
 from waylark.features.email_parsing.text.labels import is_heading, is_label, iterate_values
 from waylark.features.email_parsing.text.spans import Span, list_between, mask_spans
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
 RENTAL_LABELS = PeriodLabels({Concept.PICKUP}, {Concept.DROPOFF})
-MAX_LOCATION_SEGMENTS = 7
+MAX_LOCATION_LINES = 7
 MAX_LOCATION_LENGTH = 100
 MAX_UNLABELLED_GAP = 300
-LOCATION_PUNCTUATION = " ,:;-–@&/"
+PUNCTUATION = " ,:;-–@&/"
 
 
 def extract_rentals(document: Document, needs_labels: bool) -> list[Draft]:
@@ -63,31 +65,25 @@ def _read_location(document: Document, concept: Concept) -> str | None:
     """Return the first line under a label that is neither a date, a time nor another label."""
     grid = document.grid
     text = mask_spans(grid.text, [*document.dates, *document.times], "\n")
-    opposite_labels = grid.list_terms(*({Concept.PICKUP, Concept.DROPOFF} - {concept}))
-    for label in grid.list_terms(concept):
-        if label.start < document.body.start or not is_heading(grid, label):
-            continue
-        first = grid.get_segment(label.start)
-        value_lines = [
-            grid.get_segment(value.start) for value in islice(iterate_values(grid, label), 1)
-        ]
-        for segment in (
-            value_lines + grid.segments[first.index : first.index + MAX_LOCATION_SEGMENTS]
-        ):
-            is_heading_line = is_label(grid, segment) and not _has_place_word(document, segment)
-            if segment is not first and list_between(opposite_labels, segment.start, segment.end):
-                break
-            if is_heading_line or len(segment.text) > MAX_LOCATION_LENGTH:
-                continue
-            content = text[max(segment.start, label.end) : segment.end].rpartition(": ")[2]
-            location = max(
-                (part.strip(LOCATION_PUNCTUATION) for part in content.split("\n")), key=len
-            )
+    labels = list_between(grid.list_terms(concept), document.body.start, len(grid.text))
+    for label in (label for label in labels if is_heading(grid, label)):
+        for line in _iterate_value_lines(grid, label, concept):
+            content = text[max(line.start, label.end) : line.end].rpartition(": ")[2]
+            location = max((part.strip(PUNCTUATION) for part in content.split("\n")), key=len)
             if len(location) > 3 and not location[0].islower():
                 return None if location.lower().startswith("same ") else location
     return None
 
 
-def _has_place_word(document: Document, segment: Span) -> bool:
-    terms = document.grid.list_terms(Concept.AIR_TRAVEL, Concept.STATION)
-    return bool(list_between(terms, segment.start, segment.end))
+def _iterate_value_lines(grid: TextGrid, label: Span, concept: Concept) -> Iterator[Segment]:
+    opposite_labels = grid.list_terms(*({Concept.PICKUP, Concept.DROPOFF} - {concept}))
+    place_words = grid.list_terms(Concept.AIR_TRAVEL)
+    label_line = grid.get_segment(label.start)
+    lines = [grid.get_segment(value.start) for value in islice(iterate_values(grid, label), 1)]
+    lines += grid.segments[label_line.index : label_line.index + MAX_LOCATION_LINES]
+    for line in lines:
+        if line is not label_line and list_between(opposite_labels, line.start, line.end):
+            return
+        is_value = not is_label(grid, line) or list_between(place_words, line.start, line.end)
+        if is_value and len(line.text) <= MAX_LOCATION_LENGTH:
+            yield line

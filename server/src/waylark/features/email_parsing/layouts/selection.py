@@ -63,7 +63,10 @@ def extract_drafts(document: Document, is_cancellation: bool) -> list[Draft]:
         drafts = [draft for draft in drafts if draft.plan.end_time and draft.plan.dep_airport]
     if drafts:
         return drafts + _extract_labelled_periods(document, scores)
-    return _extract_labelled_periods(document, scores) or _extract_best_type(document)
+    periods = _extract_labelled_periods(document, scores)
+    # Rail and event tickets advertise hotels for their dates.
+    is_ticket = max(scores["train"], scores["activity"]) > 2 * max(scores["hotel"], scores["car"])
+    return _extract_best_type(document) + periods if is_ticket or not periods else periods
 
 
 def _score_plan_type(document: Document, plan_type: PlanTypeName) -> float:

@@ -2,7 +2,7 @@
 
 import re
 from dataclasses import replace
-from datetime import timedelta
+from datetime import time, timedelta
 from itertools import pairwise
 
 from waylark.features.email_parsing.document import Document
@@ -24,6 +24,10 @@ ALL_STAY_LABELS = PeriodLabels(
     {Concept.CHECK_IN, Concept.ARRIVAL}, {Concept.CHECK_OUT, Concept.DEPARTURE}
 )
 MAX_UNLABELLED_NIGHTS = 45
+EARLIEST_CHECK_IN = time(13)
+LATEST_CHECK_IN = time(17)
+# Dates misread in the other day/month order are at least this many nights apart.
+SHORTEST_MONTH_DAYS = 28
 DATE_RANGE_PATTERN = re.compile(
     r"\.?\s?(?:-|→|>|to|until|through|thru|bis(?: zum)?|au|al?|ate|tot(?: en met)?|t/m|till)\s?"
 )
@@ -62,11 +66,18 @@ def _create_draft(
         start_time=start_times[0].value if start_times else None,
         end_time=end_times[-1].value if end_times else None,
     )
-    is_confirmed_by_nights = night_counts == {period.day_count} and period.day_count < 28
+    is_confirmed_by_nights = (
+        night_counts == {period.day_count} and period.day_count < SHORTEST_MONTH_DAYS
+    )
     if period.is_uncertain and not (is_confirmed_by_nights and period.start_date.has_year):
         flag_field(plan, "date")
     if night_counts - {1} and period.day_count not in night_counts:
         flag_field(plan, "end_date")
+    unread_times = (token.value for token in document.schedule_times)
+    if plan.start_time is None and any(
+        EARLIEST_CHECK_IN <= value <= LATEST_CHECK_IN for value in unread_times
+    ):
+        flag_field(plan, "start_time")
     return Draft(plan, period.span)
 
 

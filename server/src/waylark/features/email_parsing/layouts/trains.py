@@ -42,6 +42,7 @@ MAX_LINE_LENGTH = 170
 # A group booking repeats each leg for each passenger.
 MAX_TIME_COUNT = 20 * MAX_PLANS
 UNCERTAIN_STATION_COST = 330
+SAME_CITY_COST = 150
 STAY_LABELS = frozenset({Concept.CHECK_IN, Concept.CHECK_OUT, Concept.PICKUP})
 
 
@@ -111,6 +112,8 @@ def _calculate_route_cost(
     grid: TextGrid, _index: int, origin: StationMention, destination: StationMention
 ) -> int:
     cost = UNCERTAIN_STATION_COST * sum(not station.is_certain for station in (origin, destination))
+    if origin.city and origin.city == destination.city:
+        cost += SAME_CITY_COST
     is_route = ROUTE_SEPARATOR_PATTERN.fullmatch(grid.text, origin.end, destination.start)
     return cost // 3 if is_route else cost
 
