@@ -31,6 +31,8 @@ export function FeedRow({ icon, tone, title, body, time, isUnread, ...props }: F
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
   const age = formatAge(time, useNow());
+  // "now" or "5m", which leaves the width of the row to the title.
+  const shortAge = age.replace(/^just | ago$/, "");
   const label = [isUnread && "Unread", title, body, age].filter(Boolean).join(", ");
   const content = (
     <>
@@ -42,7 +44,7 @@ export function FeedRow({ icon, tone, title, body, time, isUnread, ...props }: F
           </Text>
           <View style={styles.age}>
             <Text variant="detail" color="secondary">
-              {age}
+              {shortAge}
             </Text>
             {isUnread && <View style={styles.unreadDot} />}
           </View>

@@ -57,7 +57,8 @@ export function PriceSummary({ legs, type, watch }: PriceSummaryProps) {
   const tone = openAlert ? "success" : "action";
   const pricePaid = findPricedLeg(legs)?.pricePaid ?? baselinePrice;
   const baselineLabel = compareAmounts(baselinePrice, pricePaid) < 0 ? "After claims" : "You paid";
-  const [firstPoint] = history;
+  const baselineText = `${baselineLabel} ${formatMoney(baselinePrice, currency)}`;
+  const chartStart = history.length > 1 ? history[0] : undefined;
 
   return (
     <Card style={styles.card}>
@@ -74,17 +75,17 @@ export function PriceSummary({ legs, type, watch }: PriceSummaryProps) {
         <Text variant="callout" weight="semibold" color={openAlert ? "success" : "secondary"}>
           {describeDifference(currentPrice, baselinePrice, currency)}
         </Text>
-        <Text variant="detail" color="secondary" align="right" style={styles.baseline}>
-          {baselineLabel} {formatMoney(baselinePrice, currency)}
-        </Text>
-      </View>
-      {history.length > 1 && <PriceChart {...{ history, baselinePrice, currency, tone }} />}
-      <View style={styles.spreadRow}>
-        {firstPoint && history.length > 1 && (
-          <Text variant="detail" color="secondary">
-            {formatDay(firstPoint.date)}
+        {chartStart && (
+          <Text variant="detail" color="secondary" align="right" style={styles.baseline}>
+            {baselineText}
           </Text>
         )}
+      </View>
+      {chartStart && <PriceChart {...{ history, baselinePrice, currency, tone }} />}
+      <View style={styles.spreadRow}>
+        <Text variant="detail" color="secondary">
+          {chartStart ? formatDay(chartStart.date) : baselineText}
+        </Text>
         <Text variant="detail" color="secondary">
           Checked {formatAge(checkedAt, now)}
         </Text>

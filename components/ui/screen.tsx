@@ -1,5 +1,5 @@
 import { createContext, use, type ReactNode } from "react";
-import { View, type ViewStyle } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -159,5 +159,11 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   banners: { paddingHorizontal: SPACING.lg },
   content: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.xs },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.divider,
+  },
 }));

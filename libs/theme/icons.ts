@@ -66,7 +66,7 @@ export const ICONS = {
   move: { sf: "arrow.up.arrow.down", material: "swap-vertical" },
   note: { sf: "note.text", material: "note-text" },
   offline: { sf: "wifi.slash", material: "wifi-off" },
-  offlineDocument: { sf: "arrow.down.doc.fill", material: "file-check" },
+  offlineDocument: { sf: "arrow.down.doc.fill", material: "check-underline-circle" },
   paperclip: { sf: "paperclip", material: "paperclip" },
   passport: { sf: "person.text.rectangle.fill", material: "passport" },
   pause: { sf: "pause.circle.fill", material: "pause-circle" },

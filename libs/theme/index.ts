@@ -106,7 +106,11 @@ function createTheme(scheme: ColorScheme, colors: Colors): Theme {
   return {
     scheme,
     colors,
-    tints: mapTones((tone) => blendColors(colors[tone], colors.card, 0.13)),
+    tints: {
+      ...mapTones((tone) => blendColors(colors[tone], colors.card, 0.13)),
+      // A blend of gray is barely visible on the light page.
+      secondary: colors.fill,
+    },
     onTints: mapTones((tone) => blendColors(colors.text, colors[tone], 0.1)),
     shadows: {
       control: "0 2px 8px rgba(0, 0, 0, 0.08)",
