@@ -21,7 +21,7 @@ function setOutcome(account: TestAccount, outcome: "refused" | "cancelled") {
 test("a monthly purchase makes the account pro", async ({ page, account }) => {
   await openApp(page, account, "/settings/subscription");
 
-  await page.getByRole("button", { name: "Get Waylark Pro" }).click();
+  await page.getByRole("button", { name: "Upgrade to Pro" }).click();
   await page.getByRole("radio", { name: /Monthly/ }).click();
   await page.getByRole("button", { name: "Subscribe for $4.99 a month" }).click();
   await page.getByRole("button", { name: "Done" }).click();

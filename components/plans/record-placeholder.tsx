@@ -25,7 +25,7 @@ export function RecordPlaceholder({ noun, queries }: RecordPlaceholderProps) {
         icon="trash"
         tone="secondary"
         title={`This ${noun} is no longer here`}
-        message="It was deleted, or is no longer shared with you."
+        message="It was deleted, or it’s no longer shared with you."
         action={{ label: "Go back", onPress: goBack }}
       />
     </AfterPull>

@@ -36,7 +36,7 @@ const MESSAGES: Record<InactiveWatchState, Message> = {
     icon: "money",
     tone: "action",
     title: "What did you pay?",
-    body: "Add the total, and we’ll tell you if it drops.",
+    body: "Add the total you paid, and we’ll tell you if the price drops.",
     action: { label: "Add the price", target: "planForm" },
   },
   suggestion: {

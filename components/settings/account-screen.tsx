@@ -53,7 +53,7 @@ export function AccountScreen() {
           onPress={() => router.push("/sheets/password")}
         />
       </ListSection>
-      <ListSection footer="One JSON file with your trips, plans and alerts. Documents are listed by name only.">
+      <ListSection footer="One file with your trips, plans and alerts. Documents are listed by name only.">
         <ExportRow />
       </ListSection>
     </DetailScreen>

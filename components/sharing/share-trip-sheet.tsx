@@ -49,7 +49,7 @@ function TripSharing({ trip, userId }: { trip: TripRecord; userId: string }) {
       </View>
       {!isOnline && (
         <Banner
-          tone="secondary"
+          tone="warning"
           icon="offline"
           title="You’re offline"
           message="Connect to change who’s on this trip."
@@ -128,8 +128,8 @@ export function ShareTripSheet({ tripId }: { tripId: string }) {
         <EmptyState
           icon="people"
           tone="secondary"
-          title="This trip is gone"
-          message="It was deleted, or is no longer shared with you."
+          title="This trip is no longer here"
+          message="It was deleted, or it’s no longer shared with you."
         />
       )}
       {trip && account && <TripSharing trip={trip} userId={account.id} />}

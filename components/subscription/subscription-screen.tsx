@@ -60,7 +60,7 @@ function FreeCard({ hadSubscription }: { hadSubscription: boolean }) {
           : "Unlimited trips, sharing, offline documents and flight alerts on the day you travel."}
       </Text>
       <Button
-        label="Get Waylark Pro"
+        label="Upgrade to Pro"
         style={styles.upgrade}
         onPress={() => router.push("/paywall")}
       />

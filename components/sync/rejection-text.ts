@@ -29,7 +29,7 @@ export function describeRejection(entry: OutboxEntry): { title: string; message:
     ? `“${entry.recordLabel}”`
     : (RECORD_NOUNS[entry.collection] ?? "an alert");
   return {
-    title: `Couldn't ${getFailedAction(entry)} ${subject}`,
+    title: `Couldn’t ${getFailedAction(entry)} ${subject}`,
     message: getCodeMessage(entry.errorCode ?? "", REJECTION_MESSAGES),
   };
 }

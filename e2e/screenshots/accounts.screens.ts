@@ -96,7 +96,7 @@ test("share trip", async ({ page, secondPage, account }) => {
   await expect(secondPage.getByText("Leave trip")).toBeVisible();
   await captureScreen(secondPage, "share-trip-companion");
   await callApi(`DELETE /trips/${trip.id}/members/${companion.id}`, { account });
-  await expect(secondPage.getByText("This trip is gone")).toBeVisible();
+  await expect(secondPage.getByText("This trip is no longer here").last()).toBeVisible();
   await captureScreen(secondPage, "share-trip-removed");
 });
 

@@ -17,17 +17,17 @@ export type ErrorMessages = Partial<Record<string, string>>;
 const FALLBACK_MESSAGE = "Something went wrong. Try again.";
 
 const ERROR_MESSAGES: ErrorMessages = {
-  network_error: "Can't reach Waylark. Check your connection and try again.",
+  network_error: "Can’t reach Waylark. Check your connection and try again.",
   server_error: "Waylark is having trouble. Try again in a moment.",
   session_refused: "Sign in again to continue.",
-  permission_denied: "You don't have permission to do that.",
+  permission_denied: "You don’t have permission to do that.",
   not_found: "It was deleted, or is no longer shared with you.",
   trip_not_found: "The trip was deleted, or is no longer shared with you.",
   plan_not_found: "The plan was deleted, or is no longer shared with you.",
   attachment_not_found: "The document was deleted, or is no longer shared with you.",
-  owner_only: "Only the trip's owner can do that.",
-  move_not_allowed: "Only the trip's owner or the person who added the plan can move it.",
-  end_before_start: "The end can't be before the start.",
+  owner_only: "Only the trip’s owner can do that.",
+  move_not_allowed: "Only the trip’s owner or the person who added the plan can move it.",
+  end_before_start: "The end can’t be before the start.",
   amount_too_large: "The amount is more than the total.",
   too_many_plans: "A trip can have up to 2,000 plans.",
   too_many_members: "A trip can have up to 50 people.",
@@ -35,9 +35,9 @@ const ERROR_MESSAGES: ErrorMessages = {
   too_many_tokens: "You can have up to 20 connections. Revoke one first.",
   trip_too_long: "A trip can last up to 2 years.",
   file_too_large: "Files can be up to 10 MB.",
-  invalid_input: "Some details aren't valid. Check them and try again.",
-  payload_too_large: "It's too large to save.",
-  capability_unavailable: "This feature isn't available right now.",
+  invalid_input: "Some details aren’t valid. Check them and try again.",
+  payload_too_large: "It’s too large to save.",
+  capability_unavailable: "This feature isn’t available right now.",
   rate_limited: "Too many tries. Wait a few minutes, then try again.",
 };
 

@@ -92,7 +92,7 @@ describe("Share Trip", () => {
 
     await app.receiveChanges({ removedTripIds: [TRIP_ID] });
 
-    expect(screen.getByText("This trip is gone")).toBeOnTheScreen();
+    expect(screen.getByText("This trip is no longer here")).toBeOnTheScreen();
   });
 });
 

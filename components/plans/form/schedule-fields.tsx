@@ -19,8 +19,12 @@ import {
   usePlanField,
 } from "./form-fields";
 
-/** Returns "Boston time": the airport's city when it is in `timezone`, else the zone's own city. */
-function getTimeLabel(timezone: string, airportCode: string): string {
+/**
+ * Returns "Boston time": the airport's city when it is in `timezone`, else the zone's own city.
+ * `airportCode` is null for a plan that is not a flight, and empty until an airport is chosen.
+ */
+function getTimeLabel(timezone: string, airportCode: string | null): string {
+  if (airportCode === "") return "Local time";
   const airport = getAirport(airportCode);
   const city = airport?.timezone === timezone && airport.city;
   return `${city || getTimezoneCity(timezone)} time`;
@@ -48,7 +52,7 @@ export function StartFields() {
       />
       <PlanTimeField
         name="startTime"
-        label={getTimeLabel(timezone, type === "flight" ? depAirport : "")}
+        label={getTimeLabel(timezone, type === "flight" ? depAirport : null)}
         accessibilityLabel="Start time"
         initialValue={type === "hotel" ? "15:00" : "12:00"}
         isClearable
@@ -82,7 +86,7 @@ export function EndFields() {
           name="endTime"
           label={getTimeLabel(
             values.endTimezone || values.timezone,
-            type === "flight" ? values.arrAirport || values.depAirport : "",
+            type === "flight" ? values.arrAirport : null,
           )}
           accessibilityLabel="End time"
           initialValue={type === "hotel" ? "11:00" : values.startTime || "12:00"}

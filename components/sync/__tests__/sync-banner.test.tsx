@@ -35,13 +35,13 @@ it("sends waiting edits on Retry", async () => {
 it("says what was not saved and why, until it is dismissed", async () => {
   const api = { "POST /sync/mutations": () => ({ status: 404, body: { code: "trip_not_found" } }) };
   await renderApp({ records: RECORDS, queueEdits, api });
-  expect(screen.getByText("Couldn't save your changes to “Tram 28”")).toBeOnTheScreen();
+  expect(screen.getByText("Couldn’t save your changes to “Tram 28”")).toBeOnTheScreen();
   expect(screen.getByText(/no longer shared with you/)).toBeOnTheScreen();
 
   fireEvent.press(screen.getByRole("button", { name: "Dismiss" }));
   await flushUpdates();
 
-  expect(screen.queryByText(/Couldn't save/)).toBeNull();
+  expect(screen.queryByText(/Couldn’t save/)).toBeNull();
 });
 
 it("leaves the signed-in screens when a pull is refused", async () => {
