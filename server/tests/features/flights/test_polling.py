@@ -194,3 +194,26 @@ def test_train_and_past_flight_are_not_tracked(traveler, trip_id, run_polls, fet
 
     assert fetched_flights == []
     assert traveler.list_records("flightStatuses") == []
+
+
+def test_scan_claims_one_batch_under_a_nested_loop_plan(traveler, trip_id, runtime, monkeypatch):
+    for flight_number in ("1", "2", "3"):
+        traveler.create_flight(trip_id, flightNumber=flight_number)
+    claimed_flights = []
+    monkeypatch.setattr(polling, "BATCH_SIZE", 1)
+    monkeypatch.setattr(
+        polling, "poll_claimed_flights", lambda _runtime, flights: claimed_flights.extend(flights)
+    )
+
+    def force_nested_loop(connection):
+        # Such a plan runs a subquery again for each row of the table.
+        for method in ("hashagg", "hashjoin", "material", "mergejoin", "sort"):
+            connection.exec_driver_sql(f"SET LOCAL enable_{method} = off")
+
+    event.listen(runtime.engine, "begin", force_nested_loop)
+    try:
+        polling.poll_due_flights(runtime)
+    finally:
+        event.remove(runtime.engine, "begin", force_nested_loop)
+
+    assert len(claimed_flights) == 1

@@ -7,6 +7,7 @@ import structlog
 from sqlmodel import col, select, update
 from sqlmodel.sql.expression import SelectOfScalar
 
+from waylark.features.common.due_rows import select_due_ids
 from waylark.features.common.runtime import Runtime, Transaction
 from waylark.features.flights.messages import FlightMessage, merge_messages, parse_messages
 from waylark.features.flights.queries import select_locked_flights
@@ -27,12 +28,8 @@ BATCH_SIZE = 50
 
 def poll_due_flights(runtime: Runtime) -> None:
     with runtime.begin_transaction() as transaction:
-        due_ids = (
-            select(TrackedFlight.id)
-            .where(col(TrackedFlight.next_poll_at) <= transaction.now)
-            .order_by(col(TrackedFlight.next_poll_at))
-            .limit(BATCH_SIZE)
-            .with_for_update(skip_locked=True, key_share=True)
+        due_ids = select_due_ids(
+            col(TrackedFlight.id), col(TrackedFlight.next_poll_at), transaction.now, BATCH_SIZE
         )
         flights = claim_flights(transaction, due_ids)
         if len(flights) == BATCH_SIZE:

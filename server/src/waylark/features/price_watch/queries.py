@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import and_, bindparam, or_
 from sqlmodel import col, select, update
 
+from waylark.features.common.due_rows import select_due_ids
 from waylark.features.common.runtime import Transaction
 from waylark.features.price_watch.booking import Booking, BookingKey, build_booking
 from waylark.models.plans import Plan
@@ -94,18 +95,12 @@ def load_alerts(
 
 def claim_due_watches(transaction: Transaction, limit: int) -> list[PriceWatch]:
     """Schedule the retry before the attempt, so that no other worker takes the same watches."""
-    due_ids = (
-        select(PriceWatch.id)
-        .where(col(PriceWatch.next_check_at) <= transaction.now)
-        .order_by(col(PriceWatch.next_check_at))
-        .limit(limit)
-        .with_for_update(skip_locked=True)
-        # PostgreSQL can run a subquery more than once, which would claim more than `limit` rows.
-        .cte()
+    due_ids = select_due_ids(
+        col(PriceWatch.id), col(PriceWatch.next_check_at), transaction.now, limit
     )
     claim = (
         update(PriceWatch)
-        .where(col(PriceWatch.id) == due_ids.c.id)
+        .where(col(PriceWatch.id).in_(due_ids))
         .values(next_check_at=transaction.now + RETRY_DELAY)
         .returning(PriceWatch)
     )

@@ -3,8 +3,9 @@ from datetime import timedelta
 from functools import partial
 
 import structlog
-from sqlmodel import col, delete, select, update
+from sqlmodel import col, delete, update
 
+from waylark.features.common.due_rows import select_due_ids
 from waylark.features.common.runtime import Runtime
 from waylark.features.common.tasks import TaskDefinition
 from waylark.features.push.service import DELIVER_TASK
@@ -41,12 +42,8 @@ def deliver_due_pushes(runtime: Runtime) -> None:
 def claim_due_pushes(runtime: Runtime) -> list[PendingPush]:
     """Schedule the retry before the attempt, so that a crash during it loses nothing."""
     with runtime.begin_transaction() as transaction:
-        due_ids = (
-            select(PendingPush.id)
-            .where(PendingPush.next_attempt_at <= transaction.now)
-            .order_by(col(PendingPush.next_attempt_at))
-            .limit(BATCH_SIZE)
-            .with_for_update(skip_locked=True)
+        due_ids = select_due_ids(
+            col(PendingPush.id), col(PendingPush.next_attempt_at), transaction.now, BATCH_SIZE
         )
         claim = (
             update(PendingPush)

@@ -5,6 +5,7 @@ from sqlmodel import col, select, update
 
 from waylark.core.errors import CapabilityUnavailableError
 from waylark.features.accounts.service import find_locked_user
+from waylark.features.common.due_rows import select_due_ids
 from waylark.features.common.runtime import Runtime
 from waylark.features.common.tasks import TaskDefinition
 from waylark.features.subscriptions.service import (
@@ -28,11 +29,8 @@ OUTAGE_GRACE_PERIOD = timedelta(days=1)
 def scan_subscriptions(runtime: Runtime) -> None:
     """Schedule the retry before the attempt, so that a lost task is recovered."""
     with runtime.begin_transaction() as transaction:
-        due_ids = (
-            select(Subscription.id)
-            .where(col(Subscription.next_check_at) <= transaction.now)
-            .limit(BATCH_SIZE)
-            .with_for_update(skip_locked=True)
+        due_ids = select_due_ids(
+            col(Subscription.id), col(Subscription.next_check_at), transaction.now, BATCH_SIZE
         )
         due_user_ids = transaction.session.scalars(
             update(Subscription)
