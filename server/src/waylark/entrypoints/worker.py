@@ -5,6 +5,7 @@ from celery.signals import setup_logging, worker_init
 from sqlalchemy.exc import OperationalError
 
 from waylark.features.accounts.tasks import TASKS as ACCOUNT_TASKS
+from waylark.features.attachments.tasks import TASKS as ATTACHMENT_TASKS
 from waylark.features.common.runtime import Runtime
 from waylark.features.common.tasks import TaskDefinition
 from waylark.features.email_import.tasks import TASKS as EMAIL_IMPORT_TASKS
@@ -20,6 +21,7 @@ from waylark.integrations.task_queue import create_celery
 
 TASKS = (
     *ACCOUNT_TASKS,
+    *ATTACHMENT_TASKS,
     *EMAIL_IMPORT_TASKS,
     *FLIGHT_TASKS,
     *OUTBOUND_MAIL_TASKS,

@@ -2,7 +2,7 @@ from sqlmodel import Field, SQLModel
 
 
 class FileDeletion(SQLModel, table=True):
-    """A file of a deleted account, recorded with the deletion so that a crash cannot orphan it."""
+    """The file of a deleted attachment row, which a task has yet to remove from disk."""
 
     __tablename__ = "file_deletions"
 

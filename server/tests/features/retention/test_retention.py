@@ -3,6 +3,7 @@ from uuid import UUID
 import pytest
 
 from waylark.features.attachments.storage import get_content_path
+from waylark.features.attachments.tasks import delete_files
 from waylark.features.notices.service import create_notice
 from waylark.features.retention.service import purge_expired_data
 from waylark.models.notices import NoticeKind
@@ -17,15 +18,27 @@ def record_ids(traveler, trip_id):
 @pytest.mark.parametrize("collection", ["trips", "plans", "attachments"])
 @pytest.mark.parametrize(("day_count", "is_file_kept"), [(89, True), (91, False)])
 def test_file_is_kept_for_90_days_after_a_deletion(
-    traveler, record_ids, runtime, clock, collection, day_count, is_file_kept
+    traveler, record_ids, runtime, run_tasks, clock, collection, day_count, is_file_kept
 ):
     traveler.delete_record(collection, record_ids[collection])
     clock.advance_time(days=day_count)
 
     purge_expired_data(runtime)
+    run_tasks()
 
     content_path = get_content_path(runtime.settings, UUID(record_ids["attachments"]))
     assert content_path.exists() is is_file_kept
+
+
+def test_scan_removes_a_purged_file_whose_task_was_lost(traveler, record_ids, runtime, clock):
+    traveler.delete_record("attachments", record_ids["attachments"])
+    clock.advance_time(days=91)
+    purge_expired_data(runtime)
+    runtime.task_queue.tasks.clear()
+
+    delete_files(runtime)
+
+    assert not get_content_path(runtime.settings, UUID(record_ids["attachments"])).exists()
 
 
 def test_device_older_than_a_purged_plan_gets_the_whole_trip(traveler, trip_id, runtime, clock):

@@ -5,19 +5,16 @@ from sqlmodel import col, delete, select
 
 from waylark.features.accounts.profile import lock_member_trips
 from waylark.features.accounts.service import lock_user
-from waylark.features.attachments.storage import get_content_path
+from waylark.features.attachments.tasks import queue_file_deletions
 from waylark.features.common.runtime import Transaction
 from waylark.features.plans.queries import list_trip_plans
 from waylark.features.sharing.members import announce_membership_change
 from waylark.features.sharing.offers import refresh_trip_offers
 from waylark.features.trips.access import list_member_ids
 from waylark.models.attachments import Attachment
-from waylark.models.file_deletions import FileDeletion
 from waylark.models.invites import Invite, InviteStatus
 from waylark.models.trips import Trip, TripMember
 from waylark.models.users import User
-
-DELETE_FILES_TASK = "accounts.delete_files"
 
 
 def delete_account(transaction: Transaction, user_id: UUID) -> None:
@@ -72,9 +69,4 @@ def delete_attachments(transaction: Transaction, user_id: UUID) -> None:
         )
         .returning(col(Attachment.id))
     ).all()
-    settings = transaction.runtime.settings
-    paths = [get_content_path(settings, attachment_id) for attachment_id in attachment_ids]
-    transaction.session.add_all(
-        FileDeletion(path=path.relative_to(settings.storage_directory).as_posix()) for path in paths
-    )
-    transaction.enqueue_task(DELETE_FILES_TASK)
+    queue_file_deletions(transaction, attachment_ids)

@@ -1,25 +1,10 @@
-from sqlmodel import col, delete, select
+from sqlmodel import col, delete
 
-from waylark.features.accounts.deletion import DELETE_FILES_TASK
 from waylark.features.auth.sessions import SESSION_IDLE_TIMEOUT
 from waylark.features.common.runtime import Runtime
 from waylark.features.common.tasks import TaskDefinition
 from waylark.models.credentials import EmailCode, SignInNonce
-from waylark.models.file_deletions import FileDeletion
 from waylark.models.users import UserSession
-
-BATCH_SIZE = 500
-
-
-def delete_files(runtime: Runtime) -> None:
-    with runtime.begin_transaction() as transaction:
-        query = select(FileDeletion).limit(BATCH_SIZE).with_for_update(skip_locked=True)
-        deletions = transaction.session.exec(query).all()
-        for deletion in deletions:
-            (runtime.settings.storage_directory / deletion.path).unlink(missing_ok=True)
-            transaction.session.delete(deletion)
-        if len(deletions) == BATCH_SIZE:
-            transaction.enqueue_task(DELETE_FILES_TASK)
 
 
 def delete_expired_credentials(runtime: Runtime) -> None:
@@ -32,7 +17,6 @@ def delete_expired_credentials(runtime: Runtime) -> None:
 
 
 TASKS = [
-    TaskDefinition(DELETE_FILES_TASK, delete_files, interval_seconds=600),
     TaskDefinition(
         "accounts.delete_expired_credentials", delete_expired_credentials, interval_seconds=3600
     ),

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlmodel import col, delete, func, select, update
 
-from waylark.features.attachments.storage import get_content_path
+from waylark.features.attachments.tasks import queue_file_deletions
 from waylark.features.common.runtime import Runtime, Transaction
 from waylark.features.sync.user_collections import USER_COLLECTION_TABLES
 from waylark.models.attachments import Attachment
@@ -24,9 +24,7 @@ def purge_expired_data(runtime: Runtime) -> None:
         trip_ids = list_trips_with_expired_rows(transaction)
     for trip_id in trip_ids:
         with runtime.begin_transaction() as transaction:
-            attachment_ids = purge_trip(transaction, trip_id)
-        for attachment_id in attachment_ids:
-            get_content_path(runtime.settings, attachment_id).unlink(missing_ok=True)
+            purge_trip(transaction, trip_id)
     for table in USER_COLLECTION_TABLES.values():
         with runtime.begin_transaction() as transaction:
             purge_user_records(transaction, table)
@@ -48,13 +46,12 @@ def list_trips_with_expired_rows(transaction: Transaction) -> set[UUID]:
     return {trip_id for query in queries for trip_id in transaction.session.exec(query.distinct())}
 
 
-def purge_trip(transaction: Transaction, trip_id: UUID) -> list[UUID]:
-    """Return the ids of the purged attachments, whose files the caller removes."""
+def purge_trip(transaction: Transaction, trip_id: UUID) -> None:
     session = transaction.session
     cutoff = transaction.now - DELETED_RECORD_RETENTION
     trip = session.get(Trip, trip_id, with_for_update={"key_share": True})
     if trip is None:
-        return []
+        return
     is_trip_expired = trip.deleted_at is not None and trip.deleted_at < cutoff
 
     expired_attachments = select(Attachment).join(Plan).where(Attachment.trip_id == trip_id)
@@ -64,9 +61,10 @@ def purge_trip(transaction: Transaction, trip_id: UUID) -> list[UUID]:
         )
     attachments = session.exec(expired_attachments).all()
     attachment_ids = [attachment.id for attachment in attachments]
+    queue_file_deletions(transaction, attachment_ids)
     if is_trip_expired:
         session.delete(trip)
-        return attachment_ids
+        return
 
     session.exec(delete(Attachment).where(col(Attachment.id).in_(attachment_ids)))
     plan_versions = session.scalars(
@@ -83,7 +81,6 @@ def purge_trip(transaction: Transaction, trip_id: UUID) -> list[UUID]:
     trip.purged_version = max(
         [trip.purged_version, *plan_versions, *tombstone_versions, *attachment_versions]
     )
-    return attachment_ids
 
 
 def purge_user_records(transaction: Transaction, table: type[UserRecord]) -> None:
