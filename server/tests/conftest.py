@@ -21,9 +21,9 @@ from waylark.core.settings import DatabaseSettings, Settings
 from waylark.entrypoints.api import create_app
 from waylark.entrypoints.runtime import create_runtime
 from waylark.entrypoints.worker import TASKS
-from waylark.features.accounts.service import create_user
+from waylark.features.accounts.service import create_user, get_user
 from waylark.features.auth.service import start_session
-from waylark.features.plans.queries import list_trip_plans
+from waylark.features.plans.queries import list_trip_plans, select_visible_plans
 from waylark.features.trips.access import lock_trip
 from waylark.models.trips import Trip, TripMember
 from waylark.models.users import Tier
@@ -147,6 +147,18 @@ def traveler(create_traveler):
 @pytest.fixture
 def pro_traveler(create_traveler):
     return create_traveler(tier=Tier.PRO)
+
+
+@pytest.fixture
+def set_tier(runtime, traveler):
+    def set_to(tier):
+        with runtime.begin_transaction() as transaction:
+            get_user(transaction, traveler.id).tier = tier
+            transaction.mark_plans_changed(
+                transaction.session.exec(select_visible_plans(traveler.id))
+            )
+
+    return set_to
 
 
 @pytest.fixture

@@ -13,6 +13,8 @@ SERVED_CITIES_PATH = Path(__file__).parent / "data" / "airport_cities.csv"
 # Tickets issued before and after a change of code are both in circulation.
 RENAMED_CODES = (("PBI", "DJT"),)
 EARTH_RADIUS_KM = 6371.0
+# The United States and its territories, which have country codes of their own.
+US_COUNTRIES = frozenset({"US", "PR", "VI", "GU", "AS", "MP"})
 
 
 @dataclass(frozen=True, slots=True)
@@ -50,6 +52,11 @@ def _load_airports() -> dict[str, Airport]:
 
 def find_airport(code: str) -> Airport | None:
     return _load_airports().get(code.strip().upper())
+
+
+def find_airport_timezone(code: str | None) -> str | None:
+    airport = find_airport(code or "")
+    return airport.timezone if airport else None
 
 
 def list_airports() -> list[Airport]:

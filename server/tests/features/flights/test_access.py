@@ -5,15 +5,9 @@ from uuid import UUID
 import pytest
 from sqlmodel import delete
 
-from waylark.features.plans.queries import list_trip_plans, select_visible_plans
+from waylark.features.plans.queries import list_trip_plans
 from waylark.models.trips import TripMember
-from waylark.models.users import Tier, User
-
-
-def set_tier(runtime, traveler, tier):
-    with runtime.begin_transaction() as transaction:
-        transaction.session.get_one(User, traveler.id).tier = tier
-        transaction.mark_plans_changed(transaction.session.exec(select_visible_plans(traveler.id)))
+from waylark.models.users import Tier
 
 
 def list_flight_records(traveler):
@@ -72,19 +66,19 @@ def test_delay_risk_reaches_only_pro_members(get_status, trip_id, add_companion)
     assert get_status().keys().isdisjoint({"delayRiskPct", "delayRiskReason"})
 
 
-def test_upgrade_starts_tracking_at_once(early_plan_id, traveler, runtime, get_status):
-    set_tier(runtime, traveler, Tier.PRO)
+def test_upgrade_starts_tracking_at_once(early_plan_id, traveler, set_tier, get_status):
+    set_tier(Tier.PRO)
 
     assert "delayRiskPct" in get_status()
 
 
 def test_downgrade_withdraws_the_status_and_keeps_past_events(
-    early_plan_id, traveler, runtime, send_message
+    early_plan_id, traveler, set_tier, send_message
 ):
-    set_tier(runtime, traveler, Tier.PRO)
+    set_tier(Tier.PRO)
     send_message(shift=120)
 
-    set_tier(runtime, traveler, Tier.FREE)
+    set_tier(Tier.FREE)
 
     assert traveler.list_records("flightStatuses") == []
     assert len(traveler.list_records("flightEvents")) == 1
@@ -121,9 +115,9 @@ def test_deleted_trip_stops_tracking(plan_id, traveler, trip_id, send_message):
 
 
 def test_moved_flight_drops_its_gate_estimates_and_alerts(
-    plan_id, traveler, runtime, send_message, get_status
+    plan_id, traveler, set_tier, send_message, get_status
 ):
-    set_tier(runtime, traveler, Tier.PRO)
+    set_tier(Tier.PRO)
     send_message("delayed", delay=45, dep={"gate": "A5"})
 
     traveler.update_record("plans", plan_id, date="2027-05-20", endDate="2027-05-20")

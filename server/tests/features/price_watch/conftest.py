@@ -1,8 +1,6 @@
 import pytest
 
 from dev.fakes.price_feed import PriceScript
-from waylark.features.accounts.service import get_user
-from waylark.features.plans.queries import select_visible_plans
 
 FLIGHT_TERMS = {"pricePaid": "300", "currency": "USD", "fareClass": "Main Cabin"}
 HOTEL_TERMS = {
@@ -71,15 +69,3 @@ def get_watch(traveler):
         return watch
 
     return get
-
-
-@pytest.fixture
-def set_tier(runtime, traveler):
-    def set_to(tier):
-        with runtime.begin_transaction() as transaction:
-            get_user(transaction, traveler.id).tier = tier
-            transaction.mark_plans_changed(
-                transaction.session.exec(select_visible_plans(traveler.id))
-            )
-
-    return set_to

@@ -15,7 +15,11 @@ from waylark.core.errors import (
 from waylark.features.attachments.schemas import AttachmentChanges
 from waylark.features.attachments.storage import write_content
 from waylark.features.common.runtime import Transaction
-from waylark.features.common.validation import get_changed_fields, refuse_cleared_fields
+from waylark.features.common.validation import (
+    correct_deletion_time,
+    get_changed_fields,
+    refuse_cleared_fields,
+)
 from waylark.features.plans.queries import select_visible_plans
 from waylark.features.plans.service import lock_plan
 from waylark.features.sync.conflicts import Edit, apply_winning_fields
@@ -86,8 +90,7 @@ def update_attachment(
             raise create_attachment_not_found_error(attachment_id)
         if "is_private" in fields:
             raise PermissionDeniedError("only its owner sets isPrivate", code="owner_only")
-    if changes.deleted_at:
-        fields["deleted_at"] = transaction.now
+    correct_deletion_time(fields, transaction.now)
     apply_winning_fields(attachment, fields, edit, groups={})
     attachment.version = trips[plan.trip_id].version
 

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from waylark.core.airports import find_airport
+from waylark.core.airports import find_airport, find_airport_timezone
 from waylark.models.flights import FlightFacts, FlightPhase, TrackedFlight
 from waylark.models.plans import Plan
 
@@ -125,7 +125,9 @@ def build_booked_arrival(plan: Plan, flight: FlightFacts, departure: FlightEnd) 
     inferred = scheduled + departure.delay if scheduled and departure.estimated else None
     return FlightEnd(
         airport_code=airport_code,
-        timezone=ZoneInfo(plan.end_timezone or get_timezone(airport_code, plan)),
+        timezone=ZoneInfo(
+            plan.end_timezone or find_airport_timezone(airport_code) or plan.timezone
+        ),
         booked=booked,
         scheduled=scheduled,
         estimated=flight.est_arr or inferred,
@@ -138,15 +140,10 @@ def build_diverted_arrival(plan: Plan, flight: TrackedFlight) -> FlightEnd:
     airport_code = flight.arr_airport or plan.arr_airport
     return FlightEnd(
         airport_code=airport_code,
-        timezone=ZoneInfo(get_timezone(airport_code, plan)),
+        timezone=ZoneInfo(find_airport_timezone(airport_code) or plan.timezone),
         booked=None,
         scheduled=None,
         estimated=flight.est_arr,
         terminal=flight.arr_terminal,
         gate=flight.arr_gate,
     )
-
-
-def get_timezone(airport_code: str | None, plan: Plan) -> str:
-    airport = find_airport(airport_code or "")
-    return airport.timezone if airport else plan.timezone

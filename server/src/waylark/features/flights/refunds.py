@@ -4,12 +4,11 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from waylark.core.airlines import find_airline
-from waylark.core.airports import calculate_distance_km, find_airport
+from waylark.core.airports import US_COUNTRIES, calculate_distance_km, find_airport
 from waylark.features.flights.flight_view import FlightView
 from waylark.features.flights.schemas import RefundNotice, RefundReason, RefundRule
 from waylark.models.flights import FlightPhase
 
-US_COUNTRIES = frozenset({"US", "PR", "VI", "GU", "AS", "MP"})
 # The EU with its outermost regions, and Iceland, Norway and Switzerland, which apply EU261.
 EU_COUNTRIES = frozenset(
     {"AT", "BE", "BG", "CY", "CZ", "DE", "DK", "EE", "ES", "FI", "FR", "GR", "HR", "HU"}

@@ -22,14 +22,6 @@ def select_visible_plans(user_id: UUID) -> SelectOfScalar[Plan]:
     )
 
 
-def get_visible_plan(transaction: Transaction, plan_id: UUID, user_id: UUID) -> Plan:
-    query = select_visible_plans(user_id).where(Plan.id == plan_id)
-    plan = transaction.session.exec(query).one_or_none()
-    if plan is None:
-        raise create_plan_not_found_error(plan_id)
-    return plan
-
-
 def list_trip_plans(transaction: Transaction, trip_id: UUID) -> list[Plan]:
     query = (
         select(Plan)

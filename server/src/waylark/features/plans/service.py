@@ -6,7 +6,9 @@ from sqlmodel import col, select, update
 from waylark.core.errors import ConflictError, PermissionDeniedError
 from waylark.features.common.runtime import Transaction
 from waylark.features.common.validation import (
+    correct_deletion_time,
     get_changed_fields,
+    get_initial_fields,
     refuse_cleared_fields,
     require_fields,
 )
@@ -72,10 +74,7 @@ def insert_plan(
     source: Source,
 ) -> Plan:
     """Add a plan to the locked `trip` without a query. The caller checks the trip's limits."""
-    fields = {
-        name: value for name, value in get_changed_fields(changes).items() if value is not None
-    }
-    fields = {"booking_id": plan_id} | fields | {"trip_id": trip.id}
+    fields = {"booking_id": plan_id} | get_initial_fields(changes) | {"trip_id": trip.id}
     require_fields(fields, REQUIRED_FIELDS)
     plan = Plan(
         id=plan_id,
@@ -93,9 +92,7 @@ def update_plan(transaction: Transaction, edit: Edit, plan_id: UUID, changes: Pl
     """Edit, move, delete or restore a plan. An edit to a deleted plan leaves it deleted."""
     fields = get_changed_fields(changes)
     refuse_cleared_fields(fields, NON_NULL_FIELDS)
-    if changes.deleted_at:
-        # Retention counts from the deletion, so it must not depend on the device's clock.
-        fields["deleted_at"] = transaction.now
+    correct_deletion_time(fields, transaction.now)
     if changes.trip_id:
         fields["trip_id"] = resolve_merged_trip_id(transaction, changes.trip_id)
 

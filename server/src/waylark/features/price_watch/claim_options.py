@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
 from decimal import Decimal
 
+from waylark.core.airports import US_COUNTRIES
 from waylark.features.price_watch.booking import Booking
 from waylark.features.price_watch.names import contains_phrase
 from waylark.features.price_watch.providers.schemas import Fee, Provider, StepsKey
@@ -12,7 +13,6 @@ from waylark.features.price_watch.providers.table import find_provider
 from waylark.models.price_watch import ClaimRoute
 
 GRACE_PERIOD = timedelta(hours=24)
-US_COUNTRIES = frozenset({"US", "PR", "VI", "GU", "AS", "MP"})
 # Agencies whose names contain a provider's name.
 AGENCY_NAMES = ("American Express", "Delta Vacations", "United Vacations")
 

@@ -47,7 +47,7 @@ def calculate_recoverable(baseline_price: Decimal, price: Decimal, fee: Decimal 
 
 
 def append_price(history: list[dict[str, str]], day: date, price: Decimal) -> list[dict[str, str]]:
-    """Keep the first price ever seen and then the last price of each day."""
+    """Keep the first price and then the last of each day, up to the latest MAX_HISTORY_LENGTH."""
     point = {"date": day.isoformat(), "price": str(price)}
     later_points = [earlier for earlier in history[1:] if earlier["date"] != point["date"]]
     return [*history[:1], *later_points, point][-MAX_HISTORY_LENGTH:]

@@ -4,7 +4,9 @@ from waylark.core.errors import ConflictError, InvalidFieldError
 from waylark.features.common.runtime import Transaction
 from waylark.features.common.user_records import lock_user_record
 from waylark.features.common.validation import (
+    correct_deletion_time,
     get_changed_fields,
+    get_initial_fields,
     refuse_cleared_fields,
     require_fields,
 )
@@ -22,9 +24,7 @@ NON_NULL_FIELDS = (*REQUIRED_FIELDS, "used_amount", "timezone")
 def create_travel_credit(
     transaction: Transaction, edit: Edit, credit_id: UUID, changes: TravelCreditChanges
 ) -> None:
-    fields = {
-        name: value for name, value in get_changed_fields(changes).items() if value is not None
-    }
+    fields = get_initial_fields(changes)
     require_fields(fields, REQUIRED_FIELDS)
     if transaction.session.get(TravelCredit, credit_id):
         raise ConflictError(f"travel credit id {credit_id} is already in use")
@@ -45,9 +45,7 @@ def update_travel_credit(
 ) -> None:
     fields = get_changed_fields(changes)
     refuse_cleared_fields(fields, NON_NULL_FIELDS)
-    if changes.deleted_at:
-        # Retention counts from the deletion, so it must not depend on the device's clock.
-        fields["deleted_at"] = transaction.now
+    correct_deletion_time(fields, transaction.now)
     credit = lock_user_record(transaction, TravelCredit, credit_id, edit.user_id)
     previous_expires_on = credit.expires_on
     apply_winning_fields(credit, fields, edit, {})

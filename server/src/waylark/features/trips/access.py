@@ -31,14 +31,6 @@ def select_visible_trips(user_id: UUID | BindParameter[UUID]) -> SelectOfScalar[
     )
 
 
-def get_visible_trip(transaction: Transaction, trip_id: UUID, user_id: UUID) -> Trip:
-    query = select_visible_trips(user_id).where(Trip.id == trip_id)
-    trip = transaction.session.exec(query).one_or_none()
-    if trip is None:
-        raise create_trip_not_found_error(trip_id)
-    return trip
-
-
 def list_member_ids(transaction: Transaction, trip_id: UUID) -> list[UUID]:
     return list(transaction.session.exec(MEMBER_IDS_QUERY, params={"trip_id": trip_id}))
 

@@ -3,6 +3,7 @@ from uuid import UUID
 from waylark.core.errors import ConflictError, InvalidFieldError
 from waylark.features.common.runtime import Transaction
 from waylark.features.common.validation import (
+    correct_deletion_time,
     get_changed_fields,
     refuse_cleared_fields,
     require_fields,
@@ -56,8 +57,7 @@ def update_trip(transaction: Transaction, edit: Edit, trip_id: UUID, changes: Tr
         raise create_trip_not_found_error(trip_id)
     if changes_deletion:
         require_owner(trip, edit.user_id)
-        # Retention counts from the deletion, so it must not depend on the device's clock.
-        fields["deleted_at"] = changes.deleted_at and transaction.now
+        correct_deletion_time(fields, transaction.now)
         transaction.mark_plans_changed(list_trip_plans(transaction, trip.id))
     apply_winning_fields(trip, fields, edit, FIELD_GROUPS)
     validate_trip(transaction, trip)

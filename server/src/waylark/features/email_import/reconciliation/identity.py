@@ -15,7 +15,7 @@ GENERIC_WORDS = frozenset(
 )
 
 
-def normalize_code(code: str | None) -> str:
+def normalize_confirmation_code(code: str | None) -> str:
     return re.sub("[^A-Z0-9]", "", (code or "").upper())
 
 
@@ -98,8 +98,8 @@ def is_same_occurrence(first: PlanChanges, second: PlanChanges) -> bool:
 
 def is_same_booking(first: PlanChanges, second: PlanChanges) -> bool:
     """Whether both have one code, and neither their types nor their providers clearly differ."""
-    code = normalize_code(first.confirmation_code)
-    if not code or code != normalize_code(second.confirmation_code):
+    code = normalize_confirmation_code(first.confirmation_code)
+    if not code or code != normalize_confirmation_code(second.confirmation_code):
         return False
     if are_conflicting(first.type, second.type):
         return False

@@ -7,7 +7,7 @@ from typing import Any
 from pydantic import ValidationError
 from pydantic.alias_generators import to_camel, to_snake
 
-from waylark.core.airports import find_airport
+from waylark.core.airports import find_airport_timezone
 from waylark.core.field_types import MAX_YEAR, MIN_YEAR
 from waylark.features.email_parsing.result import ParsedEmail, ParsedPlan
 from waylark.features.plans.rules import convert_to_instant
@@ -115,8 +115,3 @@ def validate_fields(values: dict[str, Any]) -> tuple[PlanChanges, set[str]]:
         invalid_names = {to_snake(str(detail["loc"][0])) for detail in error.errors()}
     valid = {name: value for name, value in stated.items() if name not in invalid_names}
     return PlanChanges.model_validate(valid), set(map(to_camel, invalid_names))
-
-
-def find_airport_timezone(code: str | None) -> str | None:
-    airport = find_airport(code) if code else None
-    return airport.timezone if airport else None

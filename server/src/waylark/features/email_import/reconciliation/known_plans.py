@@ -11,7 +11,7 @@ from sqlalchemy import ColumnElement
 from sqlmodel import col, func, or_, select
 
 from waylark.features.common.runtime import Transaction
-from waylark.features.email_import.reconciliation.identity import normalize_code
+from waylark.features.email_import.reconciliation.identity import normalize_confirmation_code
 from waylark.features.email_import.reconciliation.incoming import Revision
 from waylark.features.plans.queries import select_visible_plans
 from waylark.features.plans.schemas import PlanChanges
@@ -51,7 +51,9 @@ def load_known_plans(
     transaction: Transaction, user_id: UUID, descriptions: Sequence[PlanChanges]
 ) -> list[KnownPlan]:
     """Return the bookings of `user_id` that share a code or a date with one of `descriptions`."""
-    codes = {normalize_code(fields.confirmation_code) for fields in descriptions} - {""}
+    codes = {normalize_confirmation_code(fields.confirmation_code) for fields in descriptions} - {
+        ""
+    }
     dates = {fields.date for fields in descriptions if fields.date}
     provider_fields = col(ProviderState.plan_fields)
     booking_ids = (

@@ -47,7 +47,7 @@ def group_bookings(plans: Sequence[IncomingPlan]) -> list[list[IncomingPlan]]:
     """Group the plans that have one type and one code. Legs without a code are one booking."""
     groups: dict[object, list[IncomingPlan]] = {}
     for plan in plans:
-        code = identity.normalize_code(plan.fields.confirmation_code)
+        code = identity.normalize_confirmation_code(plan.fields.confirmation_code)
         key = (plan.fields.type, code) if code or plan.fields.type in identity.LEG_TYPES else plan
         groups.setdefault(key, []).append(plan)
 
