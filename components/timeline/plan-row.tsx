@@ -72,6 +72,11 @@ export function PlanRowContent({ row }: PlanRowProps) {
         >
           {row.title}
         </Text>
+        {row.location && (
+          <Text variant="detail" color="secondary" numberOfLines={2}>
+            {row.location}
+          </Text>
+        )}
         <DetailLine row={row} />
         {row.tags.length > 0 && (
           <View style={styles.tags}>

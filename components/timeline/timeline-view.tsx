@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
 import { router } from "expo-router";
-import { useCallback, useMemo, useRef } from "react";
+import { useCallback, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
@@ -36,6 +36,8 @@ export function TimelineView({ trip, plans }: TripWithPlans) {
     timeline,
     today,
   );
+  // Rows measure zero while another screen hides this one, and FlashList then pins the last header.
+  const [isHidden, setIsHidden] = useState(false);
   // Rows have their own side margins, so that the pinned header spans the screen.
   const { paddingBottom } = useContentPadding({ hasFloatingButton: true });
   const contentStyle = useMemo(() => ({ paddingBottom }), [paddingBottom]);
@@ -58,7 +60,11 @@ export function TimelineView({ trip, plans }: TripWithPlans) {
     <>
       <DayStrip days={timeline.days} selectedDay={selectedDay} today={today} onSelect={selectDay} />
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.list}>
+        <View
+          collapsable={false}
+          onLayout={({ nativeEvent }) => setIsHidden(nativeEvent.layout.height === 0)}
+          style={styles.list}
+        >
           <DragContext value={drag}>
             <FlashList
               CellRendererComponent={ShiftingCell}
@@ -67,7 +73,7 @@ export function TimelineView({ trip, plans }: TripWithPlans) {
               keyExtractor={getItemKey}
               getItemType={getItemType}
               renderItem={renderItem}
-              stickyHeaderIndices={timeline.headerIndices}
+              stickyHeaderIndices={isHidden ? undefined : timeline.headerIndices}
               initialScrollIndex={initialIndex}
               onScroll={handleScroll}
               contentContainerStyle={contentStyle}

@@ -1,6 +1,6 @@
 import type { FlightStatusRecord, PlanRecord } from "@/libs/api/generated";
 import { getArrival, getDeparture } from "@/libs/flights/flight-ends";
-import { formatDay } from "@/libs/format/dates";
+import { formatDay, formatTime } from "@/libs/format/dates";
 import { formatDuration } from "@/libs/format/durations";
 import { type Fact, formatCount, joinFacts } from "@/libs/format/text";
 import { formatFlightCode } from "@/libs/plans/flight-code";
@@ -35,7 +35,10 @@ export function countNights(plan: PlanRecord): number {
   return countDaysBetween(plan.date, plan.endDate ?? plan.date);
 }
 
-function listEndFacts(plan: PlanRecord, status?: FlightStatusRecord): Fact[] {
+function listEndFacts({ plan, earlierLeg }: PlanEvent, status?: FlightStatusRecord): Fact[] {
+  if (earlierLeg?.startTime) {
+    return [`Before your ${formatTime(earlierLeg.startTime)} ${earlierLeg.type}`];
+  }
   if (plan.type === "car") return [plan.dropoffLocation ?? plan.pickupLocation];
   if (plan.type === "hotel") return [`After ${formatCount(countNights(plan), "night")}`];
   // Across the date line, the arrival is listed above its own departure.
@@ -54,7 +57,7 @@ function listStartFacts(plan: PlanRecord): Fact[] {
     case "hotel":
       return [countNights(plan) > 0 && formatCount(countNights(plan), "night")];
     case "car":
-      return [plan.carClass ?? plan.pickupLocation];
+      return [!plan.pickupLocation && plan.carClass];
     case "restaurant":
       return [plan.travelerCount ? `Table for ${plan.travelerCount}` : plan.address];
     case "activity":
@@ -62,9 +65,18 @@ function listStartFacts(plan: PlanRecord): Fact[] {
   }
 }
 
+/** Returns where to board a train or pick up a car, unless the title already says so. */
+export function getEventLocation({ plan, phase }: PlanEvent): string | undefined {
+  const location =
+    plan.type === "train" ? plan.depStation : plan.type === "car" && plan.pickupLocation;
+  return phase === "start" && location && !plan.title.includes(location) ? location : undefined;
+}
+
 /** Returns the line under the title, without the confirmation code. */
-export function getEventDetail({ plan, phase }: PlanEvent, status?: FlightStatusRecord): string {
-  return joinFacts(phase === "start" ? listStartFacts(plan) : listEndFacts(plan, status));
+export function getEventDetail(event: PlanEvent, status?: FlightStatusRecord): string {
+  return joinFacts(
+    event.phase === "start" ? listStartFacts(event.plan) : listEndFacts(event, status),
+  );
 }
 
 /** Uses the live times of both legs, since a delay shortens the layover. */

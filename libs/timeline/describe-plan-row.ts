@@ -9,7 +9,7 @@ import { formatDay, formatTime } from "@/libs/format/dates";
 import { joinFacts } from "@/libs/format/text";
 import { countDaysBetween } from "@/libs/time/days";
 
-import { getEventDetail, getEventTitle, getPhaseLabel } from "./describe-event";
+import { getEventDetail, getEventLocation, getEventTitle, getPhaseLabel } from "./describe-event";
 import { getEndEvent } from "./events";
 import { isLeg } from "./legs";
 import {
@@ -39,6 +39,7 @@ export interface PlanRowDescription {
   type: PlanRecord["type"];
   phase: PlanPhase;
   title: string;
+  location?: string;
   detail: string;
   confirmationCode?: string;
   time?: string;
@@ -146,6 +147,7 @@ export function describePlanRow(event: PlanEvent, context: RowContext): PlanRowD
     type: plan.type,
     phase,
     title: getEventTitle(event, status),
+    location: getEventLocation(event),
     detail: getEventDetail(event, status),
     confirmationCode: (isStart && plan.confirmationCode) || undefined,
     gate: showsGate ? flight?.gate : undefined,
@@ -159,6 +161,7 @@ export function describePlanRow(event: PlanEvent, context: RowContext): PlanRowD
       row.title,
       plan.type,
       spokenText,
+      row.location,
       row.detail.replaceAll(" · ", ", "),
       row.gate && `gate ${row.gate}`,
       ...row.tags.map(({ label }) => label),

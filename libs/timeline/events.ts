@@ -3,6 +3,9 @@ import type { PlanRecord } from "@/libs/api/generated";
 import { arrivesAtOrigin, isConfirmedLeg, isLeg } from "./legs";
 import type { PlanEvent } from "./types";
 
+// A car that is picked up this soon after an arrival is waiting at the airport or station.
+const MAX_PICKUP_DELAY_MS = 2 * 3_600_000;
+
 /** A cancelled plan keeps one row, so that it is neither lost nor mistaken for a live booking. */
 export function hasEndEvent(plan: PlanRecord): boolean {
   if (plan.status === "cancelled") return false;
@@ -56,6 +59,17 @@ function isCheckOut({ plan, phase }: PlanEvent): boolean {
   return plan.type === "hotel" && phase === "end";
 }
 
+function isPickupOnArrival({ plan, phase, time, timestamp }: PlanEvent, arrival: PlanEvent) {
+  const delayMs = timestamp - Date.parse(arrival.plan.endsAt);
+  const isPickup = plan.type === "car" && phase === "start" && plan.status === "confirmed";
+  return isPickup && Boolean(time) && delayMs <= MAX_PICKUP_DELAY_MS;
+}
+
+function attachEarlierLeg(event: PlanEvent, departure?: PlanEvent): PlanEvent {
+  const isAfterDeparture = event.time && departure?.time && departure.timestamp < event.timestamp;
+  return isCheckOut(event) && isAfterDeparture ? { ...event, earlierLeg: departure.plan } : event;
+}
+
 /** Leaves out a leg and its reverse on the same day, which do not change where the traveler stays. */
 function listTransfers(events: PlanEvent[]): PlanEvent[] {
   const legs = events.filter(({ plan }) => isConfirmedLeg(plan));
@@ -88,16 +102,19 @@ export function sortDayEvents(events: PlanEvent[]): PlanEvent[] {
   const sortedEvents = [...events].sort(compareEvents);
   if (!events.some(({ plan }) => plan.type === "hotel")) return sortedEvents;
 
-  const transfers = listTransfers(events);
+  const transfers = listTransfers(sortedEvents);
   const departures = transfers.filter(({ phase }) => phase === "start");
   const arrivals = transfers.filter(({ plan, phase }) => phase === "end" || !hasEndEvent(plan));
   const withCheckIns = moveAfterLast(
     sortedEvents,
     isCheckIn,
-    (event) => arrivals.includes(event) || isCheckOut(event),
+    (event) =>
+      arrivals.includes(event) ||
+      isCheckOut(event) ||
+      arrivals.some((arrival) => isPickupOnArrival(event, arrival)),
   );
   // In reverse order, "after the last departure" is "before the first departure".
-  return moveAfterLast(withCheckIns.reverse(), isCheckOut, (event) =>
-    departures.includes(event),
-  ).reverse();
+  return moveAfterLast(withCheckIns.reverse(), isCheckOut, (event) => departures.includes(event))
+    .reverse()
+    .map((event) => attachEarlierLeg(event, departures[0]));
 }

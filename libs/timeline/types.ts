@@ -11,6 +11,8 @@ export interface PlanEvent {
   time?: string;
   timezone: string;
   timestamp: number;
+  /** On a check-out, the leg that leaves before the check-out time. */
+  earlierLeg?: PlanRecord;
 }
 
 /** Two consecutive legs, of which the second leaves where the first arrives. */

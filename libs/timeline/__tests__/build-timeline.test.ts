@@ -8,7 +8,7 @@ import {
 
 import { buildTimeline } from "../build-timeline";
 import { describeDay, describeNight, describeZoneChange } from "../describe-day";
-import { describeLayover, getEventTitle, getPhaseLabel } from "../describe-event";
+import { describeLayover, getEventDetail, getEventTitle, getPhaseLabel } from "../describe-event";
 
 function describeRow(row) {
   if (row.kind === "night") return describeNight(row.plan, row.day).detail;
@@ -147,6 +147,28 @@ describe("a transfer day", () => {
     const stays = buildStays({ startTime: undefined, endTime: undefined });
     const train = buildTrain({ startTime: "16:00" });
     expect(listRows([...stays, train], "2027-05-06")).toEqual(expectedRows);
+  });
+
+  it.each([
+    ["17:30", ["Lisbon to Porto", "Pick up Sixt", "Check in New"]],
+    ["21:00", ["Lisbon to Porto", "Check in New", "Pick up Sixt"]],
+  ])("orders a car pickup at %s after an arrival at 17:00", (startTime, expected) => {
+    const date = "2027-05-06";
+    const plans = [
+      buildHotel({ title: "New", date }),
+      buildTrain({ startTime: "14:00", endTime: "17:00" }),
+      buildPlan({ type: "car", title: "Sixt", date, startTime, endDate: "2027-05-08" }),
+    ];
+    expect(listRows(plans, date)).toEqual(expected);
+  });
+
+  it.each([
+    ["07:00", /^Before your 7:00\sAM train$/],
+    ["16:00", /^After 2 nights$/],
+  ])("describes the check-out when the train leaves at %s", (startTime, expected) => {
+    const { items } = buildTimeline(buildTrip(), [...buildStays(), buildTrain({ startTime })]);
+    const checkOut = items.find(({ phase, plan }) => phase === "end" && plan.title === "Old");
+    expect(getEventDetail(checkOut)).toMatch(expected);
   });
 
   it("does not delay check-in for an evening outing by train", () => {

@@ -127,3 +127,18 @@ it("reads as one sentence with every badge", () => {
     "Casa do Miradouro, hotel, Check in at 3:00 PM, 4 nights, Check details, confirmation 88213, document saved offline, waiting to sync",
   );
 });
+
+describe("where a plan starts", () => {
+  it.each([
+    ["Paris to Zürich", "Paris Est"],
+    ["Paris Est to Zürich HB", undefined],
+  ])("names the station once for %s", (title, expectedLocation) => {
+    const train = buildPlan({ type: "train", title, depStation: "Paris Est" });
+    expect(describeStart(train).location).toBe(expectedLocation);
+  });
+
+  it("names a car's pickup location", () => {
+    const car = buildPlan({ type: "car", pickupLocation: "Lisbon Airport", carClass: "Compact" });
+    expect(describeStart(car).location).toBe("Lisbon Airport");
+  });
+});
