@@ -9,6 +9,7 @@ import { getToday } from "@/libs/time/days";
 import { formatTripDates } from "@/libs/trips/trip-dates";
 
 import { TimelineView } from "./timeline-view";
+import { TripDatesBanner } from "./trip-dates-banner";
 
 export function TimelineScreen({ tripId }: { tripId: string }) {
   const { trips, status, retry } = useTrips();
@@ -28,7 +29,11 @@ export function TimelineScreen({ tripId }: { tripId: string }) {
       subtitle={formatTripDates(trip, plans, getToday())}
       isScrollable={false}
       banner={
-        trip.source === "assistant" && <Banner icon="sparkles" title="Added by your assistant" />
+        trip.source === "assistant" ? (
+          <Banner icon="sparkles" title="Added by your assistant" />
+        ) : (
+          <TripDatesBanner trip={trip} plans={plans} />
+        )
       }
       actions={
         <>

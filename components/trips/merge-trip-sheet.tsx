@@ -5,6 +5,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { FormSheet } from "@/components/ui/form-sheet";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
+import { TextField } from "@/components/ui/text-field";
 import { useAccount } from "@/hooks/use-account";
 import { useRecordEditor } from "@/hooks/use-record-editor";
 import { useServices } from "@/hooks/use-services";
@@ -13,6 +14,7 @@ import { joinFacts } from "@/libs/format/text";
 import { showErrorToast, showToast } from "@/libs/toast";
 import { describeNewAccess } from "@/libs/trips/access";
 import { getMergeLimitError } from "@/libs/trips/limits";
+import { tripNameSchema } from "@/libs/trips/trip-schema";
 import type { TripWithPlans } from "@/libs/trips/trip-summary";
 
 import { TripChoice } from "./trip-choice";
@@ -20,20 +22,28 @@ import { TripPlaceholder } from "./trip-placeholder";
 
 const TITLE = "Merge trips";
 
-export function MergeTripSheet({ tripId }: { tripId: string }) {
+interface MergeTripSheetProps {
+  tripId: string;
+  initialTargetId?: string;
+}
+
+export function MergeTripSheet({ tripId, initialTargetId }: MergeTripSheetProps) {
   const { trips, status, retry } = useTrips();
   const userId = useAccount()?.id;
   const editor = useRecordEditor();
   const { dialogs } = useServices();
-  const [targetId, setTargetId] = useState<string>();
+  const [targetId, setTargetId] = useState(initialTargetId);
+  const [typedName, setTypedName] = useState<string>();
   // The merge deletes the source, and the form must stay mounted until it navigates.
   const [mergedSource, setMergedSource] = useState<TripWithPlans>();
   const source = findTrip(trips, tripId) ?? mergedSource;
   const targets = trips.filter(({ trip }) => trip.ownerId === userId && trip.id !== tripId);
   const target = findTrip(targets, targetId);
+  const name = typedName ?? target?.trip.name ?? "";
+  const { data: validName, error: nameError } = tripNameSchema.safeParse(name);
 
   async function mergeTrips(): Promise<boolean> {
-    if (!source || !target) return false;
+    if (!source || !target || !validName) return false;
     const limitError = getMergeLimitError(source, target);
     if (limitError) {
       showErrorToast(limitError);
@@ -45,14 +55,17 @@ export function MergeTripSheet({ tripId }: { tripId: string }) {
       "This can’t be undone.",
     ];
     const isConfirmed = await dialogs.confirm({
-      title: `Merge into ${target.trip.name}?`,
+      title: `Merge into ${validName}?`,
       message: joinFacts(consequences, " "),
       confirmLabel: "Merge",
     });
     if (!isConfirmed) return false;
     setMergedSource(source);
     await editor.updateRecord("trips", tripId, { mergedIntoTripId: target.trip.id });
-    showToast(`Merged into ${target.trip.name}`);
+    if (validName !== target.trip.name) {
+      await editor.updateRecord("trips", target.trip.id, { name: validName });
+    }
+    showToast(`Merged into ${validName}`);
     return true;
   }
 
@@ -83,8 +96,8 @@ export function MergeTripSheet({ tripId }: { tripId: string }) {
     <FormSheet
       title={TITLE}
       saveLabel="Merge"
-      isDirty={false}
-      isSaveDisabled={!target}
+      isDirty={typedName !== undefined}
+      isSaveDisabled={!target || !validName}
       onSave={mergeTrips}
       onSaved={openTarget}
     >
@@ -92,6 +105,15 @@ export function MergeTripSheet({ tripId }: { tripId: string }) {
         The plans, documents and travelers of {source.trip.name} move into the trip you choose.
       </Text>
       <TripChoice title="Merge into" trips={targets} selectedId={targetId} onSelect={setTargetId} />
+      {target && (
+        <TextField
+          label="Name of the merged trip"
+          autoCapitalize="words"
+          value={name}
+          onChange={setTypedName}
+          error={nameError?.issues[0]?.message}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -30,7 +30,8 @@ export function NextPlanCard({ plans, now }: { plans: PlanRecord[]; now: Date })
           {plan.title}
         </Text>
         <Text variant="detail" color={tone} weight={tone === "secondary" ? "regular" : "semibold"}>
-          {text}
+          {/* Beside a gate, the line would wrap in the middle of a duration. */}
+          {gate ? text.replace(" · ", "\n") : text}
         </Text>
       </View>
       {gate ? <GateChip gate={gate} /> : null}

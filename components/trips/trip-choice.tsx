@@ -23,7 +23,7 @@ export function TripChoice({ title, footer, trips, selectedId, onSelect }: TripC
       {[...upcoming, ...past].map(({ trip, plans }) => (
         <RadioRow
           key={trip.id}
-          leading={<TripTile trip={trip} today={today} />}
+          leading={<TripTile trip={trip} plans={plans} today={today} />}
           title={trip.name}
           subtitle={joinFacts([
             formatTripSummary({ trip, plans }, today),

@@ -13,9 +13,15 @@ import { useNow } from "@/hooks/use-now";
 import { useOpenSavings } from "@/hooks/use-open-savings";
 import { SPACING } from "@/libs/theme";
 import { getToday } from "@/libs/time/days";
-import { getTripTag, partitionTrips, type TripWithPlans } from "@/libs/trips/trip-summary";
+import {
+  getTripTag,
+  isTripCancelled,
+  partitionTrips,
+  type TripWithPlans,
+} from "@/libs/trips/trip-summary";
 
 import { FeaturedTripCard } from "./featured-trip-card";
+import { MergeBanner } from "./merge-banner";
 import { NoTrips } from "./no-trips";
 import { TripRow } from "./trip-row";
 
@@ -49,7 +55,7 @@ export function TripList({ trips }: { trips: TripWithPlans[] }) {
     return (
       <View style={styles.item}>
         {sectionTitle && <SectionHeader title={sectionTitle} />}
-        {isUpcoming && index === 0 ? (
+        {isUpcoming && index === 0 && !isTripCancelled(item.plans) ? (
           // The card has its own member count.
           <FeaturedTripCard {...item} now={now} tag={tag?.icon === "people" ? undefined : tag} />
         ) : (
@@ -74,6 +80,7 @@ export function TripList({ trips }: { trips: TripWithPlans[] }) {
       ListHeaderComponent={
         <View style={styles.header}>
           <InviteCards />
+          <MergeBanner trips={groups.upcoming} />
           <ChipRow label="Show trips" options={FILTERS} value={filter} onChange={setFilter} />
         </View>
       }

@@ -7,7 +7,12 @@ import { Text } from "@/components/ui/text";
 import { joinFacts } from "@/libs/format/text";
 import { SPACING } from "@/libs/theme";
 import type { TagContent } from "@/libs/timeline/plan-tags";
-import { formatCountdown, formatTripSummary, type TripWithPlans } from "@/libs/trips/trip-summary";
+import {
+  formatCountdown,
+  formatTripSummary,
+  isTripCancelled,
+  type TripWithPlans,
+} from "@/libs/trips/trip-summary";
 
 import { TripTile } from "./trip-tile";
 
@@ -19,7 +24,8 @@ interface TripRowProps extends TripWithPlans {
 
 export function TripRow({ trip, plans, today, tag, onPress }: TripRowProps) {
   const summary = formatTripSummary({ trip, plans }, today);
-  const countdown = trip.startDate >= today && formatCountdown({ trip, plans }, today);
+  const countdown =
+    trip.startDate >= today && !isTripCancelled(plans) && formatCountdown({ trip, plans }, today);
 
   return (
     <Card
@@ -27,7 +33,7 @@ export function TripRow({ trip, plans, today, tag, onPress }: TripRowProps) {
       onPress={onPress}
       style={styles.card}
     >
-      <TripTile trip={trip} today={today} />
+      <TripTile trip={trip} plans={plans} today={today} />
       <View style={styles.text}>
         <Text variant="headline" numberOfLines={2}>
           {trip.name}

@@ -12,12 +12,19 @@ import { useRecordEditor } from "@/hooks/use-record-editor";
 import { useServices } from "@/hooks/use-services";
 import { useTripSharing } from "@/hooks/use-trip-sharing";
 import { findTrip, useTrips } from "@/hooks/use-trips";
+import { formatMoney } from "@/libs/format/money";
 import { formatCount, formatNumber, joinFacts } from "@/libs/format/text";
 import { redactError } from "@/libs/redact-error";
+import { getCurrency } from "@/libs/reference/currencies";
 import { SPACING } from "@/libs/theme";
 import { getToday } from "@/libs/time/days";
 import { showErrorToast, showUndoToast } from "@/libs/toast";
-import { ASSISTANT_TAG, formatTripSummary, type TripWithPlans } from "@/libs/trips/trip-summary";
+import {
+  ASSISTANT_TAG,
+  formatTripSummary,
+  sumPricesPaid,
+  type TripWithPlans,
+} from "@/libs/trips/trip-summary";
 
 import { TripPlaceholder } from "./trip-placeholder";
 import { TripTile } from "./trip-tile";
@@ -68,12 +75,13 @@ function TripSettings({ trip, plans, userId }: TripWithPlans & { userId: string 
   const { leaveTrip, isPending } = useTripSharing(trip);
   const today = getToday();
   const isOwner = trip.ownerId === userId;
+  const totals = sumPricesPaid(plans);
   const params = { tripId: trip.id };
 
   return (
     <>
       <Card style={styles.summary}>
-        <TripTile trip={trip} today={today} />
+        <TripTile trip={trip} plans={plans} today={today} />
         <View style={styles.text}>
           <Text variant="section">{trip.name}</Text>
           <Text variant="detail" color="secondary">
@@ -104,6 +112,17 @@ function TripSettings({ trip, plans, userId }: TripWithPlans & { userId: string 
           />
         )}
       </ListSection>
+      {totals.length > 0 && (
+        <ListSection title="Trip cost">
+          {totals.map(({ amount, currency }) => (
+            <ListRow
+              key={currency}
+              title={getCurrency(currency)?.name ?? currency}
+              value={formatMoney(amount, currency)}
+            />
+          ))}
+        </ListSection>
+      )}
       <ListSection footer={isOwner ? undefined : "Only the trip’s owner can merge or delete it."}>
         {isOwner ? (
           <DeleteTripRow trip={trip} plans={plans} />

@@ -13,19 +13,21 @@ function isSupportedDay(day: string): boolean {
 
 const DAY_MESSAGE = "Choose a date between 1970 and 2100.";
 
+export const tripNameSchema = z
+  .string()
+  .trim()
+  .min(1, "Give your trip a name.")
+  // The server counts code points, and `max` counts UTF-16 units.
+  .refine(
+    (name) => [...name].length <= MAX_NAME_LENGTH,
+    `Use ${MAX_NAME_LENGTH} characters or fewer.`,
+  );
+
 /** `plans` are the trip's existing plans, which count toward its length. */
 export function createTripSchema(plans: PlanDates[]) {
   return z
     .object({
-      name: z
-        .string()
-        .trim()
-        .min(1, "Give your trip a name.")
-        // The server counts code points, and `max` counts UTF-16 units.
-        .refine(
-          (name) => [...name].length <= MAX_NAME_LENGTH,
-          `Use ${MAX_NAME_LENGTH} characters or fewer.`,
-        ),
+      name: tripNameSchema,
       startDate: z.string().min(1, "Choose a start date.").refine(isSupportedDay, DAY_MESSAGE),
       endDate: z
         .string()

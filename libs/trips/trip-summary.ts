@@ -1,8 +1,9 @@
 import type { PlanRecord, TripRecord } from "@/libs/api/generated";
 import { formatDay } from "@/libs/format/dates";
 import { sumByCurrency } from "@/libs/format/money";
-import { formatCount } from "@/libs/format/text";
+import { formatCount, formatNumber, joinFacts } from "@/libs/format/text";
 import { groupBy } from "@/libs/group-by";
+import { sortByStart } from "@/libs/plans/bookings";
 import { countDaysBetween } from "@/libs/time/days";
 import {
   getOpenDeadline,
@@ -33,18 +34,31 @@ export function attachPlans(trips: TripRecord[], plans: PlanRecord[]): TripWithP
     .map((trip) => ({ trip, plans: plansByTripId.get(trip.id) ?? [] }));
 }
 
-/** Each list starts with the trip that is nearest to `now`. */
-export function partitionTrips(trips: TripWithPlans[], now: Date) {
-  const groups = groupBy(trips, ({ trip, plans }) =>
-    isTripPast(trip, plans, now) ? "past" : "upcoming",
-  );
-  return { upcoming: groups.get("upcoming") ?? [], past: (groups.get("past") ?? []).reverse() };
+export function isTripCancelled(plans: PlanRecord[]): boolean {
+  return plans.length > 0 && listConfirmedPlans(plans).length === 0;
 }
 
-/** Returns "May 13 – 20 · 11 plans". */
+/** Each list starts with the trip that is nearest to `now`. Cancelled trips end `upcoming`. */
+export function partitionTrips(trips: TripWithPlans[], now: Date) {
+  const groups = groupBy(trips, ({ trip, plans }) => {
+    if (isTripPast(trip, plans, now)) return "past";
+    return isTripCancelled(plans) ? "cancelled" : "upcoming";
+  });
+  const upcoming = [...(groups.get("upcoming") ?? []), ...(groups.get("cancelled") ?? [])];
+  return { upcoming, past: (groups.get("past") ?? []).reverse() };
+}
+
+/** Returns "May 13 – 20 · 11 plans · 2 cancelled". */
 export function formatTripSummary({ trip, plans }: TripWithPlans, today: string): string {
-  const planCount = plans.length > 0 ? formatCount(plans.length, "plan") : "No plans yet";
-  return `${formatTripDates(trip, plans, today)} · ${planCount}`;
+  const confirmedCount = listConfirmedPlans(plans).length;
+  const cancelledCount = plans.length - confirmedCount;
+  return joinFacts([
+    formatTripDates(trip, plans, today),
+    plans.length === 0 && "No plans yet",
+    confirmedCount > 0 && formatCount(confirmedCount, "plan"),
+    cancelledCount > 0 &&
+      (confirmedCount > 0 ? `${formatNumber(cancelledCount)} cancelled` : "Cancelled"),
+  ]);
 }
 
 /** Returns "In 5 days", "Tomorrow", "Today" or "Day 3 of 8". */
@@ -58,6 +72,15 @@ export function formatCountdown({ trip, plans }: TripWithPlans, today: string): 
   const dayCount = countDaysBetween(trip.startDate, getTripEndDay(trip, plans)) + 1;
   const dayNumber = 1 - remainingDayCount;
   return dayNumber > dayCount ? `Day ${dayNumber}` : `Day ${dayNumber} of ${dayCount}`;
+}
+
+/** Returns what the confirmed plans cost, with one total for each currency. */
+export function sumPricesPaid(plans: PlanRecord[]) {
+  return sumByCurrency(
+    sortByStart(listConfirmedPlans(plans)).flatMap(({ pricePaid, currency }) =>
+      pricePaid && currency ? [{ amount: pricePaid, currency }] : [],
+    ),
+  );
 }
 
 function getTotalSavingTag(savings: Saving[]): TagContent | undefined {

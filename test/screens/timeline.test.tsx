@@ -193,3 +193,13 @@ describe("rendering", () => {
     expect(listRenderedTitles().length).toBeLessThan(40);
   });
 });
+
+it("shortens an imported trip to the days of its plans", async () => {
+  const trip = buildTrip({ source: "email" });
+  const app = await renderTimeline([buildPlan({ date: "2027-05-08" })], { trip });
+
+  await pressControl("Shorten");
+
+  expect(await app.listQueuedChanges()).toMatchObject([{ fields: { startDate: "2027-05-08" } }]);
+  expect(screen.queryByText("Shorten this trip?")).toBeNull();
+});

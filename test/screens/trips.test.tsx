@@ -9,6 +9,12 @@ import {
   buildTrip,
   TRIP_ID,
 } from "@/test/factories";
+import {
+  buildFlightStatus,
+  DELAY_OF_45_MINUTES,
+  FLIGHT,
+  TWO_HOURS_BEFORE,
+} from "@/test/flight-factories";
 import { pressControl } from "@/test/press-control";
 import { flushUpdates, renderApp } from "@/test/render-app";
 
@@ -24,6 +30,26 @@ describe("the Trips tab", () => {
 
     expect(screen.getByText("Your first trip is one email away")).toBeOnTheScreen();
     expect(screen.getByText(/maya-7k2q9x/)).toBeOnTheScreen();
+  });
+
+  it("features the next trip that is not cancelled", async () => {
+    const trips = [buildTripIn(5), buildTripIn(20, { id: "porto", name: "Porto" })];
+    const plans = [
+      buildPlan({ date: getDay(5), status: "cancelled" }),
+      buildPlan({ date: getDay(20), tripId: "porto", title: "Wine cellar" }),
+    ];
+    await renderApp({ records: { trips, plans } });
+
+    expect(screen.getByRole("button", { name: /^Next: Wine cellar/ })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: /^Lisbon, (?!In ).*Cancelled$/ })).toBeOnTheScreen();
+  });
+
+  it("puts the delay on its own line beside a gate", async () => {
+    jest.useFakeTimers({ now: TWO_HOURS_BEFORE });
+    const flightStatuses = [buildFlightStatus({ ...DELAY_OF_45_MINUTES, gate: "A14" })];
+    await renderApp({ records: { trips: [buildTrip()], plans: [FLIGHT], flightStatuses } });
+
+    expect(screen.getByText(/^Departs in/).props.children).toBe("Departs in 2h 45m\nDelayed 45m");
   });
 
   it("shows a skeleton during the first sync", async () => {
@@ -164,6 +190,19 @@ describe("trip settings", () => {
     expect(await app.listQueuedChanges()).toEqual([]);
   });
 
+  it("totals the confirmed plans in each currency", async () => {
+    const plans = [
+      buildPlan({ pricePaid: "438", currency: "CHF" }),
+      buildPlan({ pricePaid: "98", currency: "CHF" }),
+      buildPlan({ pricePaid: "138", currency: "EUR" }),
+      buildPlan({ pricePaid: "50", currency: "EUR", status: "cancelled" }),
+    ];
+    await renderApp({ url, records: { trips: [buildTrip()], plans } });
+
+    expect(screen.getByText(/^CHF\s536$/)).toBeOnTheScreen();
+    expect(screen.getByText("€138")).toBeOnTheScreen();
+  });
+
   it("offers a companion Leave instead of Merge and Delete", async () => {
     const trip = buildTrip({ ownerId: "Ana", members: [buildMember("Ana"), OWNER] });
     const removeMember = jest.fn(() => ({ status: 204 }));
@@ -195,6 +234,41 @@ describe("merging", () => {
     );
     expect(screen).toHavePathname("/trips/porto");
     expect(screen.getByRole("button", { name: /^Tram 28, / })).toBeOnTheScreen();
+  });
+
+  function renderOneWayTrips() {
+    const trips = [
+      buildTripIn(5, { source: "email" }),
+      buildTripIn(10, { id: "porto", name: "Porto", source: "email" }),
+    ];
+    const buildLeg = (dayOffset, fields) =>
+      buildFlight({ date: getDay(dayOffset), endDate: getDay(dayOffset), ...fields });
+    const plans = [
+      buildLeg(5, { arrAirport: "LIS" }),
+      buildLeg(10, { tripId: "porto", depAirport: "LIS", arrAirport: "OPO" }),
+    ];
+    return renderApp({ records: { trips, plans } });
+  }
+
+  it("merges and renames two trips from the suggestion", async () => {
+    const app = await renderOneWayTrips();
+
+    await pressControl("Merge");
+    fireEvent.changeText(screen.getByLabelText("Name of the merged trip"), "Portugal");
+    await pressControl("Merge");
+
+    expect(await app.listQueuedChanges()).toMatchObject([
+      { recordId: "porto", fields: { mergedIntoTripId: TRIP_ID } },
+      { recordId: TRIP_ID, fields: { name: "Portugal" } },
+    ]);
+  });
+
+  it("hides a dismissed suggestion", async () => {
+    await renderOneWayTrips();
+
+    await pressControl("Dismiss");
+
+    expect(screen.queryByText("Is this one trip?")).toBeNull();
   });
 
   it("does not offer a trip that someone else owns", async () => {

@@ -5,7 +5,7 @@ import { listRouteStops, projectRoute } from "../route";
 import { buildSearchEntries, searchEntries } from "../search";
 import { isTripPast } from "../trip-dates";
 import { createTripSchema } from "../trip-schema";
-import { formatCountdown, getTripTag } from "../trip-summary";
+import { formatCountdown, formatTripSummary, getTripTag } from "../trip-summary";
 
 const NO_STATUSES = new Map();
 
@@ -41,6 +41,16 @@ it.each([
   ["2027-05-06", "Day 3 of 5"],
 ])("on %s the countdown reads %s", (today, expectedText) => {
   expect(formatCountdown({ trip: buildTrip(), plans: [] }, today)).toBe(expectedText);
+});
+
+it.each([
+  [[], "No plans yet"],
+  [["confirmed", "cancelled", "cancelled"], "1 plan · 2 cancelled"],
+  [["cancelled"], "Cancelled"],
+])("summarizes plans that are %j as %s", (statuses, expectedText) => {
+  const plans = statuses.map((status) => buildPlan({ status }));
+  const summary = formatTripSummary({ trip: buildTrip(), plans }, "2027-04-24");
+  expect(summary.split(" · ").slice(1).join(" · ")).toBe(expectedText);
 });
 
 describe("getTripTag", () => {
