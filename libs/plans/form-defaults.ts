@@ -41,9 +41,13 @@ function getDefaultTimezone(context: PlanFormContext, tripId: string, day: strin
   return nearestPlan.endTimezone ?? nearestPlan.timezone;
 }
 
+/** Prefers the plans that start in the day's zone: the ticket there was often paid elsewhere. */
 function getDefaultCurrency(context: PlanFormContext, tripId: string, day: string): string {
   const pricedPlans = listTripPlans(context, tripId).filter(({ currency }) => currency);
-  return findNearestPlan(pricedPlans, day)?.currency ?? getDeviceCurrency();
+  const timezone = getDefaultTimezone(context, tripId, day);
+  const localPlans = pricedPlans.filter((plan) => plan.timezone === timezone);
+  const nearestPlan = findNearestPlan(localPlans, day) ?? findNearestPlan(pricedPlans, day);
+  return nearestPlan?.currency ?? getDeviceCurrency();
 }
 
 /** Returns today during the trip, and otherwise its first day. */
@@ -110,6 +114,14 @@ function getFollowingTimezone(
   return isDefault ? getDefaultTimezone(context, tripId, day) : values.timezone;
 }
 
+/** A default currency follows the day until a price is typed. */
+function getFollowingCurrency(context: PlanFormContext, values: PlanFormValues, day: string) {
+  const isDefault =
+    !values.pricePaid &&
+    values.currency === getDefaultCurrency(context, values.tripId, values.date);
+  return isDefault ? getDefaultCurrency(context, values.tripId, day) : values.currency;
+}
+
 /** Returns the other fields that change when `name` goes from its entry in `values` to `value`. */
 export function getDependentValues(
   context: PlanFormContext,
@@ -130,6 +142,7 @@ export function getDependentValues(
       const isEndShifted = isValidDay(values.endDate) && !isEndFixed;
       return {
         timezone: getFollowingTimezone(context, values, values.tripId, value),
+        currency: getFollowingCurrency(context, values, value),
         endDate: isEndShifted ? addDays(values.endDate, dayOffset) : values.endDate,
       };
     }

@@ -34,6 +34,32 @@ it("defaults to the currency of the nearest plan that has one", () => {
   expect(getValues("2027-05-06").currency).toBe("EUR");
 });
 
+describe("on a trip in several currencies", () => {
+  const buildTicket = (date, timezone, endTimezone, currency) =>
+    buildFlight({ date, endDate: date, timezone, endTimezone, currency });
+  const plans = [
+    buildTicket("2027-05-04", "Europe/London", "Europe/Paris", "GBP"),
+    buildTicket("2027-05-06", "Europe/Paris", "Europe/Zurich", "EUR"),
+    buildTicket("2027-05-08", "Europe/Zurich", "Europe/Rome", "CHF"),
+  ];
+  const tripContext = { trips: [buildTrip()], plans };
+  const getParisValues = () =>
+    getNewPlanValues(tripContext, { tripId: TRIP_ID, date: "2027-05-04", type: "hotel" });
+
+  it("defaults to the currency of the place, not of the ticket there", () => {
+    expect(getParisValues().currency).toBe("EUR");
+  });
+
+  it.each([
+    ["", "CHF"],
+    ["120", "EUR"],
+  ])("with the price %j, a later day gives %s", (pricePaid, expected) => {
+    const values = { ...getParisValues(), pricePaid };
+
+    expect(getDependentValues(tripContext, values, "date", "2027-05-07").currency).toBe(expected);
+  });
+});
+
 it("moves a default zone with the day", () => {
   const changes = getDependentValues(context, getValues("2027-05-03"), "date", "2027-05-06");
 
