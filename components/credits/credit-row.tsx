@@ -16,7 +16,7 @@ const EXPIRY_WARNING_DAYS = 30;
 
 function describeExpiry(credit: TravelCreditRecord, today: string) {
   if (getCreditStatus(credit, today) === "used") return { text: "Used" };
-  if (!credit.expiresOn) return { text: "No expiry date" };
+  if (!credit.expiresOn) return { text: "Add the expiry date" };
   const dayCount = countDaysBetween(today, credit.expiresOn);
   if (dayCount < 0) return { text: `Expired ${formatDay(credit.expiresOn, "year")}` };
   if (dayCount > EXPIRY_WARNING_DAYS)

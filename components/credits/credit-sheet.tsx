@@ -23,23 +23,30 @@ import { showUndoToast } from "@/libs/toast";
 
 import { CreditCodeField, CreditExpiryField } from "./credit-fields";
 
-function getDefaultValues(credit: TravelCreditRecord | null) {
+type CreditDefaults = Partial<Pick<TravelCreditRecord, "airlineName" | "currency">>;
+
+interface CreditFormProps {
+  credit: TravelCreditRecord | null;
+  defaults: CreditDefaults;
+}
+
+function getDefaultValues(credit: TravelCreditRecord | null, defaults: CreditDefaults) {
   const usedAmount = formatAmountInput(credit?.usedAmount ?? "0");
   return {
-    airlineName: credit?.airlineName ?? "",
+    airlineName: credit?.airlineName ?? defaults.airlineName ?? "",
     amount: formatAmountInput(credit?.amount ?? ""),
     usedAmount: usedAmount === "0" ? "" : usedAmount,
-    currency: credit?.currency ?? getDeviceCurrency(),
+    currency: credit?.currency ?? defaults.currency ?? getDeviceCurrency(),
     code: credit?.code ?? "",
     expiresOn: credit?.expiresOn ?? "",
   };
 }
 
-function CreditForm({ credit }: { credit: TravelCreditRecord | null }) {
+function CreditForm({ credit, defaults }: CreditFormProps) {
   const { createRecord, updateRecord, deleteRecord, restoreRecord } = useRecordEditor();
   const [initialCredit] = useState(credit);
   const form = useForm({
-    defaultValues: getDefaultValues(initialCredit),
+    defaultValues: getDefaultValues(initialCredit, defaults),
     validators: {
       onSubmit: ({ value, formApi }) => formApi.parseValuesWithSchema(buildCreditSchema(value)),
     },
@@ -114,10 +121,16 @@ function CreditForm({ credit }: { credit: TravelCreditRecord | null }) {
   );
 }
 
-/** Without `creditId`, it adds a credit. */
-export function CreditSheet({ creditId }: { creditId?: string }) {
+/** Without `creditId`, it adds a credit, starting from `defaults`. */
+export function CreditSheet({
+  creditId,
+  defaults,
+}: {
+  creditId?: string;
+  defaults: CreditDefaults;
+}) {
   const { data: credit, isPending } = useRecord("travelCredits", creditId);
-  if (credit || !creditId) return <CreditForm credit={credit ?? null} />;
+  if (credit || !creditId) return <CreditForm credit={credit ?? null} defaults={defaults} />;
   return (
     <Sheet title="Travel credit">
       {!isPending && <EmptyState icon="ticket" title="This credit was deleted" />}

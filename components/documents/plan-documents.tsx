@@ -10,6 +10,11 @@ import { listPlanDocuments } from "@/libs/documents/document-kinds";
 
 import { DocumentList } from "./document-list";
 
+function getEmptyTitle({ type, status }: PlanRecord): string {
+  if (status === "cancelled") return "Add a receipt or file";
+  return type === "flight" ? "Add a boarding pass" : "Add a ticket or file";
+}
+
 /** The Documents section of Plan Detail. */
 export function PlanDocuments({ plan }: { plan: PlanRecord }) {
   const { data: tripAttachments } = useRecords("attachments", { tripId: plan.tripId });
@@ -33,7 +38,7 @@ export function PlanDocuments({ plan }: { plan: PlanRecord }) {
       <SectionHeader title="Documents" />
       <ListSection>
         <ListRow
-          title={plan.type === "flight" ? "Add a boarding pass" : "Add a ticket or file"}
+          title={getEmptyTitle(plan)}
           subtitle="It opens offline, too."
           leading={<IconCircle icon="paperclip" />}
           {...addAction}

@@ -42,7 +42,7 @@ function AffectedPlanCard({ plan, affected }: { plan: PlanRecord; affected: Affe
         onPress={() => router.push(`/plans/${plan.id}`)}
       />
       {(confirmationCode || phoneNumber) && <Divider isInset />}
-      {confirmationCode && <DetailRow label="Booking code" value={confirmationCode} isCopyable />}
+      {confirmationCode && <DetailRow label="Confirmation" value={confirmationCode} isCopyable />}
       {confirmationCode && phoneNumber && <Divider isInset />}
       {phoneNumber && (
         <DetailRow

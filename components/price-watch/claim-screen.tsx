@@ -79,6 +79,8 @@ function ClaimDetail({ alert }: { alert: PriceAlertRecord }) {
     const onPress = () => openLink(new URL(providerUrl).origin);
     menuActions.push({ title: `${alert.providerName} home page`, icon: "globe", onPress });
   }
+  // An alert for several legs has a title of its own, and no single flight number.
+  const isSingleLeg = plan?.title === alert.title;
   const isOpen = isAlertOpen(alert, now);
   const hasFooter = height / fontScale >= MIN_HEIGHT_FOR_FOOTER;
 
@@ -86,7 +88,9 @@ function ClaimDetail({ alert }: { alert: PriceAlertRecord }) {
     <DetailScreen
       title={alert.title}
       subtitle={
-        plan ? joinFacts([formatFlightCode(plan), formatDay(plan.date, "weekday")]) : undefined
+        plan
+          ? joinFacts([isSingleLeg && formatFlightCode(plan), formatDay(plan.date, "weekday")])
+          : undefined
       }
       actions={menuActions.length > 0 && <MenuButton label="Claim options" actions={menuActions} />}
       footer={isOpen && hasFooter && <ClaimActions alert={alert} />}

@@ -128,6 +128,7 @@ describe("what a delay affects", () => {
 
     expect(screen.getByText("This puts your car pickup at risk")).toBeOnTheScreen();
     expect(screen.getByText(/10m after you land/)).toBeOnTheScreen();
+    expect(screen.getByText("Confirmation")).toBeOnTheScreen();
     expect(screen.getByText(CAR.confirmationCode)).toBeOnTheScreen();
     expect(openURL).toHaveBeenCalledWith("tel:+351210000000");
   });

@@ -116,3 +116,28 @@ it("says so when the plan is deleted while it is open", async () => {
 
   expect(screen.getByText("This plan is no longer here")).toBeOnTheScreen();
 });
+
+it("starts a travel credit from a cancelled flight", async () => {
+  await openPlan(buildFlight({ status: "cancelled", carrierCode: "UA", currency: "CAD" }));
+
+  fireEvent.press(screen.getByRole("button", { name: /^Got a travel credit/ }));
+  await flushUpdates();
+
+  expect(screen.getByLabelText("Airline")).toHaveDisplayValue("United Airlines");
+  expect(screen.getByRole("button", { name: /^Currency, CAD/ })).toBeOnTheScreen();
+});
+
+it("asks for no boarding pass on a cancelled flight", async () => {
+  await openPlan(buildFlight({ status: "cancelled" }));
+
+  expect(screen.getByText("Add a receipt or file")).toBeOnTheScreen();
+});
+
+it("puts a train's coach and seat side by side, before the code", async () => {
+  await openPlan(
+    buildPlan({ type: "train", coachNumber: "7", seat: "41", confirmationCode: "Q1" }),
+  );
+
+  const labels = screen.getAllByText(/^(Coach|Seat|Confirmation)$/);
+  expect(labels.map(({ props }) => props.children)).toEqual(["Coach", "Seat", "Confirmation"]);
+});

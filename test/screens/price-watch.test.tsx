@@ -89,6 +89,15 @@ describe("Claim Detail", () => {
     expect(await app.listQueuedChanges()).toMatchObject([{ fields: { status: "viewed" } }]);
   });
 
+  it.each([
+    [WATCHED_FLIGHT.title, 1],
+    ["Round trip to Chicago", 0],
+  ])("under the title %s, shows %i flight numbers", async (title, expectedCount) => {
+    await renderClaim({ title });
+
+    expect(screen.queryAllByText(/^[A-Z]{2} \d+ · /)).toHaveLength(expectedCount);
+  });
+
   it("opens the provider's site", async () => {
     await renderClaim();
 

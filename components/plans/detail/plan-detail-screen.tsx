@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { AddCreditRow } from "@/components/credits/add-credit-row";
 import { PlanDocuments } from "@/components/documents/plan-documents";
 import { FlightCard } from "@/components/flights/flight-card";
 import { ReviewCard } from "@/components/imports/review-card";
@@ -85,6 +86,7 @@ function PlanDetail({ plan }: { plan: PlanRecord }) {
       )}
       <ReviewCard plan={plan} />
       {isFlight ? <FlightCard plan={plan} /> : <ScheduleCard plan={plan} />}
+      {isFlight && plan.status === "cancelled" && <AddCreditRow flight={plan} />}
       {/* At a gate or on a platform, the ticket comes before the booking's terms. */}
       {hasLegs(plan.type) ? (
         <>

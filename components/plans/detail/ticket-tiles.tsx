@@ -4,8 +4,8 @@ import { Card } from "@/components/ui/card";
 import { ROW_PADDING } from "@/components/ui/divider";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { useCopyToClipboard } from "@/hooks/use-copy-to-clipboard";
 import type { PlanRecord } from "@/libs/api/generated";
+import { copyToClipboard } from "@/libs/clipboard";
 import { SPACING } from "@/libs/theme";
 
 function Tile({
@@ -17,7 +17,6 @@ function Tile({
   value: string;
   isCopyable?: boolean;
 }) {
-  const copyToClipboard = useCopyToClipboard();
   return (
     <Card
       accessible
