@@ -1,10 +1,11 @@
 import { getCalendars } from "expo-localization";
-import { act, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 import { AppState, Platform } from "react-native";
 
 import { formatPickerDate, parsePickerValue } from "@/libs/native/picker-date";
 import { buildTrip, TRIP_ID } from "@/test/factories";
-import { flushUpdates, renderApp } from "@/test/render-app";
+import { renderApp } from "@/test/render-app";
+import { returnToForeground } from "@/test/return-to-foreground";
 
 /** Changes the system's zone only. As in Hermes, the local getters of Date keep the previous one. */
 function setDeviceTimezone(timeZone) {
@@ -15,11 +16,6 @@ async function renderTimelineAt(instant) {
   jest.setSystemTime(new Date(instant));
   AppState.addEventListener.mockClear();
   await renderApp({ url: `/trips/${TRIP_ID}`, records: { trips: [buildTrip()] } });
-}
-
-async function returnToForeground() {
-  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener("active")));
-  await flushUpdates();
 }
 
 beforeEach(() => {

@@ -13,7 +13,7 @@ import { buildPriceAlert, buildPriceWatch, WATCHED_FLIGHT } from "@/test/price-f
 import { renderApp } from "@/test/render-app";
 
 jest.mock("react-native-maps", () => ({ __esModule: true, default: "MapView", Marker: "Marker" }));
-jest.mock("react-native-pdf-renderer", () => ({ __esModule: true, default: "PdfRendererView" }));
+jest.mock("react-native-pdf-renderer", () => ({ __esModule: true, default: () => null }));
 
 const controls = {
   DateTimePicker: NativeDateTimePicker,

@@ -4,6 +4,7 @@ import { Card } from "@/components/ui/card";
 import { ROW_PADDING } from "@/components/ui/divider";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import type { PlanRecord } from "@/libs/api/generated";
 import { copyToClipboard } from "@/libs/clipboard";
 import { SPACING } from "@/libs/theme";
@@ -17,12 +18,13 @@ function Tile({
   value: string;
   isCopyable?: boolean;
 }) {
+  const isTextLarge = useIsTextLarge();
   return (
     <Card
       accessible
       aria-label={isCopyable ? `Copy ${label}, ${value}` : undefined}
       onPress={isCopyable ? () => copyToClipboard(value) : undefined}
-      style={styles.tile}
+      style={[styles.tile, isTextLarge && styles.fullWidth]}
     >
       <Text variant="label" color="secondary">
         {label}
@@ -53,6 +55,7 @@ export function TicketTiles({ plan }: { plan: PlanRecord }) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
   tile: { flexGrow: 1, flexBasis: 130, gap: SPACING.xs, padding: ROW_PADDING },
+  fullWidth: { flexBasis: "100%" },
   valueRow: { flexDirection: "row", alignItems: "center", gap: 6 },
   value: { flexShrink: 1 },
 });
