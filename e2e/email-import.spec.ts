@@ -99,7 +99,7 @@ test("a booking reaches someone else's trip only when it is moved", async ({ pag
   await forwardEmail(companion, buildHotelEmail());
 
   await getButton(page, "Move to Portugal").click(IMPORT_TIMEOUT);
-  await expect(page.getByRole("alertdialog")).toContainText("Sam Rivera will see this booking");
+  await expect(page.getByRole("alertdialog")).toContainText("Sam Rivera will be able to see");
   expect((await pullRecords(account)).plans).toEqual([]);
   await getButton(page, "Move").click();
 

@@ -2,8 +2,8 @@ import type { DataStore } from "@/db/data-store";
 import type { RecordEdit } from "@/db/editor";
 import type { NoticeRecord } from "@/libs/api/generated";
 import { showErrorToast, showToast } from "@/libs/toast";
+import { describeNewAccess } from "@/libs/trips/access";
 
-import { useAccount } from "./use-account";
 import { useDataStore } from "./use-data-store";
 import { useRecord, useRecords } from "./use-records";
 import { useServices } from "./use-services";
@@ -18,7 +18,6 @@ async function deleteEmptiedTrip(dataStore: DataStore, tripId: string): Promise<
 
 /** Returns null once the suggested trip, or the plans to move, are gone. */
 export function useMoveSuggestion(notice: NoticeRecord) {
-  const account = useAccount();
   const { dialogs } = useServices();
   const dataStore = useDataStore();
   const { data: sourceTrip } = useRecord("trips", notice.tripId);
@@ -34,12 +33,13 @@ export function useMoveSuggestion(notice: NoticeRecord) {
   if (!sourceTrip || !targetTrip || plans.length === 0) return null;
 
   const movePlans = async () => {
-    const names = targetTrip.members
-      .filter(({ userId }) => userId !== account?.id)
-      .map(({ displayName }) => displayName);
     const isConfirmed = await dialogs.confirm({
       title: `Move to ${targetTrip.name}?`,
-      message: `${names.join(", ")} will see this booking, with its price and documents.`,
+      message: describeNewAccess(
+        sourceTrip,
+        targetTrip,
+        "this booking, with its price and shared documents",
+      ),
       confirmLabel: "Move",
     });
     if (!isConfirmed) return;

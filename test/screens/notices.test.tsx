@@ -93,10 +93,23 @@ describe("a move suggestion", () => {
     await pressControl("Move to Portugal");
 
     expect(app.services.dialogs.confirm).toHaveBeenCalledWith(
-      expect.objectContaining({ message: expect.stringMatching(/^Mia Tanaka will see/) }),
+      expect.objectContaining({ message: expect.stringMatching(/^Mia Tanaka will be able/) }),
     );
     expect(await app.listQueuedChanges()).toContainEqual(
       expect.objectContaining({ recordId: hotel.id, fields: { tripId: "b" } }),
+    );
+  });
+
+  it("names the people who are invited to the trip too", async () => {
+    const pendingInvites = [{ id: "invite-1", email: "ben@example.com" }];
+    const app = await renderNotice(suggestion, {
+      trips: [ownTrip, { ...trips[1], pendingInvites }],
+    });
+
+    await pressControl("Move to Portugal");
+
+    expect(app.services.dialogs.confirm).toHaveBeenCalledWith(
+      expect.objectContaining({ message: expect.stringContaining("ben@example.com (invited)") }),
     );
   });
 
