@@ -5,12 +5,11 @@ import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { Sheet } from "@/components/ui/sheet";
 import { useNow } from "@/hooks/use-now";
-import { useRecords } from "@/hooks/use-records";
-import type { TripRecord } from "@/libs/api/generated";
+import { useTrips } from "@/hooks/use-trips";
 import { formatDayRange } from "@/libs/format/dates";
-import { getToday } from "@/libs/time/days";
+import { partitionTrips, type TripWithPlans } from "@/libs/trips/trip-summary";
 
-function renderTripRow({ id, name, startDate, endDate }: TripRecord) {
+function renderTripRow({ trip: { id, name, startDate, endDate } }: TripWithPlans) {
   return (
     <ListRow
       key={id}
@@ -24,12 +23,7 @@ function renderTripRow({ id, name, startDate, endDate }: TripRecord) {
 
 /** Asks which trip a booking belongs to, then opens the plan form. */
 export function AddManuallySheet() {
-  const { data: trips = [] } = useRecords("trips");
-  const today = getToday(useNow());
-  const sortedTrips = [...trips].sort((first, second) =>
-    first.startDate.localeCompare(second.startDate),
-  );
-  const isPast = ({ endDate }: TripRecord) => (endDate ?? today) < today;
+  const { upcoming, past } = partitionTrips(useTrips().trips, useNow());
 
   return (
     <Sheet title="Add to which trip?" closeLabel="Cancel">
@@ -41,12 +35,8 @@ export function AddManuallySheet() {
           onPress={() => router.replace("/sheets/trip")}
         />
       </ListSection>
-      <ListSection title="Upcoming">
-        {sortedTrips.filter((trip) => !isPast(trip)).map(renderTripRow)}
-      </ListSection>
-      <ListSection title="Past">
-        {sortedTrips.filter(isPast).reverse().map(renderTripRow)}
-      </ListSection>
+      <ListSection title="Upcoming">{upcoming.map(renderTripRow)}</ListSection>
+      <ListSection title="Past">{past.map(renderTripRow)}</ListSection>
     </Sheet>
   );
 }

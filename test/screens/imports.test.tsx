@@ -231,3 +231,14 @@ describe("the forwarding settings", () => {
     expect(app.api.listRequests("POST /forwarding/address")).toEqual([]);
   });
 });
+
+describe("Add manually", () => {
+  it("lists a finished trip without an end date under Past", async () => {
+    const trip = buildTrip({ startDate: "2020-05-13", endDate: undefined });
+
+    await renderApp({ url: "/sheets/add-manually", records: { trips: [trip] } });
+
+    expect(screen.getByText("Past")).toBeOnTheScreen();
+    expect(screen.queryByText("Upcoming")).toBeNull();
+  });
+});
