@@ -1,8 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { AppState } from "react-native";
 
 import { registerActivityToken, registerStartToken } from "@/libs/api/generated";
+import { addForegroundListener } from "@/libs/app-state";
 import { selectCurrentLeg, selectCurrentStage } from "@/libs/flights/live-activity";
 import { redactError } from "@/libs/redact-error";
 import type { LiveActivityToken } from "@/libs/services/live-activity";
@@ -42,10 +42,7 @@ export function useLiveActivity(): void {
       result.catch((error) => crashReporter.reportError(redactError(error)));
     }
     applyContent();
-    const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") applyContent();
-    });
-    return () => subscription.remove();
+    return addForegroundListener(applyContent);
   }, [liveActivity, crashReporter, isLoaded, leg, stage]);
 
   // Sign-out unmounts the caller.

@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useCallback, useEffect } from "react";
-import { AppState } from "react-native";
+
+import { addForegroundListener } from "@/libs/app-state";
 
 import { useServices } from "./use-services";
 
@@ -16,12 +17,7 @@ export function useNotificationPermission() {
   });
 
   // The user can change the permission in the phone's settings.
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") void refetch({ cancelRefetch: false });
-    });
-    return () => subscription.remove();
-  }, [refetch]);
+  useEffect(() => addForegroundListener(() => void refetch({ cancelRefetch: false })), [refetch]);
 
   const requestPermission = useCallback(async () => {
     queryClient.setQueryData(QUERY_KEY, await notifications.requestPermission());

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
-import { AppState } from "react-native";
+
+import { addForegroundListener } from "@/libs/app-state";
 
 /** Ticks on each multiple of `intervalMs`, so that all countdowns change together, and on foreground. */
 export function useNow(intervalMs = 60_000): Date {
@@ -10,12 +11,7 @@ export function useNow(intervalMs = 60_000): Date {
     return () => clearTimeout(timer);
   }, [intervalMs, now]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") setNow(new Date());
-    });
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => addForegroundListener(() => setNow(new Date())), []);
 
   return now;
 }

@@ -1,9 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
-import { AppState } from "react-native";
 
 import { isRetryableError } from "@/libs/api/errors";
 import { registerDevice } from "@/libs/api/generated";
+import { addForegroundListener } from "@/libs/app-state";
 
 import { useNotificationPermission } from "./use-notification-permission";
 import { useServices } from "./use-services";
@@ -36,9 +36,6 @@ export function usePushRegistration(): void {
   useEffect(() => {
     if (!token || !isOnline || permission !== "granted") return;
     registerPushId(token);
-    const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") registerPushId(token);
-    });
-    return () => subscription.remove();
+    return addForegroundListener(() => registerPushId(token));
   }, [token, isOnline, permission, registerPushId]);
 }

@@ -1,9 +1,9 @@
 import NetInfo from "@react-native-community/netinfo";
 import { useEffect } from "react";
-import { AppState } from "react-native";
 
 import { isOnlineAtom } from "@/db/data-store";
 import { openChangeSocket } from "@/libs/api/change-socket";
+import { addForegroundListener } from "@/libs/app-state";
 
 import { useDataStore } from "./use-data-store";
 import { useServices } from "./use-services";
@@ -49,12 +49,10 @@ export function useSyncTriggers(): void {
     const unsubscribeFromNetwork = atoms.sub(isOnlineAtom, () => {
       if (atoms.get(isOnlineAtom)) resumeSync();
     });
-    const appStateSubscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") resumeSync();
-    });
+    const removeForegroundListener = addForegroundListener(resumeSync);
     return () => {
       unsubscribeFromNetwork();
-      appStateSubscription.remove();
+      removeForegroundListener();
       socket?.close();
     };
   }, [apiUrl, dataStore, token]);

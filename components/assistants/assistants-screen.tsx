@@ -8,9 +8,9 @@ import { ListSection } from "@/components/ui/list-section";
 import { DetailScreen } from "@/components/ui/screen";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { useAssistantTokens } from "@/hooks/use-assistant-tokens";
-import { useCopyToClipboard } from "@/hooks/use-copy-to-clipboard";
 import { useServices } from "@/hooks/use-services";
 import { useSyncStatus } from "@/hooks/use-sync-status";
+import { copyToClipboard } from "@/libs/clipboard";
 
 import { ConnectionRow } from "./connection-row";
 
@@ -51,7 +51,6 @@ function Connections() {
 }
 
 function SetupSteps() {
-  const copyToClipboard = useCopyToClipboard();
   const serverUrl = `${useServices().apiUrl}/mcp`;
   return (
     <ListSection

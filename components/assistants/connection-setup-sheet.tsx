@@ -8,13 +8,12 @@ import { Icon } from "@/components/ui/icon";
 import { SectionHeader } from "@/components/ui/section-header";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
-import { useCopyToClipboard } from "@/hooks/use-copy-to-clipboard";
 import type { NewAssistantToken } from "@/libs/api/generated";
 import { CLIENT_OPTIONS, type ClientId, getClientSetup } from "@/libs/assistants/client-setups";
+import { copyToClipboard } from "@/libs/clipboard";
 import { SPACING } from "@/libs/theme";
 
 function CopyCard({ label, text }: { label: string; text: string }) {
-  const copyToClipboard = useCopyToClipboard();
   return (
     <Card
       aria-label={`Copy ${label.toLowerCase()}`}

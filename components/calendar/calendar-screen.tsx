@@ -10,10 +10,10 @@ import { DetailScreen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/hooks/use-account";
 import { useApiMutation } from "@/hooks/use-api-mutation";
-import { useCopyToClipboard } from "@/hooks/use-copy-to-clipboard";
 import { useServices } from "@/hooks/use-services";
 import { getErrorMessage } from "@/libs/api/errors";
 import { regenerateCalendarUrl } from "@/libs/api/generated";
+import { copyToClipboard } from "@/libs/clipboard";
 import { openLink } from "@/libs/open-link";
 import { SPACING } from "@/libs/theme";
 import { showErrorToast, showToast } from "@/libs/toast";
@@ -51,7 +51,6 @@ function CalendarApps({ feedUrl }: { feedUrl: string }) {
 
 function FeedLink({ feedUrl }: { feedUrl: string }) {
   const { dialogs } = useServices();
-  const copyToClipboard = useCopyToClipboard();
   const { mutate: regenerateLink, isPending } = useApiMutation(
     () => regenerateCalendarUrl({ throwOnError: true }),
     {

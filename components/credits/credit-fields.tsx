@@ -1,7 +1,7 @@
 import { DateField } from "@/components/ui/date-time-field";
 import { IconButton } from "@/components/ui/icon-button";
 import { TextField } from "@/components/ui/text-field";
-import { useCopyToClipboard } from "@/hooks/use-copy-to-clipboard";
+import { copyToClipboard } from "@/libs/clipboard";
 
 interface BoundFieldProps {
   value: string;
@@ -10,7 +10,6 @@ interface BoundFieldProps {
 }
 
 export function CreditCodeField(props: BoundFieldProps) {
-  const copyToClipboard = useCopyToClipboard();
   const copyButton = (
     <IconButton
       icon="copy"

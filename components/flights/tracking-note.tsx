@@ -7,7 +7,7 @@ import { useCapabilities } from "@/hooks/use-capabilities";
 import type { FlightProps } from "@/hooks/use-flight-description";
 import { useNow } from "@/hooks/use-now";
 import { createStylesHook } from "@/hooks/use-theme";
-import { formatRelativeTime } from "@/libs/format/durations";
+import { formatAge } from "@/libs/format/durations";
 import { SPACING } from "@/libs/theme";
 import { toTimestamp } from "@/libs/time/zones";
 
@@ -33,7 +33,7 @@ function useTrackingNote({ plan, status }: FlightProps): string | undefined {
   const isAvailable = useCapabilities()?.flightTracking ?? true;
 
   if (status?.checkedAt) {
-    return `Updated ${formatRelativeTime(Math.min(toTimestamp(status.checkedAt), nowMs), nowMs)}`;
+    return `Updated ${formatAge(status.checkedAt, nowMs)}`;
   }
   if (plan.status === "cancelled" || toTimestamp(plan.endsAt) < nowMs) return undefined;
   if (!isAvailable) return "Live status isn’t available. Check with the airline.";

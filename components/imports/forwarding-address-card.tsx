@@ -6,7 +6,7 @@ import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useAccount } from "@/hooks/use-account";
-import { useCopyToClipboard } from "@/hooks/use-copy-to-clipboard";
+import { copyToClipboard } from "@/libs/clipboard";
 import { MIN_TOUCH_SIZE, SPACING } from "@/libs/theme";
 
 // Below this width the address would break in the middle of a word.
@@ -14,7 +14,6 @@ const NARROW_WINDOW_WIDTH = 360;
 
 export function ForwardingAddressCard() {
   const account = useAccount();
-  const copyToClipboard = useCopyToClipboard();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   if (!account) return null;
 

@@ -3,17 +3,15 @@ import { Card } from "@/components/ui/card";
 import { SectionHeader } from "@/components/ui/section-header";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { useCopyToClipboard } from "@/hooks/use-copy-to-clipboard";
 import { useImportText } from "@/hooks/use-import-text";
 import { getErrorMessage } from "@/libs/api/errors";
+import { copyToClipboard } from "@/libs/clipboard";
 
 // One native text view becomes slow, and then blank, when it is many screens tall.
 const MAX_VISIBLE_LENGTH = 8000;
 
 export function ImportText({ emailId }: { emailId: string }) {
   const { data: text, error, isPending, refetch } = useImportText(emailId);
-  const copyToClipboard = useCopyToClipboard();
-
   if (isPending) return <SkeletonList rowCount={2} />;
   if (error) {
     return (

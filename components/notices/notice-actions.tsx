@@ -1,4 +1,3 @@
-import { openURL } from "expo-linking";
 import { router } from "expo-router";
 
 import { Button } from "@/components/ui/button";
@@ -6,7 +5,7 @@ import { useAccount } from "@/hooks/use-account";
 import { useAllowSender } from "@/hooks/use-allowed-senders";
 import { useMoveSuggestion } from "@/hooks/use-move-suggestion";
 import type { NoticeRecord } from "@/libs/api/generated";
-import { showErrorToast } from "@/libs/toast";
+import { openLink } from "@/libs/open-link";
 
 export interface NoticeActionProps {
   notice: NoticeRecord;
@@ -55,8 +54,6 @@ export function GmailSetupAction({ notice, onAction }: NoticeActionProps) {
   const { linkUrl, senderEmail } = notice;
   if (!linkUrl) return <AllowSenderAction notice={notice} onAction={onAction} />;
 
-  const openLink = () => openURL(linkUrl).catch(() => showErrorToast("Couldn’t open the link."));
-
   return (
     <Button
       label="Confirm with Google"
@@ -64,8 +61,8 @@ export function GmailSetupAction({ notice, onAction }: NoticeActionProps) {
       isLoading={isPending}
       onPress={() => {
         onAction();
-        if (senderEmail) allowSender(senderEmail, { onSuccess: openLink });
-        else void openLink();
+        if (senderEmail) allowSender(senderEmail, { onSuccess: () => openLink(linkUrl) });
+        else openLink(linkUrl);
       }}
     />
   );

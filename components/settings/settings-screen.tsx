@@ -8,11 +8,11 @@ import { Text } from "@/components/ui/text";
 import { useAccount } from "@/hooks/use-account";
 import { useAppearance } from "@/hooks/use-appearance";
 import { useAssistantTokens } from "@/hooks/use-assistant-tokens";
-import { useCopyToClipboard } from "@/hooks/use-copy-to-clipboard";
 import { useServices } from "@/hooks/use-services";
 import { useSession } from "@/hooks/use-session";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 import type { Account } from "@/libs/api/generated";
+import { copyToClipboard } from "@/libs/clipboard";
 import { formatCount } from "@/libs/format/text";
 
 import { APPEARANCE_OPTIONS } from "./appearance-screen";
@@ -25,7 +25,6 @@ function describeSubscription({ tier, subscriptionProductId }: Account): string 
 }
 
 function ConnectionsSection({ account }: { account: Account }) {
-  const copyToClipboard = useCopyToClipboard();
   const { data: assistantTokens } = useAssistantTokens();
   return (
     <ListSection>

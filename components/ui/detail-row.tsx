@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
-import { useCopyToClipboard } from "@/hooks/use-copy-to-clipboard";
 import { useIsTextLarge } from "@/hooks/use-is-text-large";
+import { copyToClipboard } from "@/libs/clipboard";
 import { MIN_TOUCH_SIZE, SPACING } from "@/libs/theme";
 
 import { ROW_PADDING } from "./divider";
@@ -18,7 +18,6 @@ interface DetailRowProps {
 }
 
 export function DetailRow({ label, value, isCopyable, onPress }: DetailRowProps) {
-  const copyToClipboard = useCopyToClipboard();
   const isStacked = useIsTextLarge();
   const rowStyle = [styles.row, isStacked && styles.stackedRow];
   const content = (

@@ -2,8 +2,7 @@ import type { AffectedPlan, PlanRecord, RefundNotice, RefundRule } from "@/libs/
 import { formatInstantTime } from "@/libs/format/dates";
 import { formatDuration } from "@/libs/format/durations";
 import { formatMoney } from "@/libs/format/money";
-
-import { MINUTE_MS } from "./flight-ends";
+import { MINUTE_MS } from "@/libs/time/units";
 
 interface Consequence {
   title: string;

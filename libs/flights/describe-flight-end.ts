@@ -1,7 +1,8 @@
 import { formatDuration } from "@/libs/format/durations";
 import type { Tone } from "@/libs/theme";
+import { MINUTE_MS } from "@/libs/time/units";
 
-import { type FlightEnd, LATE_THRESHOLD_MS, MINUTE_MS } from "./flight-ends";
+import { type FlightEnd, LATE_THRESHOLD_MS } from "./flight-ends";
 
 export type FlightTone = Extract<Tone, "secondary" | "action" | "success" | "warning" | "danger">;
 

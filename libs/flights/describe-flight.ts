@@ -3,13 +3,11 @@ import { formatTime } from "@/libs/format/dates";
 import { formatDuration, formatRelativeTime } from "@/libs/format/durations";
 import { joinFacts } from "@/libs/format/text";
 import { getAirport } from "@/libs/reference/airports";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/libs/time/units";
 import { type Instant, toTimestamp } from "@/libs/time/zones";
 
 import { describeFlightEnd, type FlightTone, isLate } from "./describe-flight-end";
-import { type FlightEnd, getArrival, getDeparture, MINUTE_MS } from "./flight-ends";
-
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
+import { type FlightEnd, getArrival, getDeparture } from "./flight-ends";
 
 export type FlightState =
   | "scheduled"

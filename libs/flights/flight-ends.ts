@@ -1,8 +1,8 @@
 import type { FlightStatusRecord, PlanRecord } from "@/libs/api/generated";
 import { getAirport } from "@/libs/reference/airports";
+import { MINUTE_MS } from "@/libs/time/units";
 import { type LocalTime, toLocalTime, toTimestamp } from "@/libs/time/zones";
 
-export const MINUTE_MS = 60_000;
 /** The industry's definition of late. */
 export const LATE_THRESHOLD_MS = 15 * MINUTE_MS;
 

@@ -1,8 +1,7 @@
 import type { LiveActivityContent, LiveActivityEnd, LiveActivityStage } from "@/libs/api/generated";
 import { formatTime } from "@/libs/format/dates";
 import { joinFacts } from "@/libs/format/text";
-
-import { MINUTE_MS } from "./flight-ends";
+import { MINUTE_MS } from "@/libs/time/units";
 
 /** The server applies the same order when it sends an activity by push. */
 export function selectCurrentLeg(

@@ -1,8 +1,5 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/libs/time/units";
 import { type Instant, toTimestamp } from "@/libs/time/zones";
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 
 /** Returns the two largest units: "45m", "8h 55m", "3h" or "2d 4h". */
 export function formatDuration(durationMs: number): string {

@@ -5,13 +5,14 @@ import { type Fact, formatCount, joinFacts } from "@/libs/format/text";
 import { getAirline } from "@/libs/reference/airlines";
 import { getTimezoneCity } from "@/libs/reference/timezones";
 import { countDaysBetween } from "@/libs/time/days";
+import { HOUR_MS } from "@/libs/time/units";
 import { getDeviceTimezone, toLocalTime, toTimestamp } from "@/libs/time/zones";
 
 import { findPricedLeg } from "./bookings";
 import { formatFlightCode } from "./flight-code";
 import { hasLegs, PLAN_TYPES } from "./plan-types";
 
-const DEADLINE_WARNING_MS = 48 * 3_600_000;
+const DEADLINE_WARNING_MS = 48 * HOUR_MS;
 
 export interface PlanDetail {
   label: string;

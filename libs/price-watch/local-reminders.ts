@@ -3,11 +3,12 @@ import { formatInstant } from "@/libs/format/dates";
 import { groupBy } from "@/libs/group-by";
 import { sortByStart } from "@/libs/plans/bookings";
 import type { Notifications, ScheduledNotification } from "@/libs/services/notifications";
+import { HOUR_MS } from "@/libs/time/units";
 
 import { isSuggestion } from "./watch-state";
 
 const ID_PREFIX = "cancellation-reminder/";
-const LEAD_TIME_MS = 48 * 60 * 60 * 1000;
+const LEAD_TIME_MS = 48 * HOUR_MS;
 // iOS keeps 64 scheduled notifications. Later reminders arrive by push.
 const MAX_REMINDER_COUNT = 50;
 

@@ -1,7 +1,7 @@
 import type { PlanRecord, PriceWatchRecord } from "@/libs/api/generated";
 import { compareAmounts } from "@/libs/format/money";
 
-const WATCHED_TYPES: PlanRecord["type"][] = ["flight", "hotel", "car"];
+export const WATCHED_TYPES: PlanRecord["type"][] = ["flight", "hotel", "car"];
 
 export type InactiveWatchState =
   "upgrade" | "paused" | "unavailable" | "noPrice" | "suggestion" | "waiting" | "noMatch" | "ended";

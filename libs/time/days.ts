@@ -1,8 +1,8 @@
 // A day is a "YYYY-MM-DD" string and a time is "HH:MM". Arithmetic runs in UTC, so neither the
 // phone's zone nor a clock change can shift a day.
+import { DAY_MS } from "./units";
 import { getDeviceTimezone, toLocalTime, toUtcTimestamp } from "./zones";
 
-const DAY_MS = 86_400_000;
 const DAY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 

@@ -4,7 +4,7 @@ import type { MomentZone } from "moment-timezone";
 
 import { memoize } from "@/libs/memoize";
 
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from "./units";
 
 /** An ISO 8601 string, epoch milliseconds or a Date. */
 export type Instant = string | number | Date;

@@ -3,6 +3,7 @@ import { formatDay } from "@/libs/format/dates";
 import { formatDuration } from "@/libs/format/durations";
 import { joinFacts } from "@/libs/format/text";
 import { countDaysBetween } from "@/libs/time/days";
+import { MINUTE_MS } from "@/libs/time/units";
 
 import { countNights } from "./describe-event";
 import type { DayHeaderItem } from "./types";
@@ -28,6 +29,6 @@ export function describeNight(stay: PlanRecord, day: string) {
 }
 
 export function describeZoneChange(city: string, offsetChangeMinutes: number): string {
-  const difference = formatDuration(Math.abs(offsetChangeMinutes) * 60_000);
+  const difference = formatDuration(Math.abs(offsetChangeMinutes) * MINUTE_MS);
   return `${city} time, ${difference} ${offsetChangeMinutes > 0 ? "ahead" : "behind"}`;
 }

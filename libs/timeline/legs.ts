@@ -1,14 +1,16 @@
 import type { PlanRecord } from "@/libs/api/generated";
 import { normalizeSearchText } from "@/libs/format/text";
 import { sortByStart } from "@/libs/plans/bookings";
+import { hasLegs } from "@/libs/plans/plan-types";
 import { getAirport } from "@/libs/reference/airports";
+import { HOUR_MS } from "@/libs/time/units";
 
 import type { Layover } from "./types";
 
-const MAX_LAYOVER_MS = 24 * 3_600_000;
+const MAX_LAYOVER_MS = 24 * HOUR_MS;
 
 export function isLeg(plan: PlanRecord): boolean {
-  return plan.type === "flight" || plan.type === "train";
+  return hasLegs(plan.type);
 }
 
 export function isConfirmedLeg(plan: PlanRecord): boolean {

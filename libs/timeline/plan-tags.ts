@@ -3,9 +3,10 @@ import { formatDay, formatTime } from "@/libs/format/dates";
 import { formatMoney } from "@/libs/format/money";
 import type { Tone } from "@/libs/theme";
 import type { IconName } from "@/libs/theme/icons";
+import { DAY_MS } from "@/libs/time/units";
 import { toLocalTime } from "@/libs/time/zones";
 
-const URGENT_DEADLINE_MS = 7 * 24 * 3_600_000;
+const URGENT_DEADLINE_MS = 7 * DAY_MS;
 
 export interface TagContent {
   label: string;

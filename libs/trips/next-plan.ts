@@ -5,6 +5,7 @@ import { formatDay, formatTime } from "@/libs/format/dates";
 import { joinFacts } from "@/libs/format/text";
 import type { Tone } from "@/libs/theme";
 import { countDaysBetween } from "@/libs/time/days";
+import { DAY_MS, MINUTE_MS } from "@/libs/time/units";
 import { toInstant, toLocalTime } from "@/libs/time/zones";
 import { getPhaseLabel } from "@/libs/timeline/describe-event";
 import { listPlanEvents, sortDayEvents } from "@/libs/timeline/events";
@@ -14,8 +15,7 @@ import type { PlanEvent } from "@/libs/timeline/types";
 import { listConfirmedPlans } from "./trip-dates";
 
 // A timed plan other than a leg stays current for this long after its time.
-const GRACE_PERIOD_MS = 30 * 60_000;
-const DAY_MS = 86_400_000;
+const GRACE_PERIOD_MS = 30 * MINUTE_MS;
 
 type FlightStatuses = ReadonlyMap<string, FlightStatusRecord>;
 

@@ -8,6 +8,7 @@ import { useAccount } from "@/hooks/use-account";
 import { useCapabilities } from "@/hooks/use-capabilities";
 import type { PlanRecord } from "@/libs/api/generated";
 import { findCurrencyOptions } from "@/libs/plans/picker-options";
+import { WATCHED_TYPES } from "@/libs/price-watch/watch-state";
 import { getTimezoneCity } from "@/libs/reference/timezones";
 
 import {
@@ -18,8 +19,6 @@ import {
   useEnclosingForm,
   useFormValues,
 } from "./form-fields";
-
-const WATCHED_TYPES = ["flight", "hotel", "car"];
 
 const REFUNDABLE_OPTIONS = [
   { value: "yes", label: "Refundable" },
