@@ -1,17 +1,12 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 
 import { buildAccount } from "@/test/factories";
+import { fillFields } from "@/test/fill-fields";
 import { pressControl } from "@/test/press-control";
 import { flushUpdates, renderApp } from "@/test/render-app";
 
 const respondWithSession = () => ({ body: { token: "new-token", account: buildAccount() } });
 const respondWithError = (status: number, code: string) => () => ({ status, body: { code } });
-
-function fillFields(values: Record<string, string>) {
-  for (const [label, text] of Object.entries(values)) {
-    fireEvent.changeText(screen.getByLabelText(label), text);
-  }
-}
 
 describe("Welcome", () => {
   function renderWelcome(credential: object | null, signInHandler = respondWithSession) {

@@ -5,6 +5,7 @@ import { buildAccount, buildFlight, buildPlan, buildTrip } from "../factories";
 import { createFakeNotifications } from "../fake-services";
 import { pressControl } from "../press-control";
 import { flushUpdates, renderApp } from "../render-app";
+import { returnToForeground } from "../return-to-foreground";
 
 const REGISTRATION_ROUTE = "PUT /push/registration";
 const PREFERENCES_ROUTE = "PUT /push/preferences";
@@ -17,14 +18,6 @@ function renderWithNotifications(overrides, options = {}) {
     ...options,
     services: { notifications: createFakeNotifications(overrides), ...options.services },
   });
-}
-
-async function returnToForeground() {
-  act(() => {
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
-      listener("active");
-  });
-  await flushUpdates();
 }
 
 const listPushIds = (app) =>

@@ -1,17 +1,12 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { buildFlight, buildHotel, buildPlan, buildTrip, TRIP_ID } from "../factories";
+import { fillFields } from "../fill-fields";
 import { pressControl } from "../press-control";
 import { flushUpdates, renderApp } from "../render-app";
 
 function openForm(query: string, plans = []) {
   return renderApp({ url: `/sheets/plan?${query}`, records: { trips: [buildTrip()], plans } });
-}
-
-function fillFields(valuesByLabel: Record<string, string>) {
-  for (const [label, value] of Object.entries(valuesByLabel)) {
-    fireEvent.changeText(screen.getByLabelText(label), value);
-  }
 }
 
 function pickOption(fieldName: RegExp, query: string, optionName: RegExp) {
