@@ -53,21 +53,23 @@ test("first trip", async ({ page }) => {
   await captureScreen(page, "trip-form");
 });
 
-test("first sync", async ({ page, account, consoleGuard }) => {
-  consoleGuard.allowStatus(503);
-  let release = () => {};
-  const released = new Promise<void>((resolve) => (release = resolve));
-  await page.route("**/sync/pull", async (route) => {
-    await released;
-    await route.fulfill({ status: 503, json: {} });
+for (const [tab, url] of Object.entries({ trips: "/", alerts: "/alerts" })) {
+  test(`first sync of ${tab}`, async ({ page, account, consoleGuard }) => {
+    consoleGuard.allowStatus(503);
+    let release = () => {};
+    const released = new Promise<void>((resolve) => (release = resolve));
+    await page.route("**/sync/pull", async (route) => {
+      await released;
+      await route.fulfill({ status: 503, json: {} });
+    });
+    await openApp(page, account, url);
+    await expect(page.getByRole("progressbar")).toBeVisible();
+    await captureScreen(page, `${tab}-loading`);
+    release();
+    await expect(page.getByText(`Couldn’t load your ${tab}`)).toBeVisible();
+    await captureScreen(page, `${tab}-error`);
   });
-  await openApp(page, account);
-  await expect(page.getByRole("progressbar")).toBeVisible();
-  await captureScreen(page, "trips-loading");
-  release();
-  await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
-  await captureScreen(page, "trips-error");
-});
+}
 
 test("moving plans", async ({ page }) => {
   const account = await createAccount();

@@ -4,7 +4,7 @@ import type { Account } from "@/libs/api/generated";
 
 import { callApi } from "./api";
 
-const PASSWORD = "waylark-dev";
+export const PASSWORD = "waylark-dev";
 
 export type TestAccount = Account & { token: string; password: string };
 
@@ -29,9 +29,13 @@ export function createAccount({
   return authenticate("POST /auth/sign-up", { email, displayName });
 }
 
+export function signIn(email: string): Promise<TestAccount> {
+  return authenticate("POST /auth/sign-in", { email });
+}
+
 /** Only the screenshots project seeds the database. */
 export function getSeededAccount(name: "free" | "pro" | "empty"): Promise<TestAccount> {
-  return authenticate("POST /auth/sign-in", { email: `${name}@waylark.example` });
+  return signIn(`${name}@waylark.example`);
 }
 
 /** Buys a year in the fake store and redeems the receipt. Updates `account` in place. */
