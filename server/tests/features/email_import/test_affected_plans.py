@@ -27,14 +27,16 @@ def test_moved_flights_name_the_stay_on_the_old_dates(import_result, traveler, d
     import_result(*build_round_trip(*days), is_change=True)
 
     assert list_notices(traveler) == [
-        ("Your flight dates changed", f"Still on the old dates: {STAY_TITLE}.")
+        ("Your flight dates changed", f"Check your plans for the old dates: {STAY_TITLE}.")
     ]
 
 
 def test_cancelled_flights_name_the_stay_that_is_still_planned(import_result, traveler):
     import_result(*build_round_trip(13, 18, status="cancelled"))
 
-    assert list_notices(traveler) == [("Your flight is cancelled", f"Still planned: {STAY_TITLE}.")]
+    assert list_notices(traveler) == [
+        ("Your flight is cancelled", f"Check your plans for those dates: {STAY_TITLE}.")
+    ]
 
 
 def test_flights_that_still_enclose_the_stay_give_no_notice(import_result, traveler):

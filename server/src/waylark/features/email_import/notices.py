@@ -154,7 +154,7 @@ def create_affected_plans_notice(
         user_id,
         NoticeKind.AFFECTED_PLANS,
         title=f"Your {leg.type} {'is cancelled' if is_cancelled else 'dates changed'}",
-        body=f"Still {'planned' if is_cancelled else 'on the old dates'}: {titles}.",
+        body=f"Check your plans for {'those' if is_cancelled else 'the old'} dates: {titles}.",
         trip_id=leg.trip_id,
         group_key=str(leg.booking_id),
     )
