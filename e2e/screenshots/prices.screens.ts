@@ -1,5 +1,7 @@
 import type { Page } from "@playwright/test";
 
+import type { NewAssistantToken } from "@/libs/api/generated";
+
 import {
   bookFlight,
   bookHotel,
@@ -18,6 +20,7 @@ import {
   updateRecord,
   upgradeToPro,
 } from "../support";
+import { callTool } from "../support/assistants";
 
 const LONG_TITLE =
   "Grand Hotel des Bains et du Casino de la Promenade des Anglais, Garden Pavilion";
@@ -92,6 +95,31 @@ test("claim states", async ({ page, account }) => {
   await goOffline(page);
   await page.getByRole("button", { name: "Not worth it" }).click();
   await captureText(page, "Show the steps again", "claim-declined-offline");
+});
+
+test("replaced alert", async ({ page, account }) => {
+  const hotel = await bookHotel(await upgradeToPro(account));
+  await quotePrice(account, hotel, "170");
+  const [alert] = (await pullRecords(account)).priceAlerts;
+  await quotePrice(account, hotel, "120");
+  await openApp(page, account, `/claims/${alert?.id}`);
+  await captureText(page, "The price dropped further", "claim-replaced");
+});
+
+test("hotel suggested by an assistant", async ({ page, account }) => {
+  const { secret } = await callApi<NewAssistantToken>("POST /assistant-tokens", {
+    account: await upgradeToPro(account),
+    body: { label: "Claude", canReadTrips: false },
+  });
+  const stay = { date: getDay(30), endDate: getDay(34), timezone: "Europe/Lisbon" };
+  const price = { pricePaid: "200", currency: "EUR" };
+  await callTool(secret, "create_trip", {
+    trip: { name: "Lisbon", startDate: stay.date },
+    plans: [{ type: "hotel", title: "Casa do Miradouro", ...stay, ...price }],
+  });
+  const [hotel] = (await pullRecords(account)).plans;
+  await openApp(page, account, `/plans/${hotel?.id}`);
+  await captureText(page, "Not booked yet?", "price-watch-suggestion");
 });
 
 test("price-watch card states", async ({ page, account }) => {

@@ -12,7 +12,7 @@ const FRAME_INTERVAL_MS = 200;
 const MAX_FRAME_COUNT = 8;
 
 /** Waits for two equal frames. A screen that never stops moving, such as a spinner, gets the last. */
-async function saveStableFrame(page: Page, fileName: string): Promise<void> {
+export async function captureStableFrame(page: Page): Promise<Buffer> {
   await page.evaluate(() => document.fonts.ready);
   let frame = await page.screenshot();
   for (let frameCount = 1; frameCount < MAX_FRAME_COUNT; frameCount += 1) {
@@ -21,6 +21,11 @@ async function saveStableFrame(page: Page, fileName: string): Promise<void> {
     frame = await page.screenshot();
     if (frame.equals(previousFrame)) break;
   }
+  return frame;
+}
+
+async function saveStableFrame(page: Page, fileName: string): Promise<void> {
+  const frame = await captureStableFrame(page);
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   await writeFile(path.join(OUTPUT_DIRECTORY, `${fileName}.png`), frame);
 }
