@@ -104,30 +104,30 @@ def run_tasks(runtime):
     """Run the queued tasks, and those that they queue."""
     functions = {definition.name: definition.function for definition in TASKS}
 
-    def run():
+    def drain_queue():
         while runtime.task_queue.tasks:
             task_name, arguments = runtime.task_queue.tasks.pop(0)
             functions[task_name](runtime, *arguments)
 
-    return run
+    return drain_queue
 
 
 @pytest.fixture
 def run_scans(runtime, run_tasks):
     """Trigger every periodic task, as beat does, and run all that results."""
 
-    def run():
+    def trigger_scans():
         for definition in TASKS:
             if definition.interval_seconds:
                 runtime.task_queue.enqueue_task(definition.name)
         run_tasks()
 
-    return run
+    return trigger_scans
 
 
 @pytest.fixture
 def create_traveler(runtime, client, clock):
-    def create(email=None, *, name="Sam Okafor", tier=Tier.FREE, is_verified=True):
+    def create_account(email=None, *, name="Sam Okafor", tier=Tier.FREE, is_verified=True):
         email = email or f"sam{uuid4().hex[:8]}@example.com"
         with runtime.begin_transaction() as transaction:
             user = create_user(transaction, email=email, display_name=name, password_hash=None)
@@ -136,7 +136,7 @@ def create_traveler(runtime, client, clock):
             session = start_session(transaction, user).model_dump(mode="json", by_alias=True)
         return Traveler(client, clock, session["token"], session["account"])
 
-    return create
+    return create_account
 
 
 @pytest.fixture
@@ -151,14 +151,14 @@ def pro_traveler(create_traveler):
 
 @pytest.fixture
 def set_tier(runtime, traveler):
-    def set_to(tier):
+    def save_tier(tier):
         with runtime.begin_transaction() as transaction:
             get_user(transaction, traveler.id).tier = tier
             transaction.mark_plans_changed(
                 transaction.session.exec(select_visible_plans(traveler.id))
             )
 
-    return set_to
+    return save_tier
 
 
 @pytest.fixture
@@ -170,7 +170,7 @@ def trip_id(traveler):
 def add_companion(runtime, create_traveler):
     """Create a traveler who is already a member of the trip."""
 
-    def add(trip_id, **options):
+    def add_member(trip_id, **options):
         companion = create_traveler(**{"name": "Mia Tanaka"} | options)
         with runtime.begin_transaction() as transaction:
             owner_id = transaction.session.get_one(Trip, UUID(trip_id)).owner_id
@@ -180,4 +180,4 @@ def add_companion(runtime, create_traveler):
             transaction.mark_plans_changed(list_trip_plans(transaction, trip.id))
         return companion
 
-    return add
+    return add_member

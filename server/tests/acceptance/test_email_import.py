@@ -33,19 +33,19 @@ def address(traveler):
 
 
 @pytest.fixture
-def forward(send_message, run_tasks, traveler):
-    def send(original, wrap=attach_as_forward, *, user=traveler, sender=None):
+def forward_email(send_message, run_tasks, traveler):
+    def send_forward(original, wrap=attach_as_forward, *, user=traveler, sender=None):
         address, sender = user.account["forwardingAddress"], sender or user.email
         send_message(wrap(original, sender, address), sender, [address])
         run_tasks()
 
-    return send
+    return send_forward
 
 
 @pytest.fixture
-def watched_traveler(forward, pro_traveler, integrations, clock, run_scans):
+def watched_traveler(forward_email, pro_traveler, integrations, clock, run_scans):
     """A pro traveler whose forwarded flight has a gate and a price alert."""
-    forward(build_flight_email(OUTBOUND), user=pro_traveler)
+    forward_email(build_flight_email(OUTBOUND), user=pro_traveler)
     integrations.price_feed.set_script(list_plans(pro_traveler)[0]["id"], PriceScript(price="2000"))
     status_message = {
         "flight": "DL2354",
@@ -70,8 +70,8 @@ def describe_tracking(traveler):
 
 
 @pytest.mark.parametrize("wrap", [attach_as_forward, quote_as_forward])
-def test_hotel_confirmation_gives_a_trip_with_one_plan(forward, traveler, wrap):
-    forward(build_hotel_email(), wrap)
+def test_hotel_confirmation_gives_a_trip_with_one_plan(forward_email, traveler, wrap):
+    forward_email(build_hotel_email(), wrap)
 
     [plan] = list_plans(traveler)
     assert describe_trips(traveler) == [("Lisbon", "2027-05-14", "2027-05-18")]
@@ -81,10 +81,10 @@ def test_hotel_confirmation_gives_a_trip_with_one_plan(forward, traveler, wrap):
     assert (email["parseStatus"], email["planIds"]) == ("parsed", [plan["id"]])
 
 
-def test_import_is_confirmed_by_a_push(forward, traveler, integrations):
+def test_import_is_confirmed_by_a_push(forward_email, traveler, integrations):
     push_id = traveler.register_device()
 
-    forward(build_hotel_email())
+    forward_email(build_hotel_email())
 
     [push] = integrations.push_sender.list_pushes(push_id)
     assert (push["title"], push["body"]) == ("Added to Lisbon", "Casa do Miradouro")
@@ -97,7 +97,7 @@ def test_pasted_text_is_imported(traveler, run_tasks):
     assert [plan["title"] for plan in list_plans(traveler)] == ["Casa do Miradouro"]
 
 
-def test_round_trip_with_connections_counts_the_price_once(forward, traveler):
+def test_round_trip_with_connections_counts_the_price_once(forward_email, traveler):
     legs = [
         format_leg("BOS-MSP", 13, "DL 101", "6:00 AM", "8:10 AM"),
         format_leg("MSP-SEA", 13, "DL 102", "9:30 AM", "11:20 AM"),
@@ -105,26 +105,26 @@ def test_round_trip_with_connections_counts_the_price_once(forward, traveler):
         format_leg("MSP-BOS", 20, "DL 104", "2:00 PM", "5:50 PM"),
     ]
 
-    forward(build_flight_email(*legs, total="USD 3,200.00"))
+    forward_email(build_flight_email(*legs, total="USD 3,200.00"))
 
     assert describe_trips(traveler) == [("Seattle", "2027-05-13", "2027-05-20")]
     assert [plan.get("pricePaid") for plan in list_plans(traveler)] == ["3200.00", None, None, None]
 
 
-def test_same_email_twice_changes_nothing(forward, traveler):
-    forward(build_flight_email(OUTBOUND, RETURN))
+def test_same_email_twice_changes_nothing(forward_email, traveler):
+    forward_email(build_flight_email(OUTBOUND, RETURN))
     expected = list_plans(traveler)
 
-    forward(build_flight_email(OUTBOUND, RETURN), quote_as_forward)
+    forward_email(build_flight_email(OUTBOUND, RETURN), quote_as_forward)
 
     assert len(expected) == 2
     assert list_plans(traveler) == expected
 
 
-def test_legs_repeated_per_passenger_set_the_traveler_count(forward, traveler):
+def test_legs_repeated_per_passenger_set_the_traveler_count(forward_email, traveler):
     sections = [f"Passenger: {name}\n{OUTBOUND}\n{RETURN}" for name in ("Sam Okafor", "Mia Tanaka")]
 
-    forward(build_flight_email(*sections))
+    forward_email(build_flight_email(*sections))
 
     assert [plan["travelerCount"] for plan in list_plans(traveler)] == [2, 2]
 
@@ -144,10 +144,10 @@ def test_two_messages_processed_at_once_create_no_duplicate(
     assert len(describe_trips(traveler)) == 1
 
 
-def test_flight_added_by_hand_gains_its_code_and_price(forward, traveler, trip_id):
+def test_flight_added_by_hand_gains_its_code_and_price(forward_email, traveler, trip_id):
     plan_id = traveler.create_flight(trip_id)
 
-    forward(build_flight_email(OUTBOUND))
+    forward_email(build_flight_email(OUTBOUND))
 
     [plan] = list_plans(traveler)
     assert (plan["id"], plan["confirmationCode"], plan["pricePaid"]) == (
@@ -157,71 +157,73 @@ def test_flight_added_by_hand_gains_its_code_and_price(forward, traveler, trip_i
     )
 
 
-def test_two_flight_numbers_on_one_route_and_day_are_two_plans(forward, traveler):
-    forward(build_flight_email(OUTBOUND))
+def test_two_flight_numbers_on_one_route_and_day_are_two_plans(forward_email, traveler):
+    forward_email(build_flight_email(OUTBOUND))
 
-    forward(build_flight_email(format_leg("BOS-ORD", 13, "DL 871", "4:00 PM", "5:45 PM")))
+    forward_email(build_flight_email(format_leg("BOS-ORD", 13, "DL 871", "4:00 PM", "5:45 PM")))
 
     assert [plan["flightNumber"] for plan in list_plans(traveler)] == ["2354", "871"]
 
 
-def test_booking_moved_one_week_takes_its_trip_along(forward, traveler):
-    forward(build_flight_email(OUTBOUND, RETURN))
+def test_booking_moved_one_week_takes_its_trip_along(forward_email, traveler):
+    forward_email(build_flight_email(OUTBOUND, RETURN))
     plan_ids = [plan["id"] for plan in list_plans(traveler)]
     moved_return = format_leg("ORD-BOS", 27, "DL 1187", "2:00 PM", "5:20 PM")
 
-    forward(build_flight_change(format_leg("BOS-ORD", 20), moved_return))
+    forward_email(build_flight_change(format_leg("BOS-ORD", 20), moved_return))
 
     assert describe_legs(traveler) == ["BOS-ORD 20", "ORD-BOS 27"]
     assert [plan["id"] for plan in list_plans(traveler)] == plan_ids
     assert describe_trips(traveler) == [("Chicago", "2027-05-20", "2027-05-27")]
 
 
-def test_moved_booking_loses_its_old_gate_and_price_alert(forward, watched_traveler, integrations):
+def test_moved_booking_loses_its_old_gate_and_price_alert(
+    forward_email, watched_traveler, integrations
+):
     plan_id = list_plans(watched_traveler)[0]["id"]
     integrations.price_feed.set_script(plan_id, PriceScript(price="2400"))
 
-    forward(build_flight_change(format_leg("BOS-ORD", 20)), user=watched_traveler)
+    forward_email(build_flight_change(format_leg("BOS-ORD", 20)), user=watched_traveler)
 
     assert describe_tracking(watched_traveler) == {"gates": [], "alerts": ["expired"]}
 
 
-def test_change_that_lists_only_the_return_keeps_the_outbound(forward, traveler):
-    forward(build_flight_email(OUTBOUND, RETURN))
+def test_change_that_lists_only_the_return_keeps_the_outbound(forward_email, traveler):
+    forward_email(build_flight_email(OUTBOUND, RETURN))
 
-    forward(build_flight_change(LATER_RETURN))
+    forward_email(build_flight_change(LATER_RETURN))
 
     assert describe_legs(traveler) == ["BOS-ORD 13", "ORD-BOS 22"]
 
 
-def test_total_of_a_change_does_not_replace_the_price(forward, traveler):
-    forward(build_flight_email(OUTBOUND, RETURN))
+def test_total_of_a_change_does_not_replace_the_price(forward_email, traveler):
+    forward_email(build_flight_email(OUTBOUND, RETURN))
 
-    forward(build_flight_change(LATER_RETURN, total="USD 180.00"))
+    forward_email(build_flight_change(LATER_RETURN, total="USD 180.00"))
 
     assert [plan.get("pricePaid") for plan in list_plans(traveler)] == ["2400.00", None]
 
 
 @pytest.mark.parametrize("wrap", [attach_as_forward, quote_as_forward])
-def test_original_forwarded_after_the_change_keeps_the_change(forward, traveler, wrap):
-    forward(build_flight_change(LATER_RETURN), wrap)
+def test_original_forwarded_after_the_change_keeps_the_change(forward_email, traveler, wrap):
+    forward_email(build_flight_change(LATER_RETURN), wrap)
 
-    forward(build_flight_email(OUTBOUND, RETURN), wrap)
+    forward_email(build_flight_email(OUTBOUND, RETURN), wrap)
 
     assert describe_legs(traveler) == ["BOS-ORD 13", "ORD-BOS 22"]
     assert describe_trips(traveler) == [("Chicago", "2027-05-13", "2027-05-22")]
 
 
 @pytest.mark.parametrize("step", [1, -1], ids=["in order", "cancellation first"])
-def test_cancellation_with_only_a_code_cancels_every_leg(forward, traveler, step):
+def test_cancellation_with_only_a_code_cancels_every_leg(forward_email, traveler, step):
     for email in [build_flight_email(OUTBOUND, RETURN), build_flight_cancellation()][::step]:
-        forward(email)
+        forward_email(email)
 
     assert [plan["status"] for plan in list_plans(traveler)] == ["cancelled", "cancelled"]
 
 
-def test_cancellation_stops_the_watch_and_the_tracking(forward, watched_traveler):
-    forward(build_flight_cancellation(), user=watched_traveler)
+def test_cancellation_stops_the_watch_and_the_tracking(forward_email, watched_traveler):
+    forward_email(build_flight_cancellation(), user=watched_traveler)
 
     changes = watched_traveler.pull_changes()
     assert changes["flightStatuses"] == []
@@ -229,12 +231,12 @@ def test_cancellation_stops_the_watch_and_the_tracking(forward, watched_traveler
     assert "new" not in [alert["status"] for alert in changes["priceAlerts"]]
 
 
-def test_cancellation_stops_the_deadline_reminder(forward, pro_traveler, clock, run_scans):
-    forward(build_hotel_email("Free cancellation until April 10, 2027."), user=pro_traveler)
+def test_cancellation_stops_the_deadline_reminder(forward_email, pro_traveler, clock, run_scans):
+    forward_email(build_hotel_email("Free cancellation until April 10, 2027."), user=pro_traveler)
     text = "Your booking has been cancelled.\n\nConfirmation number: 88213467\n"
     sender = "Casa do Miradouro <stay@miradouro.example>"
 
-    forward(build_provider_email(sender, "Booking cancelled", text, 9), user=pro_traveler)
+    forward_email(build_provider_email(sender, "Booking cancelled", text, 9), user=pro_traveler)
     clock.advance_time(days=8)
     run_scans()
 
@@ -242,24 +244,24 @@ def test_cancellation_stops_the_deadline_reminder(forward, pro_traveler, clock, 
     assert pro_traveler.list_records("notices") == []
 
 
-def test_free_cancellation_sets_a_deadline_in_the_property_zone(forward, traveler):
-    forward(build_hotel_email("Free cancellation until May 12, 2027 at 6:00 PM."))
+def test_free_cancellation_sets_a_deadline_in_the_property_zone(forward_email, traveler):
+    forward_email(build_hotel_email("Free cancellation until May 12, 2027 at 6:00 PM."))
 
     [plan] = list_plans(traveler)
     assert (plan["status"], plan["freeCancelUntil"]) == ("confirmed", "2027-05-12T17:00:00Z")
 
 
-def test_morning_departure_arrives_in_the_same_afternoon(forward, traveler):
-    forward(build_flight_email(format_leg("ORD-BOS", 13, "DL 9", "11:10 AM", "1:45 PM")))
+def test_morning_departure_arrives_in_the_same_afternoon(forward_email, traveler):
+    forward_email(build_flight_email(format_leg("ORD-BOS", 13, "DL 9", "11:10 AM", "1:45 PM")))
 
     [plan] = list_plans(traveler)
     assert (plan["startTime"], plan["endTime"], plan["endDate"]) == ("11:10", "13:45", plan["date"])
 
 
-def test_carrier_missing_from_the_airline_table_is_saved(forward, traveler):
+def test_carrier_missing_from_the_airline_table_is_saved(forward_email, traveler):
     leg = format_leg("BOS-ORD", 13, "Q9 412")
 
-    forward(build_flight_email(leg, sender="Quill Air <fly@quill.example>"))
+    forward_email(build_flight_email(leg, sender="Quill Air <fly@quill.example>"))
 
     [plan] = list_plans(traveler)
     assert (plan["carrierCode"], plan["flightNumber"]) == ("Q9", "412")
@@ -273,12 +275,14 @@ def test_carrier_missing_from_the_airline_table_is_saved(forward, traveler):
     ],
     ids=["pdf", "pkpass"],
 )
-def test_document_is_attached_once(forward, traveler, file_name, subtype, content, expected_kind):
+def test_document_is_attached_once(
+    forward_email, traveler, file_name, subtype, content, expected_kind
+):
     email = build_flight_email(OUTBOUND, RETURN)
     email.add_attachment(content, "application", subtype, filename=file_name)
 
-    forward(email)
-    forward(email)
+    forward_email(email)
+    forward_email(email)
 
     [attachment] = traveler.list_records("attachments")
     download = traveler.send_request("GET", f"/attachments/{attachment['id']}/content")
@@ -286,37 +290,37 @@ def test_document_is_attached_once(forward, traveler, file_name, subtype, conten
     assert (attachment["kind"], download.content) == (expected_kind, content)
 
 
-def test_ambiguous_date_is_partial(forward, traveler):
-    forward(build_hotel_email(check_in="05/06/2027", check_out="06/06/2027"))
+def test_ambiguous_date_is_partial(forward_email, traveler):
+    forward_email(build_hotel_email(check_in="05/06/2027", check_out="06/06/2027"))
 
     assert traveler.list_records("inboundEmails")[0]["parseStatus"] == "partial"
     assert "date" in list_plans(traveler)[0]["reviewFields"]
 
 
-def test_message_that_is_not_a_booking_creates_no_plan(forward, traveler):
+def test_message_that_is_not_a_booking_creates_no_plan(forward_email, traveler):
     text = "Fly from Boston to Chicago from $59. Book by May 13, 2027."
 
-    forward(build_provider_email("deals@delta.example", "Spring sale", text))
+    forward_email(build_provider_email("deals@delta.example", "Spring sale", text))
 
     changes = traveler.pull_changes()
     assert changes["plans"] == changes["trips"] == []
     assert [notice["kind"] for notice in changes["notices"]] == ["import_failed"]
 
 
-def test_joining_a_shared_trip_says_who_can_see_it(forward, traveler, trip_id, add_companion):
+def test_joining_a_shared_trip_says_who_can_see_it(forward_email, traveler, trip_id, add_companion):
     add_companion(trip_id)
 
-    forward(build_hotel_email())
+    forward_email(build_hotel_email())
 
     assert list_plans(traveler)[0]["tripId"] == trip_id
     [notice] = traveler.list_records("notices")
     assert notice["body"] == "Mia Tanaka can see Casa do Miradouro."
 
 
-def test_booking_never_joins_another_users_trip(forward, traveler, trip_id, add_companion):
+def test_booking_never_joins_another_users_trip(forward_email, traveler, trip_id, add_companion):
     companion = add_companion(trip_id)
 
-    forward(build_hotel_email(), user=companion)
+    forward_email(build_hotel_email(), user=companion)
 
     assert list_plans(traveler) == []
     [notice] = companion.list_records("notices")
@@ -324,9 +328,9 @@ def test_booking_never_joins_another_users_trip(forward, traveler, trip_id, add_
     assert notice["tripId"] == list_plans(companion)[0]["tripId"]
 
 
-def test_unlisted_sender_gives_one_grouped_notice(forward, traveler):
+def test_unlisted_sender_gives_one_grouped_notice(forward_email, traveler):
     for _ in range(2):
-        forward(build_hotel_email(), sender="sam@work.example")
+        forward_email(build_hotel_email(), sender="sam@work.example")
 
     changes = traveler.pull_changes()
     assert changes["plans"] == changes["inboundEmails"] == []
@@ -335,19 +339,19 @@ def test_unlisted_sender_gives_one_grouped_notice(forward, traveler):
     assert notice["occurrenceCount"] == 2
 
 
-def test_allowing_a_sender_clears_its_notice_and_accepts_its_mail(forward, traveler):
-    forward(build_hotel_email(), sender="sam@work.example")
+def test_allowing_a_sender_clears_its_notice_and_accepts_its_mail(forward_email, traveler):
+    forward_email(build_hotel_email(), sender="sam@work.example")
 
     traveler.send_request("POST", "/forwarding/senders", json={"email": "sam@work.example"})
-    forward(build_hotel_email(), sender="sam@work.example")
+    forward_email(build_hotel_email(), sender="sam@work.example")
 
     assert (len(list_plans(traveler)), traveler.list_records("notices")) == (1, [])
 
 
-def test_listed_from_that_fails_authentication_is_dropped(forward, traveler, integrations):
+def test_listed_from_that_fails_authentication_is_dropped(forward_email, traveler, integrations):
     integrations.dns_resolver.set_records("example.com", "TXT", ["v=spf1 ip4:192.0.2.1 -all"])
 
-    forward(build_hotel_email())
+    forward_email(build_hotel_email())
 
     changes = traveler.pull_changes()
     assert changes["plans"] == changes["inboundEmails"] == []
@@ -355,13 +359,13 @@ def test_listed_from_that_fails_authentication_is_dropped(forward, traveler, int
     assert notice["title"] == "We couldn’t verify that this came from you"
 
 
-def test_dns_timeout_is_retried(forward, traveler, integrations):
+def test_dns_timeout_is_retried(forward_email, traveler, integrations):
     integrations.dns_resolver.set_unreachable("example.com")
     with pytest.raises(smtplib.SMTPDataError) as refusal:
-        forward(build_hotel_email())
+        forward_email(build_hotel_email())
 
     integrations.dns_resolver.set_unreachable("example.com", is_unreachable=False)
-    forward(build_hotel_email())
+    forward_email(build_hotel_email())
 
     assert refusal.value.smtp_code == 451
     assert (len(list_plans(traveler)), traveler.list_records("notices")) == (1, [])

@@ -13,7 +13,7 @@ def connect_socket(stack):
     """Return the list to which the connection appends each event's name."""
     with ExitStack() as cleanup:
 
-        def connect(token):
+        def connect_client(token):
             events = []
             socket = socketio.Client(reconnection=False)
             socket.on("*", events.append)
@@ -23,7 +23,7 @@ def connect_socket(stack):
             cleanup.callback(socket.disconnect)
             return events
 
-        yield connect
+        yield connect_client
 
 
 def test_edit_reaches_its_user_and_no_stranger(stack_client, connect_socket):

@@ -23,10 +23,10 @@ def sign_up(client, clock):
 
 @pytest.fixture
 def send_sign_in(client):
-    def send(email=EMAIL, password=PASSWORD):
+    def post_credentials(email=EMAIL, password=PASSWORD):
         return client.post("/auth/sign-in", json={"email": email, "password": password})
 
-    return send
+    return post_credentials
 
 
 @pytest.fixture
@@ -40,22 +40,22 @@ def list_sent_emails(integrations, run_tasks):
 
 @pytest.fixture
 def read_code(list_sent_emails):
-    def read(recipient=EMAIL):
+    def read_last_code(recipient=EMAIL):
         # Messages queued at the same frozen instant are delivered in any order.
         bodies = "\n".join(email["body"] for email in list_sent_emails(recipient))
         return re.findall(r"^\d+$", bodies, re.MULTILINE)[-1]
 
-    return read
+    return read_last_code
 
 
 @pytest.fixture
 def verify_email(read_code):
-    def verify(traveler):
+    def submit_code(traveler):
         traveler.send_request("POST", "/auth/verification-code")
         body = {"code": read_code(traveler.email)}
         assert traveler.send_request("POST", "/auth/verify-email", json=body).status_code == 204
 
-    return verify
+    return submit_code
 
 
 def send_invite(owner, trip_id, email):

@@ -47,7 +47,7 @@ def smtp_server(runtime):
 def send_message(smtp_server, traveler):
     """Deliver a message to the traveler's forwarding address. A refusal raises."""
 
-    def send(message, envelope_sender=None, recipients=None):
+    def deliver_message(message, envelope_sender=None, recipients=None):
         with connect_smtp(smtp_server) as connection:
             connection.sendmail(
                 traveler.email if envelope_sender is None else envelope_sender,
@@ -55,4 +55,4 @@ def send_message(smtp_server, traveler):
                 bytes(message),
             )
 
-    return send
+    return deliver_message

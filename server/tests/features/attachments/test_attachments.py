@@ -10,14 +10,14 @@ def plan_id(traveler, trip_id):
     return traveler.create_flight(trip_id)
 
 
-def download(device, attachment_id):
+def send_download(device, attachment_id):
     return device.send_request("GET", f"/attachments/{attachment_id}/content")
 
 
 def test_companion_downloads_a_shared_file(traveler, trip_id, plan_id, add_companion):
     attachment_id = traveler.upload_attachment(plan_id, content=b"boarding pass")
 
-    assert download(add_companion(trip_id), attachment_id).content == b"boarding pass"
+    assert send_download(add_companion(trip_id), attachment_id).content == b"boarding pass"
 
 
 def test_visa_is_hidden_from_companions_by_default(traveler, trip_id, plan_id, add_companion):
@@ -25,7 +25,7 @@ def test_visa_is_hidden_from_companions_by_default(traveler, trip_id, plan_id, a
     companion = add_companion(trip_id)
 
     assert companion.list_records("attachments") == []
-    assert download(companion, attachment_id).status_code == 404
+    assert send_download(companion, attachment_id).status_code == 404
 
 
 def test_file_made_private_is_removed_for_companions(traveler, trip_id, plan_id, add_companion):
@@ -45,7 +45,7 @@ def test_repeated_upload_keeps_the_first_file(traveler, plan_id):
     response = traveler.send_upload(attachment_id, plan_id, content=b"second")
 
     assert response.status_code == 204
-    assert download(traveler, attachment_id).content == b"first"
+    assert send_download(traveler, attachment_id).content == b"first"
 
 
 def test_another_user_cannot_overwrite_a_file_by_its_id(traveler, plan_id, create_traveler):
@@ -54,7 +54,7 @@ def test_another_user_cannot_overwrite_a_file_by_its_id(traveler, plan_id, creat
 
     stranger.send_upload(attachment_id, stranger.create_plan(stranger.create_trip()))
 
-    assert download(traveler, attachment_id).content == b"mine"
+    assert send_download(traveler, attachment_id).content == b"mine"
 
 
 def test_file_of_exactly_10_mb_is_accepted(traveler, plan_id):

@@ -19,11 +19,11 @@ def send_change(traveler, current_password=PASSWORD):
 
 @pytest.fixture
 def request_reset_code(client, read_code):
-    def request():
+    def request_code():
         client.post("/auth/reset-code", json={"email": EMAIL})
         return read_code()
 
-    return request
+    return request_code
 
 
 def test_reset_replaces_the_password(client, sign_up, request_reset_code, send_sign_in):

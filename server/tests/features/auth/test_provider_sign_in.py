@@ -12,13 +12,13 @@ from tests.support.traveler import Traveler
 
 @pytest.fixture
 def build_request(client, clock):
-    def build(provider="google", **claims):
+    def build_body(provider="google", **claims):
         nonce = client.post("/auth/nonce").json()
         claims = {"sub": "subject-1", "email": EMAIL, "nonce": nonce["nonce"]} | claims
         id_token = create_id_token(provider, clock.now, **claims)
         return {"provider": provider, "idToken": id_token, "nonceVerifier": nonce["nonceVerifier"]}
 
-    return build
+    return build_body
 
 
 @pytest.fixture

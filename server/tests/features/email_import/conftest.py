@@ -19,11 +19,11 @@ def message(traveler, address):
 def import_result(traveler, run_tasks, monkeypatch):
     """Import a given parser result, and return the inbox entry."""
 
-    def run(*plans, importer=traveler, **fields):
+    def run_import(*plans, importer=traveler, **fields):
         parsed_email = ParsedEmail(parse_status="parsed", plans=plans, **fields)
         monkeypatch.setattr(tasks, "parse_pasted_text", lambda *_: parsed_email)
         email = importer.send_request("POST", "/imports", json={"text": "A booking"}).json()
         run_tasks()
         return importer.get_record("inboundEmails", email["id"])
 
-    return run
+    return run_import

@@ -29,7 +29,7 @@ def signing_key():
 
 @pytest.fixture
 def sign_message(resolver, signing_key, fail_spf):
-    def sign(message, domain="example.com", **options):
+    def add_signature(message, domain="example.com", **options):
         public_key = signing_key.public_key().public_bytes(
             serialization.Encoding.DER, serialization.PublicFormat.SubjectPublicKeyInfo
         )
@@ -43,7 +43,7 @@ def sign_message(resolver, signing_key, fail_spf):
         content = bytes(message)
         return dkim.sign(content, b"mail", domain.encode(), private_key, **options) + content
 
-    return sign
+    return add_signature
 
 
 def get_verdict(traveler):

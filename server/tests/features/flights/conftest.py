@@ -34,19 +34,21 @@ def feed(integrations):
 
 @pytest.fixture
 def run_polls(runtime, run_tasks):
-    def run():
+    def trigger_polls():
         runtime.task_queue.enqueue_task("flights.poll_due")
         runtime.task_queue.enqueue_task("flights.sync_live_activities")
         run_tasks()
 
-    return run
+    return trigger_polls
 
 
 @pytest.fixture
 def build_message():
     """`shift` moves the schedule and `delay` sets the estimates, both in minutes."""
 
-    def build(status="scheduled", *, shift=0, delay=None, dep=None, arr=None, **fields):
+    def build_feed_message(
+        status="scheduled", *, shift=0, delay=None, dep=None, arr=None, **fields
+    ):
         def build_end(airport_code, booked_time):
             scheduled = booked_time + timedelta(minutes=shift)
             estimated = None if delay is None else scheduled + timedelta(minutes=delay)
@@ -64,20 +66,20 @@ def build_message():
             "status": status,
         } | fields
 
-    return build
+    return build_feed_message
 
 
 @pytest.fixture
 def send_message(runtime, feed, run_tasks, build_message):
     """Add a message to the default flight's feed, and poll that flight."""
 
-    def send(*arguments, **fields):
+    def deliver_message(*arguments, **fields):
         feed.add_message(*FLIGHT_KEY, build_message(*arguments, **fields))
         with runtime.begin_transaction() as transaction:
             request_poll(transaction, *FLIGHT_KEY)
         run_tasks()
 
-    return send
+    return deliver_message
 
 
 @pytest.fixture
@@ -96,8 +98,8 @@ def list_pushes(integrations, traveler):
 
 @pytest.fixture
 def get_status(traveler, plan_id):
-    def get(member=traveler):
+    def find_status(member=traveler):
         statuses = member.list_records("flightStatuses")
         return next((status for status in statuses if status["planId"] == plan_id), None)
 
-    return get
+    return find_status

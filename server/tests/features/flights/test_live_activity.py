@@ -15,12 +15,12 @@ SECOND_LEG = {
 
 @pytest.fixture
 def register_token(traveler, run_tasks):
-    def register(kind, token, device=traveler):
+    def put_token(kind, token, device=traveler):
         response = device.send_request("PUT", f"/live-activity/{kind}-token", json={"token": token})
         assert response.status_code == 204, response.text
         run_tasks()
 
-    return register
+    return put_token
 
 
 @pytest.fixture
@@ -32,12 +32,12 @@ def list_payloads(integrations):
 
 @pytest.fixture
 def wait_for_start_push(clock, run_polls):
-    def wait():
+    def advance_to_start():
         run_polls()
         clock.advance_time(seconds=30)
         run_polls()
 
-    return wait
+    return advance_to_start
 
 
 def get_props(payload):

@@ -59,11 +59,11 @@ def integrations(integrations, relay, relay_credentials):
 
 @pytest.fixture
 def queue_message(runtime, traveler):
-    def queue(subject="Hello", body="Text"):
+    def queue_content(subject="Hello", body="Text"):
         with runtime.begin_transaction() as transaction:
             queue_email(transaction, traveler.id, RECIPIENT, EmailContent(subject, body))
 
-    return queue
+    return queue_content
 
 
 def test_message_reaches_the_relay_with_its_text_intact(relay, queue_message, run_tasks):

@@ -29,22 +29,22 @@ def book_hotel(traveler, trip_id):
 
 @pytest.fixture
 def script_feed(integrations):
-    def script(plan_id, price=None, **options):
+    def apply_script(plan_id, price=None, **options):
         integrations.price_feed.set_script(plan_id, PriceScript(price=price, **options))
 
-    return script
+    return apply_script
 
 
 @pytest.fixture
 def quote_price(script_feed, clock, run_scans):
     """Script the feed, then let the booking's next check run."""
 
-    def quote(plan_id, price=None, **options):
+    def check_price(plan_id, price=None, **options):
         script_feed(plan_id, price, **options)
         clock.advance_time(hours=12)
         run_scans()
 
-    return quote
+    return check_price
 
 
 @pytest.fixture
@@ -64,8 +64,8 @@ def list_open_alerts(traveler):
 
 @pytest.fixture
 def get_watch(traveler):
-    def get():
+    def pull_watch():
         [watch] = traveler.list_records("priceWatches")
         return watch
 
-    return get
+    return pull_watch

@@ -16,11 +16,11 @@ QUOTE = PriceQuote(Decimal(250), "USD", matched_exactly=True)
 
 @pytest.fixture
 def count_checks(runtime):
-    def count():
+    def count_rows():
         with runtime.begin_transaction() as transaction:
             return transaction.session.exec(select(func.count()).select_from(PriceCheck)).one()
 
-    return count
+    return count_rows
 
 
 @pytest.fixture

@@ -8,11 +8,11 @@ DEADLINE = "2027-04-03T14:00:00Z"
 
 @pytest.fixture
 def advance_hours(clock, run_scans):
-    def advance(hours):
+    def advance_and_scan(hours):
         clock.advance_time(hours=hours)
         run_scans()
 
-    return advance
+    return advance_and_scan
 
 
 def report_local_reminders(traveler, reminders):

@@ -13,13 +13,13 @@ def sender(integrations):
 
 @pytest.fixture
 def send_push(runtime, run_tasks):
-    def send(user_id):
+    def deliver_push(user_id):
         message = PushMessage("Gate changed to E11", "It was E8.", {"url": "/alerts"})
         with runtime.begin_transaction() as transaction:
             queue_user_pushes(transaction, PushCategory.FLIGHTS, [(user_id, message)])
         run_tasks()
 
-    return send
+    return deliver_push
 
 
 def test_push_is_delivered_once(traveler, sender, send_push, run_scans, clock):

@@ -22,12 +22,12 @@ def count_pushes_on(traveler, integrations, clock, run_scans):
     """Run the scans at 10:00 in New York on a day of 2027, and count all pushes so far."""
     push_id = traveler.register_device()
 
-    def count(month, day):
+    def advance_and_count(month, day):
         clock.now = datetime(2027, month, day, 14, tzinfo=UTC)
         run_scans()
         return len(integrations.push_sender.list_pushes(push_id))
 
-    return count
+    return advance_and_count
 
 
 def test_credit_is_recorded(traveler, credit_id):
