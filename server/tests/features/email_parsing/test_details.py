@@ -112,3 +112,7 @@ def test_city_with_several_airports_is_flagged():
     parsed_email = parse_body(FLIGHT_TEXT.replace("Lisbon (LIS)", "London"))
 
     assert parsed_email.plans[0].review_fields == ["arrAirport"]
+
+
+def test_word_that_contains_a_currency_code_does_not_set_the_currency():
+    assert parse_stay("Total: $900.00\nHOTELS AND CARS").currency == "USD"

@@ -55,7 +55,10 @@ def read_intent(document: Document) -> Intent:
         ),
         has_reservation_subject=is_in_subject(Concept.RESERVATION),
         has_other_subject=is_in_subject(Concept.NOT_A_BOOKING),
-        has_other_terms=bool(list_between(grid.list_terms(Concept.NOT_A_BOOKING), 0, opening_end)),
+        has_other_terms=any(
+            Concept.BUTTON not in term.concepts
+            for term in list_between(grid.list_terms(Concept.NOT_A_BOOKING), 0, opening_end)
+        ),
     )
 
 
@@ -67,7 +70,9 @@ def is_booking(documents: list[Document], plans: list[ParsedPlan], intent: Inten
     if plan.type == "restaurant":
         return _is_table_booking(documents[0], plan, intent)
     # A real confirmation may carry an offer at the top, but then it also has a code.
-    outweighs_offer = _has_certain_code(plan) and (plan.end_date or intent.has_booking_subject)
+    outweighs_offer = (_has_certain_code(plan) and plan.end_date) or (
+        plan.confirmation_code and intent.has_booking_subject
+    )
     if intent.has_other_terms and not outweighs_offer:
         return False
     has_attachment = len(documents) > 1

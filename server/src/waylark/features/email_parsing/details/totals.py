@@ -20,6 +20,7 @@ from waylark.features.email_parsing.vocabulary.concepts import Concept
 
 LABEL_RANKS = {Concept.GRAND_TOTAL: 0, Concept.TOTAL: 0, Concept.PRICE: 1}
 MAX_LINES_TO_AMOUNT = 3
+MAX_VAGUE_LABEL_LINE_LENGTH = 70
 MAX_ADJACENT_GAP = 12
 MAX_ROW_AMOUNTS = 12
 MAX_LABEL_LINE_LENGTH = 130
@@ -73,7 +74,7 @@ def resolve_currency(
     if price.currency not in SHARED_SYMBOLS:
         return price.currency, True
     currencies = CURRENCIES_BY_COUNTRY[price.currency]
-    stated = [code for code in currencies.values() if code in document.grid.text]
+    stated = [code for code in currencies.values() if code.lower() in document.grid.words.texts]
     if stated:
         return stated[0], len(stated) == 1
     default = next(iter(currencies.values()))
@@ -90,7 +91,7 @@ def _find_label_price(document: Document, label: Term) -> PriceToken | None:
     is_vague = Concept.PRICE in label.concepts
     is_prose = len(line.text) > MAX_LABEL_LINE_LENGTH
     following = find_next(prices, label.end)
-    if is_prose and is_vague:
+    if is_vague and len(line.text) > MAX_VAGUE_LABEL_LINE_LENGTH:
         return None
     if is_prose or (following and following.start < line.end):
         max_gap = MAX_ADJACENT_GAP if is_prose or is_vague else MAX_LABEL_LINE_LENGTH
@@ -147,11 +148,18 @@ def _read_bare_amount(document: Document, value: Span, label_line: Span) -> Pric
 
 def _find_largest(prices: Sequence[PriceToken]) -> PriceToken:
     # A later amount in another currency is a conversion of the first.
-    currency = next(
-        (price.currency for price in prices if price.currency not in SHARED_SYMBOLS), None
+    same_currency = (
+        price for price in prices if _is_same_currency(price.currency, prices[0].currency)
     )
-    same_currency = (price for price in prices if price.currency in (currency, *SHARED_SYMBOLS))
     return max(same_currency, key=lambda price: price.amount)
+
+
+def _is_same_currency(first: str, second: str) -> bool:
+    """Return True also for a shared symbol and one of its currencies, such as `$` and NZD."""
+    return first == second or any(
+        code in CURRENCIES_BY_COUNTRY.get(symbol, {}).values()
+        for symbol, code in ((first, second), (second, first))
+    )
 
 
 def _find_currency(document: Document, label_line: Span) -> str | None:

@@ -11,14 +11,15 @@ from waylark.features.email_parsing.text.labels import iterate_values
 from waylark.features.email_parsing.text.spans import Span, get_start, list_between, overlaps_any
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
-# The lowest rank is the best. A doubtful generic label ranks up to three worse.
+# The lowest rank is the best. A doubtful generic label ranks one worse.
 BEST_RANK = 0
+ORDER_RANK = 2
 GENERIC_RANK = 3
 UNLABELLED_RANK = 4
 TICKET_RANK = 7
 RANKS_BY_LABEL = {
     Concept.CONFIRMATION_CODE: BEST_RANK,
-    Concept.ORDER_CODE: 2,
+    Concept.ORDER_CODE: ORDER_RANK,
     Concept.GENERIC_CODE: GENERIC_RANK,
     Concept.TICKET_NUMBER: TICKET_RANK,
 }
@@ -74,7 +75,12 @@ def _find_labelled_codes(document: Document) -> Iterator[CodeMention]:
         if _is_airline_code(document, match):
             rank = BEST_RANK
         elif rank == GENERIC_RANK:
-            rank += _count_doubts(grid, label, match)
+            doubt_count = _count_doubts(grid, label, match)
+            if doubt_count > 1:
+                continue
+            rank += doubt_count
+        elif rank == ORDER_RANK and len(grid.get_segment(label.start).text) > MAX_LABEL_LINE_LENGTH:
+            rank = UNLABELLED_RANK
         code = re.sub(r"\D", "", match[0]) if match["digit_groups"] else match[0]
         yield CodeMention(*match.span(), code, rank)
 

@@ -26,7 +26,8 @@ SHARED_SYMBOLS = ("$", "¥", "kr")
 AMBIGUOUS_SYMBOLS = ("MAD", "PEN", "CRC", "Fr.")
 SYMBOLS = sorted([*CURRENCIES_BY_SYMBOL, *SHARED_SYMBOLS], key=len, reverse=True)
 CURRENCY_PATTERN = re.compile(
-    rf"(?<![A-Za-z])(?<![A-Z]\d)"
+    # The lookahead only saves time: no symbol starts with another character.
+    rf"(?=[^\sa-df-jl-y])(?<![A-Za-z])(?<![A-Z]\d)"
     rf"(?:{CURRENCY_CODES}|{'|'.join(map(re.escape, SYMBOLS))})(?![A-Za-z])"
 )
 # Groups of three digits, or of two in India, then optional decimals.

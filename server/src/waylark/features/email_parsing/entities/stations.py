@@ -36,7 +36,8 @@ LABEL_CONCEPTS = SCHEDULE_LABELS | (
     | {Concept.CABIN, Concept.TRAVELERS, Concept.BOOKING, Concept.CONFIRMATION_CODE, Concept.TOTAL}
 )
 TRAILING_WORD_PATTERN = re.compile(r" (?:at|on|am|um|le|à|el|a las|alle|om|op|kl)$")
-POSTAL_CODE_PATTERN = re.compile(r", \d[\d -]{2,7}\d \Z")
+# A postal code and a city, in the address below a stop.
+ADDRESS_PATTERN = re.compile(r", \d[\d -]{2,7}\d [A-Z]")
 MASK = "\x03"
 MAX_LINE_LENGTH = 130
 MIN_SENTENCE_LENGTH = 30
@@ -87,6 +88,7 @@ def find_station_mentions(
         mention
         for line in list_between(grid.segments, region.start, region.end)
         if len(line.text) <= MAX_LINE_LENGTH
+        and not ADDRESS_PATTERN.search(text, line.start, line.end)
         for mention in _iterate_names(grid, text, line)
     ]
 
@@ -103,8 +105,7 @@ def _iterate_names(grid: TextGrid, masked_text: str, line: Segment) -> Iterator[
     for match in NAME_PATTERN.finditer(masked_text, line.start, line.end):
         name = _trim_name(match[0])
         lowercase_word_count = sum(len(word) > 3 and word.islower() for word in name.split())
-        is_address = POSTAL_CODE_PATTERN.search(masked_text, line.start, match.start())
-        if len(name) <= 2 or lowercase_word_count > 1 or is_address:
+        if len(name) <= 2 or lowercase_word_count > 1:
             continue
         station_words = list_between(grid.list_terms(Concept.STATION), *match.span())
         city = find_station_city(name)

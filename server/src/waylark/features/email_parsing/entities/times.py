@@ -1,6 +1,7 @@
 """Finds times of day, and tells them apart from durations, prices and other numbers."""
 
 import re
+from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import time, timedelta
@@ -66,7 +67,8 @@ def find_times(
 ) -> list[TimeToken]:
     text = mask_spans(mask_spans(grid.folded, dates, DATE_MASK), prices, PRICE_MASK)
     matches = list(TIME_PATTERN.finditer(text))
-    has_colon_times = sum(match["separator"] == ":" for match in matches) > 1
+    separator_counts = Counter(match["separator"] for match in matches)
+    has_colon_times = separator_counts[":"] > max(separator_counts["h"], 1)
     tokens: list[TimeToken] = []
     previous_label: Term | None = None
     for match in matches:
@@ -169,6 +171,7 @@ def _is_time(
         return is_expected or bool(match["unit"]) or not has_colon_times
     if match["minute"] and not has_colon_times:
         return True
+    is_expected |= len(match["hour"]) == 2 and bool(match["minute"])
     return (
         is_expected and language in LANGUAGES_WITH_H_TIMES and match["unit"] not in ("hrs", "hours")
     )

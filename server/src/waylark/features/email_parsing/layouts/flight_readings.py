@@ -61,7 +61,7 @@ def _read_layout(document: Document, flights: list[TimedFlight]) -> list[FlightL
 
 def _read_unnumbered_legs(document: Document, times: list[TimeToken]) -> list[FlightLeg]:
     grid = document.grid
-    if not grid.list_terms(Concept.FLIGHT) or has_more_rail_terms(grid):
+    if not grid.list_terms(Concept.FLIGHT):
         return []
     flights = [TimedFlight(None, pair, cost=0) for pair in pair_times(grid, times)[:MAX_PLANS]]
     legs = complete_legs(document, flights)
@@ -77,11 +77,6 @@ def _score_reading(grid: TextGrid, legs: list[FlightLeg], flights: list[FlightMe
     return (
         sum(score_leg(grid, leg) for leg in legs) + coverage - INVERSION_PENALTY * inversion_count
     )
-
-
-def has_more_rail_terms(grid: TextGrid) -> bool:
-    rail_terms = grid.list_terms(Concept.TRAIN, Concept.RAIL_TRAVEL, Concept.RAIL_BRAND)
-    return len(rail_terms) > len(grid.list_terms(Concept.FLIGHT, Concept.AIR_TRAVEL))
 
 
 def _has_evidence(leg: FlightLeg) -> bool:

@@ -11,7 +11,6 @@ from waylark.features.email_parsing.entities.times import TimeToken
 from waylark.features.email_parsing.layouts.drafts import Draft, flag_field
 from waylark.features.email_parsing.layouts.flight_legs import FlightLeg
 from waylark.features.email_parsing.layouts.flight_readings import (
-    has_more_rail_terms,
     read_flight_legs,
 )
 from waylark.features.email_parsing.layouts.leg_dates import (
@@ -32,20 +31,15 @@ UNUSED_TIME_MARGIN = 120
 MAX_UNTIMED_DATE_GAP = 80
 
 
-def extract_flights(document: Document, is_cancellation: bool) -> list[Draft]:
-    grid = document.grid
-    flights = document.flights
-    has_vocabulary = bool(grid.list_terms(Concept.FLIGHT, Concept.AIR_TRAVEL))
-    if not flights and not has_vocabulary:
+def extract_flights(document: Document, is_cancellation: bool, is_likely: bool) -> list[Draft]:
+    """`is_likely` is False for a rail ticket, whose numbers and cities resemble a flight's."""
+    enforce_size_limit(len(document.flights), MAX_FLIGHT_MENTIONS)
+    certain_flights = [flight for flight in document.flights if flight.is_certain]
+    if not certain_flights and not is_likely:
         return []
-    enforce_size_limit(len(flights), MAX_FLIGHT_MENTIONS)
-    if has_more_rail_terms(grid):
-        flights = [flight for flight in flights if flight.is_certain]
-    elif any(flight.is_certain for flight in flights):
-        known_keys = {
-            flight.key for flight in flights if flight.is_certain or flight.has_known_carrier
-        }
-        flights = [flight for flight in flights if flight.key in known_keys]
+    flights = document.flights if is_likely else certain_flights
+    if certain_flights:
+        flights = [flight for flight in flights if flight.is_certain or flight.has_known_carrier]
     times = [time for time in document.schedule_times if _is_flight_time(time, flights)]
     legs, is_ambiguous = read_flight_legs(document, flights, times)
     if not legs:

@@ -23,7 +23,8 @@ PLACE_WINDOW_SIZE = 6
 MAX_SKIPPED_PLACES = 2
 # Costs are in the unit of TextGrid.measure_distance.
 SKIPPED_PLACE_COST = 20
-MIRRORED_STYLE_COST = 30
+SAME_ROW_BONUS = 120
+MIRRORED_STYLE_COST = 60
 OTHER_STYLE_COST = 700
 SEQUENCE_BREAK_COST = 300
 
@@ -162,6 +163,8 @@ def _iterate_routes(
             continue
         style = positions[origin], positions[destination]
         cost = sum(distances) + SKIPPED_PLACE_COST * skipped_count
+        if style[0] == style[1] and grid.is_same_row(window[origin], window[destination]):
+            cost -= SAME_ROW_BONUS
         if leg.arrival and style in MIRRORED_STYLES:
             cost += MIRRORED_STYLE_COST
         yield Option((window[origin], window[destination]), style, cost)

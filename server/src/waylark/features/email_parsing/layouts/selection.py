@@ -32,6 +32,9 @@ EARLIEST_MEAL = time(11)
 HEADER_TERM_WEIGHT = 3
 SENDER_BRAND_WEIGHT = 8
 WEAK_TERM_WEIGHT = 0.5
+# Long paragraphs are mostly conditions and offers, which mention every kind of travel.
+PARAGRAPH_TERM_WEIGHT = 0.5
+MAX_LINE_LENGTH = 160
 MIN_EVIDENCE = 1.5
 # Rail and air tickets are tickets too, so they have the vocabulary of an event.
 ACTIVITY_WEIGHT = 0.7
@@ -57,7 +60,9 @@ def rank_plan_types(document: Document) -> list[PlanTypeName]:
 def extract_drafts(document: Document, is_cancellation: bool) -> list[Draft]:
     """Return the plans in `document`: of one type or, for a package, of several."""
     scores = score_plan_types(document)
-    drafts = extract_flights(document, is_cancellation)
+    drafts = extract_flights(
+        document, is_cancellation, is_likely=scores["flight"] >= scores["train"]
+    )
     if scores["flight"] < MIN_EVIDENCE_SHARE * max(scores.values()):
         # A rental or a stay may mention the flight that the traveler arrives on.
         drafts = [draft for draft in drafts if draft.plan.end_time and draft.plan.dep_airport]
@@ -73,6 +78,8 @@ def _score_plan_type(document: Document, plan_type: PlanTypeName) -> float:
     weights: dict[str, float] = {}
     for term in document.grid.list_terms(*EVIDENCE_CONCEPTS[plan_type]):
         weight: float = HEADER_TERM_WEIGHT if term.start < document.body.start else 1
+        if len(document.grid.get_segment(term.start).text) > MAX_LINE_LENGTH:
+            weight = PARAGRAPH_TERM_WEIGHT
         if Concept.WEAK_EVIDENCE in term.concepts:
             weight *= WEAK_TERM_WEIGHT
         elif term.start < document.sender.end and term.concepts & BRAND_CONCEPTS:

@@ -8,7 +8,7 @@ class Concept(StrEnum):
     IGNORED = auto()
     # Tells the language apart; has no other meaning.
     FUNCTION_WORD = auto()
-    # Alone on a line, this is a button or a badge, not the label of the line below.
+    # Often a button or a menu item, so it neither labels the line below nor marks an offer.
     BUTTON = auto()
 
     # Labels of dates, times and places
