@@ -12,7 +12,8 @@ INVISIBLE_PATTERN = re.compile(
 )
 LINE_BREAK_PATTERN = re.compile("\r\n?|[\f\x85\u2028\u2029]")
 LINK_PATTERN = re.compile(
-    r"(?=[<(\[htc])(?:[<(\[] ?)?(?:https?://|(?<=[<\[])(?:tel|cid):)[^\s<>]*>?(?: [)\]])?|\[image:[^\]\n]{0,200}\]"
+    r"(?=[<(\[htc])(?:[<(\[] ?)?(?:https?://|(?<=[<\[])(?:tel|cid):)[^\s<>]*>?(?: [)\]])?"
+    r"|\[image:[^\]\n]{0,200}\]"
 )
 QUOTE_PATTERN = re.compile(r"^[> ]+", re.MULTILINE)
 DECORATION_PATTERN = re.compile(r"\*+|[-=_~.]{4,}|(?:- ){3,}-?")
