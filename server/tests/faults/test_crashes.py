@@ -47,7 +47,7 @@ def redis(monkeypatch):
 
 @pytest.fixture
 def stack(postgres, redis):
-    with run_temporary_stack(environment={"LOG_LEVEL": "CRITICAL"}) as stack:
+    with run_temporary_stack() as stack:
         yield stack
 
 
@@ -151,6 +151,7 @@ class Workload:
         retry_request(self.forwarder.send_pull)
         wait_until(self.has_imported_all, RECOVERY_TIMEOUT_SECONDS, interval_seconds=1)
         imported = self.forwarder.pull_changes()
+        assert [email for email in imported["inboundEmails"] if "failure" in email] == []
         imported_codes = [plan["confirmationCode"] for plan in imported["plans"]]
         assert sorted(imported_codes) == sorted(self.confirmation_codes)
         assert len(imported["inboundEmails"]) == len(self.confirmation_codes)
