@@ -74,7 +74,8 @@ def insert_plan(
     source: Source,
 ) -> Plan:
     """Add a plan to the locked `trip` without a query. The caller checks the trip's limits."""
-    fields = {"booking_id": plan_id} | get_initial_fields(changes) | {"trip_id": trip.id}
+    fields = get_initial_fields(changes)
+    fields = {"booking_id": plan_id} | fields | {"trip_id": trip.id}
     require_fields(fields, REQUIRED_FIELDS)
     plan = Plan(
         id=plan_id,

@@ -20,16 +20,12 @@ class Journey:
     dates: DateRange
 
 
-def get_plan_dates(plans: list[Plan]) -> DateRange:
-    return get_date_range(date for plan in plans for date in (plan.date, plan.end_date))
-
-
 def list_journeys(known_plans: list[KnownPlan]) -> list[Journey]:
     legs_by_booking: dict[UUID, list[Plan]] = {}
     for plan in sorted((known.plan for known in known_plans), key=lambda plan: plan.starts_at):
         if plan.type in LEG_TYPES and plan.is_active:
             legs_by_booking.setdefault(plan.booking_id, []).append(plan)
-    return [Journey(legs[0], get_plan_dates(legs)) for legs in legs_by_booking.values()]
+    return [Journey(legs[0], get_date_range(legs)) for legs in legs_by_booking.values()]
 
 
 def report_affected_plans(
@@ -42,7 +38,7 @@ def report_affected_plans(
     trip_plans = list_trip_plans(transaction, journey.first_leg.trip_id)
     plans = [plan for plan in trip_plans if plan.is_active]
     legs = [plan for plan in plans if plan.booking_id == booking_id]
-    new_dates = get_plan_dates(legs) if legs else None
+    new_dates = get_date_range(legs) if legs else None
     is_partly_cancelled = legs and not any(leg.is_active for leg in written_legs)
     if is_partly_cancelled or (new_dates and new_dates.contains_range(journey.dates)):
         return
@@ -54,7 +50,7 @@ def report_affected_plans(
         if plan.id not in written_ids
         and plan.starts_at > transaction.now
         and journey.dates.start <= plan.date <= journey.dates.end
-        and not (new_dates and new_dates.contains_range(get_plan_dates([plan])))
+        and not (new_dates and new_dates.contains_range(get_date_range([plan])))
     ]
     if affected_plans:
         notices.create_affected_plans_notice(

@@ -108,7 +108,7 @@ def find_trips_for_plans(
 ) -> OverlappingTrips:
     if not plans:
         return OverlappingTrips(own_trip=None, suggested_trip=None)
-    dates = get_date_range(date for plan in plans for date in (plan.date, plan.end_date))
+    dates = get_date_range(plans)
     return find_overlapping_trips(transaction, user_id, dates)
 
 
@@ -140,7 +140,7 @@ def create_trip_for_plans(
     transaction: Transaction, user_id: UUID, plans: list[IncomingPlan]
 ) -> Trip:
     plans = [plan for plan in plans if not plan.is_cancelled]
-    dates = get_date_range(date for plan in plans for date in (plan.date, plan.end_date))
+    dates = get_date_range(plans)
     changes = TripChanges(name=name_trip(plans), start_date=dates.start, end_date=dates.end)
     return create_trip(transaction, Edit(user_id, transaction.now), uuid4(), changes, Source.EMAIL)
 

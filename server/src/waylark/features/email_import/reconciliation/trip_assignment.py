@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlmodel import col, func, select
 
 from waylark.features.common.runtime import Transaction
+from waylark.features.email_import.reconciliation.incoming import IncomingPlan
 from waylark.features.plans.queries import list_trip_plans
 from waylark.features.sync.conflicts import Edit
 from waylark.features.trips.access import select_visible_trips
@@ -36,9 +37,9 @@ class OverlappingTrips:
     suggested_trip: Trip | None
 
 
-def get_date_range(dates: Iterable[dt.date | None]) -> DateRange:
-    known_dates = [date for date in dates if date]
-    return DateRange(min(known_dates), max(known_dates))
+def get_date_range(plans: Iterable[Plan | IncomingPlan]) -> DateRange:
+    dates = [date for plan in plans for date in (plan.date, plan.end_date) if date]
+    return DateRange(min(dates), max(dates))
 
 
 def find_overlapping_trips(
@@ -88,7 +89,7 @@ def fit_trip_dates(
     plan_range = find_plan_range(transaction, trip.id)
     if plan_range is None:
         return
-    imported = get_date_range(date for plan in plans for date in (plan.date, plan.end_date))
+    imported = get_date_range(plans)
     start_date = min(trip.start_date, imported.start)
     end_date = trip.end_date and max(trip.end_date, imported.end)
     if previous_range and trip.start_date == previous_range.start:
