@@ -1,4 +1,3 @@
-import { openURL } from "expo-linking";
 import { router } from "expo-router";
 import { useEffect } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -16,11 +15,11 @@ import { useSyncStatus } from "@/hooks/use-sync-status";
 import type { PriceAlertRecord } from "@/libs/api/generated";
 import { formatDay } from "@/libs/format/dates";
 import { joinFacts } from "@/libs/format/text";
+import { openLink } from "@/libs/open-link";
 import { formatFlightCode } from "@/libs/plans/flight-code";
 import { isAlertOpen } from "@/libs/price-watch/alert-status";
 import type { MenuAction } from "@/libs/services/controls";
 import { SPACING } from "@/libs/theme";
-import { showErrorToast } from "@/libs/toast";
 
 import { ClaimedAlert, ClosedAlert } from "./claim-outcome";
 import { ClaimSteps } from "./claim-steps";
@@ -28,10 +27,6 @@ import { ClaimSummary } from "./claim-summary";
 
 // Below this height, measured in units of the text size, pinned buttons would hide the steps.
 const MIN_HEIGHT_FOR_FOOTER = 720;
-
-function openLink(url: string): void {
-  openURL(url).catch(() => showErrorToast("Couldn’t open the website."));
-}
 
 function ClaimActions({ alert }: { alert: PriceAlertRecord }) {
   const { closeAlert } = useAlertActions(alert);

@@ -12,7 +12,7 @@ import type { RecordEdit } from "@/db/editor";
 import { useRecordEditor } from "@/hooks/use-record-editor";
 import { useRecord } from "@/hooks/use-records";
 import type { PriceAlertRecord } from "@/libs/api/generated";
-import { formatAmountInput } from "@/libs/credits/credit-form";
+import { formatAmountInput } from "@/libs/format/money";
 import { buildClaimSchema } from "@/libs/price-watch/claim-form";
 import { getDeviceTimezone } from "@/libs/time/zones";
 

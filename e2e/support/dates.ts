@@ -7,9 +7,3 @@ export const TIMEZONE = "America/New_York";
 export function getDay(dayOffset: number): string {
   return moment.tz(TIMEZONE).add(dayOffset, "days").format("YYYY-MM-DD");
 }
-
-/** Returns the local date and time in `timezone` at `hourOffset` hours from now. */
-export function getLocalTime(hourOffset: number, timezone = TIMEZONE) {
-  const localTime = moment.tz(timezone).add(hourOffset, "hours");
-  return { date: localTime.format("YYYY-MM-DD"), time: localTime.format("HH:mm") };
-}

@@ -48,8 +48,3 @@ export function buildCreditSchema({ amount, currency }: { amount: string; curren
     ...CREDIT_DETAILS_SCHEMA,
   });
 }
-
-/** Returns "50" for "50.00" and leaves "49.50" as it is. */
-export function formatAmountInput(amount: string): string {
-  return amount.replace(/\.0+$/, "");
-}

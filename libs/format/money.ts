@@ -68,3 +68,8 @@ export function subtractAmounts(minuend: string, subtrahend: string): string {
 export function compareAmounts(left: string, right: string): number {
   return new Big(left).cmp(right);
 }
+
+/** Returns "50" for "50.00" and leaves "49.50" as it is. */
+export function formatAmountInput(amount: string): string {
+  return amount.replace(/\.0+$/, "");
+}

@@ -1,6 +1,6 @@
 // The plan form holds text as typed, with "" for an unset field.
 import type { PlanChanges, PlanRecord, PlanType, TripRecord } from "@/libs/api/generated";
-import { parseAmount } from "@/libs/format/money";
+import { formatAmountInput, parseAmount } from "@/libs/format/money";
 import { joinFacts } from "@/libs/format/text";
 import { getAirport } from "@/libs/reference/airports";
 import { getDeviceTimezone, toInstant, toLocalTime } from "@/libs/time/zones";
@@ -107,14 +107,10 @@ export function suggestTitle(values: PlanFormValues): string {
   }
 }
 
-function formatPrice(pricePaid: string | null | undefined): string {
-  return pricePaid?.replace(/\.0+$/, "") ?? "";
-}
-
 /** Returns null when the text is not an amount. A stored "12.345" must not be read as thousands. */
 export function parsePrice(values: PlanFormValues, initialPlan?: PlanRecord): string | null {
   const storedPrice = initialPlan?.pricePaid;
-  if (storedPrice && values.pricePaid === formatPrice(storedPrice)) return storedPrice;
+  if (storedPrice && values.pricePaid === formatAmountInput(storedPrice)) return storedPrice;
   return parseAmount(values.pricePaid, values.currency);
 }
 
@@ -147,7 +143,7 @@ export function toFormValues(plan: PlanDraft): PlanFormValues {
     endTime: plan.endTime ?? "",
     // An empty end zone follows the start zone.
     endTimezone: isSameZone ? "" : (plan.endTimezone ?? ""),
-    pricePaid: formatPrice(plan.pricePaid),
+    pricePaid: formatAmountInput(plan.pricePaid ?? ""),
     currency: plan.currency ?? "",
     refundable: toRefundableValue(plan.refundable),
     freeCancelDate: deadline.date,

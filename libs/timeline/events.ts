@@ -1,10 +1,11 @@
 import type { PlanRecord } from "@/libs/api/generated";
+import { HOUR_MS } from "@/libs/time/units";
 
 import { arrivesAtOrigin, isConfirmedLeg, isLeg } from "./legs";
 import type { PlanEvent } from "./types";
 
 // A car that is picked up this soon after an arrival is waiting at the airport or station.
-const MAX_PICKUP_DELAY_MS = 2 * 3_600_000;
+const MAX_PICKUP_DELAY_MS = 2 * HOUR_MS;
 
 /** A cancelled plan keeps one row, so that it is neither lost nor mistaken for a live booking. */
 export function hasEndEvent(plan: PlanRecord): boolean {

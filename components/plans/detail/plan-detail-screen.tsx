@@ -18,6 +18,7 @@ import { listLegs } from "@/libs/plans/bookings";
 import { describeOrigin, listPlanDetails, summarizePlan } from "@/libs/plans/describe-plan";
 import { hasLegs } from "@/libs/plans/plan-types";
 import { SPACING } from "@/libs/theme";
+import { canMoveToAnotherTrip } from "@/libs/trips/access";
 
 import { RecordPlaceholder } from "../record-placeholder";
 import { DetailList } from "./detail-list";
@@ -59,7 +60,7 @@ function PlanDetail({ plan }: { plan: PlanRecord }) {
   const { data: tripPlans = [] } = useRecords("plans", { tripId: plan.tripId });
   const legs = listLegs(plan, tripPlans);
   const isFlight = plan.type === "flight";
-  const canMove = plan.createdBy === accountId || trip?.ownerId === accountId;
+  const canMove = trip ? canMoveToAnotherTrip(plan, trip, accountId) : false;
   const details = listPlanDetails(plan, legs);
   const bookingCards = (
     <>
