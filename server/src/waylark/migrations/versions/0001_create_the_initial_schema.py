@@ -80,6 +80,7 @@ def upgrade() -> None:
         sa.Column("display_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("password_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("email_verified_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("claimed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("forwarding_alias", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("sender_emails", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column(
