@@ -45,7 +45,7 @@ test("a free account has an offer and an empty calendar", async ({ page, account
 
   await openApp(page, account, "/settings/calendar");
 
-  await expect(page.getByRole("button", { name: "Get Waylark Pro" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Upgrade to Pro" })).toBeVisible();
   const feed = await (await fetch(account.calendarUrl)).text();
   expect(feed).toContain("BEGIN:VCALENDAR");
   expect(feed).not.toContain("VEVENT");

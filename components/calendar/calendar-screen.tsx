@@ -115,7 +115,7 @@ export function CalendarScreen() {
           tone="activity"
           title="Your trips in your calendar"
           message={account?.proExpiresAt ? pausedMessage : offerMessage}
-          action={{ label: "Get Waylark Pro", onPress: () => router.push("/paywall") }}
+          action={{ label: "Upgrade to Pro", onPress: () => router.push("/paywall") }}
         />
       </DetailScreen>
     );

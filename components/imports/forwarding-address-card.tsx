@@ -34,10 +34,10 @@ export function ForwardingAddressCard() {
       />
       <Touchable role="link" onPress={() => router.push("/settings/senders")} style={styles.link}>
         <Text variant="detail" color="secondary" align="center">
-          Send it from {account.email} ·{" "}
-          <Text variant="detail" color="action" weight="semibold">
-            Add&nbsp;another
-          </Text>
+          Send it from {account.email}
+        </Text>
+        <Text variant="detail" color="action" weight="semibold">
+          Add another
         </Text>
       </Touchable>
     </Card>
@@ -47,5 +47,13 @@ export function ForwardingAddressCard() {
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.xs },
   address: { gap: SPACING.xs, marginBottom: SPACING.md },
-  link: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center", paddingVertical: SPACING.xs },
+  link: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    justifyContent: "center",
+    columnGap: 6,
+    paddingVertical: SPACING.sm,
+  },
 });

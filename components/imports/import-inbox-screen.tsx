@@ -45,8 +45,9 @@ export function ImportInboxScreen() {
 function EmptyInbox() {
   const { isPending, isError, refetch } = useRecords("inboundEmails");
   const { firstSync, syncNow } = useSyncStatus();
-  if (isError) return <ErrorState onRetry={refetch} />;
-  if (firstSync === "failed") return <ErrorState onRetry={syncNow} />;
+  if (isError || firstSync === "failed") {
+    return <ErrorState title="Couldn’t load your imports" onRetry={isError ? refetch : syncNow} />;
+  }
   if (isPending || firstSync === "loading") return <SkeletonList />;
 
   return (

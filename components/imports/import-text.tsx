@@ -16,7 +16,7 @@ export function ImportText({ emailId }: { emailId: string }) {
   if (error) {
     return (
       <Banner
-        tone="secondary"
+        tone="warning"
         icon="offline"
         title="Couldn’t load the text"
         message={getErrorMessage(error)}

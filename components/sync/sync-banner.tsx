@@ -23,7 +23,7 @@ function ConnectionBanner() {
       tone="warning"
       icon="sync"
       title={pendingText}
-      message="Saved on this phone. Waylark keeps trying."
+      message="Saved here. We’ll keep trying."
       action={{ label: "Retry", onPress: () => retry.mutate(), isLoading: retry.isPending }}
     />
   );

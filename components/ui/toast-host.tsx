@@ -8,7 +8,10 @@ import { Toaster } from "sonner-native";
 
 import { SPACING } from "@/libs/theme";
 
+import { FLOATING_BUTTON_SIZE } from "./floating-add-button";
+
 const TAB_BAR_CLEARANCE = Platform.select({ ios: 64, default: 96 });
+const BOTTOM_CLEARANCE = TAB_BAR_CLEARANCE + FLOATING_BUTTON_SIZE + SPACING.md;
 const ANIMATION = { enter: FadeInDown, exit: FadeOut };
 
 /** Draws above sheets. The default overlay hides the rest of the screen from VoiceOver. */
@@ -20,7 +23,7 @@ function IosOverlay({ children }: { children: ReactNode }) {
   );
 }
 
-/** Shows the toasts of `libs/toast` above the tab bar, or above the keyboard while it is open. */
+/** Shows the toasts of `libs/toast` above the tab bar and add button, or above an open keyboard. */
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
@@ -28,7 +31,7 @@ export function ToastHost() {
   return (
     <Toaster
       position="bottom-center"
-      offset={Math.max(bottom + TAB_BAR_CLEARANCE, keyboardHeight + SPACING.md)}
+      offset={Math.max(bottom + BOTTOM_CLEARANCE, keyboardHeight + SPACING.md)}
       animation={ANIMATION}
       ToasterOverlayWrapper={Platform.select({ ios: IosOverlay })}
     />

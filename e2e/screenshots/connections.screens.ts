@@ -78,7 +78,7 @@ test("notifications", async ({ page, account }) => {
 
 test("calendar", async ({ page, account }) => {
   await openApp(page, account, "/settings/calendar");
-  await expect(page.getByRole("button", { name: "Get Waylark Pro" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Upgrade to Pro" })).toBeVisible();
   await captureScreen(page, "calendar-free");
 
   await upgradeToPro(account);

@@ -41,7 +41,7 @@ test("plan detail", async ({ page }) => {
   for (const [name, title, options] of [
     ["flight", "Boston to Lisbon", { narrow: true, height: 1800 }],
     ["hotel", "Casa do Miradouro", { narrow: true, height: 1400 }],
-    ["car", "Sixt, Lisbon Airport", {}],
+    ["car", "Sixt", {}],
     ["train", "Tokyo to Kyoto", {}],
     ["restaurant", "Dinner in Alfama", {}],
     ["activity", "Pena Palace", {}],

@@ -46,7 +46,7 @@ test("alerts and claims", async ({ page }) => {
   await captureText(page, "See how to get €48 back", "price-watch-saving", { narrow: true });
   await page.goto(`/claims/${findAlert("Casa Jacaranda")?.id}`);
   await captureText(page, "You got back", "claim-claimed");
-  await page.goto(`/claims/${findAlert("Boston to Chicago")?.id}`);
+  await page.goto(`/claims/${findAlert("Round trip to Chicago")?.id}`);
   await captureText(page, "You can get back", "claim-open", { narrow: true });
   await page.getByRole("button", { name: "Mark as claimed" }).click();
   await page.getByLabel("Amount you got back (USD)").fill("500");

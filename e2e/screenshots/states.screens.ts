@@ -62,7 +62,7 @@ test("retried and rejected edit", async ({ page, account, consoleGuard }) => {
   await page.goto(`/sheets/move-to-day?planId=${plan.id}`);
   await page.getByRole("radio").nth(2).click();
   await page.getByRole("button", { name: "Move", exact: true }).click();
-  await expect(page.getByText("Saved on this phone. Waylark keeps trying.")).toBeVisible();
+  await expect(page.getByText("Saved here. We’ll keep trying.")).toBeVisible();
   await captureScreen(page, "sync-retry", { narrow: true });
 
   failure = { status: 404, json: { code: "plan_not_found" } };

@@ -115,7 +115,7 @@ function summarizeDiversion(flight: Flight): FlightSummary {
     tone: "danger",
     label: "Diverted",
     sentence: destination ? `Diverted to ${destination}` : "Flight diverted",
-    detail: joinFacts([progressText, "Ask the airline how you continue"]),
+    detail: joinFacts([progressText, "Ask the airline what’s next"]),
   };
 }
 

@@ -70,7 +70,7 @@ export function listPlanDetails(plan: PlanRecord, legs: PlanRecord[]): PlanDetai
     ["Seat", !hasTiles && plan.seat],
     ["Address", plan.address, "openMap"],
     ["Phone", plan.phoneNumber, "call"],
-    ["Travelers", plan.travelerCount?.toString()],
+    [plan.type === "restaurant" ? "Table for" : "Travelers", plan.travelerCount?.toString()],
     [
       legs.length > 1 ? `Total for ${legs.length} legs` : "Total paid",
       pricePaid && currency && formatMoney(pricePaid, currency),
@@ -95,7 +95,7 @@ export function describeDeadline(plan: PlanRecord, now: Date) {
   const zoneText = plan.type === "hotel" ? "hotel" : getTimezoneCity(plan.timezone);
   return {
     tone: remainingMs < DEADLINE_WARNING_MS ? "warning" : "success",
-    text: `Free to cancel until ${dayText}, ${formatTime(time)} ${zoneText} time`,
+    text: `Cancel free until ${dayText}, ${formatTime(time)} ${zoneText} time`,
   } as const;
 }
 

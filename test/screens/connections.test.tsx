@@ -17,7 +17,7 @@ describe("calendar feed", () => {
   it("leads a free account to the paywall", async () => {
     await renderCalendar({ account: buildAccount() });
 
-    await pressControl("Get Waylark Pro");
+    await pressControl("Upgrade to Pro");
 
     expect(screen).toHavePathname("/paywall");
   });

@@ -20,7 +20,7 @@ function openMenu() {
 it("shows the cancellation deadline in the hotel's zone", async () => {
   await openPlan(buildHotel({ timezone: "Asia/Tokyo", freeCancelUntil: "2099-05-02T09:00:00Z" }));
 
-  expect(screen.getByText(/^Free to cancel until May 2, 6:00\sPM hotel time/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Cancel free until May 2, 6:00\sPM hotel time/)).toBeOnTheScreen();
 });
 
 it("shows the real duration of a night train when the clocks go back", async () => {

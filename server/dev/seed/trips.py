@@ -42,7 +42,7 @@ def seed_lisbon(context: SeedContext) -> None:
     context.add_plan(
         trip,
         "car",
-        "Sixt, Lisbon Airport",
+        "Sixt",
         company="Sixt",
         provider="Sixt",
         car_class="Compact automatic",
