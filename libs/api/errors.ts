@@ -26,6 +26,8 @@ const ERROR_MESSAGES: ErrorMessages = {
   plan_not_found: "The plan was deleted, or is no longer shared with you.",
   attachment_not_found: "The document was deleted, or is no longer shared with you.",
   owner_only: "Only the trip’s owner can do that.",
+  has_private_files:
+    "A companion keeps a private document on this plan. Invite them to the other trip first.",
   move_not_allowed: "Only the trip’s owner or the person who added the plan can move it.",
   end_before_start: "The end can’t be before the start.",
   amount_too_large: "The amount is more than the total.",

@@ -21,6 +21,8 @@ class User(SQLModel, table=True):
     display_name: str
     password_hash: str | None = None
     email_verified_at: datetime | None = None
+    # When a password reset took over the unverified account, possibly from someone else.
+    claimed_at: datetime | None = None
     forwarding_alias: str = Field(unique=True)
     sender_emails: list[str] = Field(default_factory=list, sa_type=JSONB)
     tier: Tier = Field(default=Tier.FREE, sa_type=create_enum_type(Tier))

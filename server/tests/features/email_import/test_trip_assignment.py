@@ -1,6 +1,8 @@
 import pytest
 
 from tests.support.parsed_plans import build_leg, build_stay, describe_trips, list_plans
+from waylark.features.accounts.service import get_user
+from waylark.features.auth.password_changes import claim_unverified_account
 from waylark.features.email_parsing.result import ParsedPlan
 
 DINNER = ParsedPlan(type="restaurant", title="Taberna", date="2027-05-15", start_time="20:00")
@@ -90,3 +92,16 @@ def test_name_that_the_traveler_chose_is_never_replaced(import_result, traveler)
     import_result(build_leg("BOS-LIS", 13, 1), build_leg("LIS-BOS", 20, 2))
 
     assert describe_trips(traveler) == [("Honeymoon", "2027-05-13", "2027-05-20")]
+
+
+def test_booking_does_not_join_a_trip_shared_before_the_account_was_claimed(
+    import_result, traveler, trip_id, add_companion, runtime, clock
+):
+    companion = add_companion(trip_id)
+    clock.advance_time(days=1)
+    with runtime.begin_transaction() as transaction:
+        claim_unverified_account(transaction, get_user(transaction, traveler.id))
+
+    import_result(build_leg("BOS-LIS", 13, 1))
+
+    assert (len(traveler.list_records("plans")), companion.list_records("plans")) == (1, [])

@@ -79,3 +79,14 @@ def test_plan_cannot_move_into_a_strangers_trip(traveler, trip_id, create_travel
     response = traveler.send_mutation("plans", "update", plan_id, {"tripId": other_trip_id})
 
     assert response.status_code == 404
+
+
+def test_move_cannot_take_a_private_file_from_its_owner(traveler, trip_id, add_companion):
+    plan_id = traveler.create_plan(trip_id)
+    add_companion(trip_id).upload_attachment(plan_id, kind="visa")
+
+    response = traveler.send_mutation(
+        "plans", "update", plan_id, {"tripId": traveler.create_trip()}
+    )
+
+    assert response.json()["code"] == "has_private_files"

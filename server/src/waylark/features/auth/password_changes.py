@@ -65,6 +65,7 @@ def claim_unverified_account(transaction: Transaction, user: User) -> None:
     """Someone else may have registered the address, so their means of access end."""
     user.calendar_token = generate_calendar_token()
     user.sender_emails = []
+    user.claimed_at = transaction.now
     transaction.session.exec(delete(AssistantToken).where(col(AssistantToken.user_id) == user.id))
     mark_email_verified(transaction, user)
 

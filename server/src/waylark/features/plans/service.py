@@ -17,7 +17,12 @@ from waylark.features.plans.queries import create_plan_not_found_error
 from waylark.features.plans.rules import derive_instants, validate_plan
 from waylark.features.plans.schemas import PlanChanges
 from waylark.features.sync.conflicts import Edit, apply_winning_fields
-from waylark.features.trips.access import lock_trip, lock_trips, resolve_merged_trip_id
+from waylark.features.trips.access import (
+    list_member_ids,
+    lock_trip,
+    lock_trips,
+    resolve_merged_trip_id,
+)
 from waylark.features.trips.limits import check_trip_limits
 from waylark.models.attachments import Attachment
 from waylark.models.plans import Plan
@@ -106,6 +111,8 @@ def update_plan(transaction: Transaction, edit: Edit, plan_id: UUID, changes: Pl
 
     apply_winning_fields(plan, fields, edit, FIELD_GROUPS)
     trip = trips[plan.trip_id]
+    if trip is not previous_trip:
+        check_private_file_access(transaction, plan, trip)
     save_plan(transaction, trip, plan)
     if "trip_id" in fields or "deleted_at" in fields:
         sync_plan_location(transaction, plan, previous_trip, trip)
@@ -138,6 +145,21 @@ def save_plan(transaction: Transaction, trip: Trip, plan: Plan) -> None:
     plan.revision += 1
     transaction.session.add(plan)
     transaction.mark_plans_changed([plan])
+
+
+def check_private_file_access(transaction: Transaction, plan: Plan, trip: Trip) -> None:
+    """Refuse a move that would take a private file away from the only user who can open it."""
+    query = select(Attachment.id).where(
+        Attachment.plan_id == plan.id,
+        col(Attachment.is_private),
+        col(Attachment.deleted_at).is_(None),
+        col(Attachment.owner_id).not_in(list_member_ids(transaction, trip.id)),
+    )
+    if transaction.session.exec(query).first():
+        raise ConflictError(
+            f"the owner of a private attachment is not a member of trip {trip.id}",
+            code="has_private_files",
+        )
 
 
 def sync_plan_location(

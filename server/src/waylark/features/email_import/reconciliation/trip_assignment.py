@@ -7,6 +7,7 @@ from uuid import UUID
 
 from sqlmodel import col, func, select
 
+from waylark.features.accounts.service import get_user
 from waylark.features.common.runtime import Transaction
 from waylark.features.email_import.reconciliation.incoming import IncomingPlan
 from waylark.features.plans.queries import list_trip_plans
@@ -16,6 +17,7 @@ from waylark.features.trips.schemas import TripChanges
 from waylark.features.trips.service import update_trip
 from waylark.models.plans import Plan, PlanStatus
 from waylark.models.trips import Source, Trip
+from waylark.models.users import User
 
 
 @dataclass(frozen=True)
@@ -58,9 +60,15 @@ def find_overlapping_trips(
         (trip for trip in trips if day_counts[trip.id]),
         key=lambda trip: (-day_counts[trip.id], trip.owner_id == user_id),
     )
-    own_trip = next((trip for trip in ranked_trips if trip.owner_id == user_id), None)
+    user = get_user(transaction, user_id)
+    own_trip = next((trip for trip in ranked_trips if is_own_trip(trip, user)), None)
     best_trip = next(iter(ranked_trips), None)
     return OverlappingTrips(own_trip, None if best_trip is own_trip else best_trip)
+
+
+def is_own_trip(trip: Trip, user: User) -> bool:
+    """A trip from before the account was claimed may have been shared by someone else."""
+    return trip.owner_id == user.id and not (user.claimed_at and trip.created_at < user.claimed_at)
 
 
 def get_trip_range(transaction: Transaction, trip: Trip) -> DateRange:
