@@ -40,6 +40,9 @@ const PRESENTATIONS: Record<NoticeRecord["kind"], NoticePresentation> = {
   double_booking: { icon: "warning", tone: "warning", isDismissible: true },
 };
 
+// The server can be newer than the installed app.
+const UNKNOWN_KIND_PRESENTATION: NoticePresentation = { icon: "info", tone: "secondary" };
+
 function getNoticeRoute({ kind, planId, tripId, subjectId, occurrenceCount }: NoticeRecord) {
   if (kind === "import_failed") {
     return subjectId && occurrenceCount === 1 ? `/imports/${subjectId}` : "/imports";
@@ -59,7 +62,8 @@ function getNoticeTitle({ kind, title, occurrenceCount }: NoticeRecord): string 
 
 export function NoticeRow({ notice }: { notice: NoticeRecord }) {
   const { updateRecord, deleteRecord, restoreRecord } = useRecordEditor();
-  const { icon, tone, Actions, isDismissible } = PRESENTATIONS[notice.kind];
+  const { icon, tone, Actions, isDismissible } =
+    PRESENTATIONS[notice.kind] ?? UNKNOWN_KIND_PRESENTATION;
   const route: Href | undefined = getNoticeRoute(notice);
 
   function markAsRead() {

@@ -23,6 +23,7 @@ describe("a notice", () => {
     [{ kind: "import_failed", subjectId: "email-1", occurrenceCount: 2 }, "/imports"],
     [{ kind: "cancellation_reminder", planId: hotel.id, tripId: TRIP_ID }, "/plans/hotel-1"],
     [{ kind: "membership_changed", tripId: TRIP_ID }, `/trips/${TRIP_ID}`],
+    [{ kind: "kind_from_a_newer_server", tripId: TRIP_ID }, `/trips/${TRIP_ID}`],
     [{ kind: "credit_expiry" }, "/credits"],
     [{ kind: "invite", tripId: "not-yet-joined" }, "/"],
   ])("with %j opens %s and becomes read", async (fields, expectedPath) => {
