@@ -4,11 +4,13 @@ import {
   createPlan,
   createTrip,
   expect,
+  fillField,
   getAddresses,
   getDay,
   goOffline,
   goOnline,
   openApp,
+  pressButton,
   pullRecords,
   test,
   updateRecord,
@@ -215,4 +217,21 @@ test("with 500 plans, opening the trip makes no request and one change is one sm
   expect(requests.map((request) => new URL(request.url()).pathname)).toEqual(["/sync/pull"]);
   const responseBody = await (await requests[0].response()).body();
   expect(requests[0].postDataBuffer().length + responseBody.length).toBeLessThanOrEqual(2048);
+});
+
+test("the first day's header stays pinned after a plan is added", async ({ page, account }) => {
+  const trip = await createTrip(account);
+  await createPlan(account, trip);
+  await openApp(page, account, `/trips/${trip.id}`);
+  await expect(getPlanRow(page, "Ride tram 28")).toBeVisible();
+  await goOffline(page);
+
+  await pressButton(page, "Add plan");
+  await page.getByRole("radio", { name: "Activity" }).click();
+  await fillField(page, "Name", "Fado night");
+  await pressButton(page, "Save");
+
+  await expect(getPlanRow(page, "Fado night")).toBeVisible();
+  // The header in the list, and its pinned copy.
+  await expect(page.getByText(formatLongDay(trip.startDate))).toHaveCount(2);
 });
