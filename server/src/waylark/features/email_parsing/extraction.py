@@ -3,7 +3,6 @@
 from dataclasses import dataclass, field
 
 from waylark.features.email_parsing.details.codes import choose_code, set_code
-from waylark.features.email_parsing.details.completion import add_details
 from waylark.features.email_parsing.details.names import find_provider
 from waylark.features.email_parsing.details.payment import add_totals
 from waylark.features.email_parsing.details.places import locate_plan
@@ -12,9 +11,11 @@ from waylark.features.email_parsing.entities.codes import find_codes
 from waylark.features.email_parsing.entities.dates import DateReference
 from waylark.features.email_parsing.intent import Intent, is_booking, read_intent
 from waylark.features.email_parsing.layouts.drafts import is_schedule_flagged
-from waylark.features.email_parsing.layouts.selection import extract_drafts, rank_plan_types
+from waylark.features.email_parsing.layouts.sections import find_sections
+from waylark.features.email_parsing.layouts.selection import rank_plan_types
 from waylark.features.email_parsing.limits import MAX_PLANS, enforce_size_limit
 from waylark.features.email_parsing.message.sources import Source
+from waylark.features.email_parsing.printed_plans import flag_unread_bookings, read_printed_plans
 from waylark.features.email_parsing.result import CancelledCode, ParsedPlan
 from waylark.features.email_parsing.structured.merging import merge_plans
 from waylark.features.email_parsing.structured.schema_org import read_reservations
@@ -49,8 +50,10 @@ def extract_booking(source: Source) -> Extraction:
         for text in [source.body, *source.attachment_texts]
     ]
     intent = read_intent(documents[0])
+    sections = {document: find_sections(document) for document in documents}
     printed_plans = max(
-        (_read_printed_plans(document, intent) for document in documents), key=_score_plans
+        (read_printed_plans(document, sections[document], intent) for document in documents),
+        key=_score_plans,
     )
     markup_plans = read_reservations(source.markup_items)
     enforce_size_limit(len(markup_plans), MAX_PLANS)
@@ -64,6 +67,8 @@ def extract_booking(source: Source) -> Extraction:
     _complete_plans(documents, plans, is_change)
     if not is_change and not intent.is_cancellation:
         _add_booking_time(source, plans)
+    for document in documents:
+        flag_unread_bookings(document, sections[document], plans)
     validate_plans(plans, reference.day if reference.is_sent_date else None)
     return Extraction(source, plans, is_change=is_change)
 
@@ -85,20 +90,6 @@ def _complete_plans(documents: list[Document], plans: list[ParsedPlan], is_chang
         plan.provider = plan.provider or provider
     first_location, *_ = [locate_plan(plan) for plan in plans]
     add_totals(documents, plans, first_location.country if first_location else None, is_change)
-
-
-def _read_printed_plans(document: Document, intent: Intent) -> list[ParsedPlan]:
-    drafts = extract_drafts(document, intent.is_cancellation)
-    enforce_size_limit(len(drafts), MAX_PLANS)
-    if drafts:
-        add_details(document, drafts)
-    return [draft.plan for draft in drafts if not _is_offer(draft.plan, drafts[0].plan)]
-
-
-def _is_offer(plan: ParsedPlan, main_plan: ParsedPlan) -> bool:
-    """Return True for a hotel or a car that is advertised for the dates of the real booking."""
-    has_own_code = plan.confirmation_code != main_plan.confirmation_code
-    return plan.type != main_plan.type and not has_own_code and not plan.address
 
 
 def _score_plans(plans: list[ParsedPlan]) -> float:

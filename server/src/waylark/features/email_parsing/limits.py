@@ -20,6 +20,8 @@ MAX_STRUCTURED_BYTES = 500_000
 MAX_PLANS = 100
 # The details of each stay or rental are searched for in the whole text.
 MAX_PERIODS = 20
+# Each section with a booking of its own is parsed as a document. Further ones are flagged.
+MAX_SECTIONS = 20
 
 
 class LimitExceededError(Exception):

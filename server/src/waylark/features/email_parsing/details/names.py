@@ -110,11 +110,11 @@ def _iterate_clues(
     """Yield each candidate name with the weight of one clue for it."""
     grid = document.grid
     labelled = read_text_value(grid, Concept.NAME_LABEL, start=start)
-    if labelled and _is_name(document, labelled):
+    if labelled and is_name(document, labelled):
         yield grid.get_text(labelled), LABEL_WEIGHT
     for prefix in grid.list_terms(Concept.NAME_PREFIX)[:MAX_SEARCHED_LINES]:
         name = _read_introduced_name(document, prefix)
-        if name and _is_name(document, name):
+        if name and is_name(document, name):
             is_subject = prefix.start < document.body.start
             yield grid.get_text(name), SUBJECT_SENTENCE_WEIGHT if is_subject else SENTENCE_WEIGHT
             if is_lodging and list_between(
@@ -134,7 +134,7 @@ def _iterate_line_clues(
     lines = [
         line
         for line in list_between(grid.segments, start, len(grid.text))[:MAX_SEARCHED_LINES]
-        if _is_name(document, line) and not (address and address.start < line.end <= address.end)
+        if is_name(document, line) and not (address and address.start < line.end <= address.end)
     ]
     lodging_terms = (
         grid.list_terms(Concept.PROPERTY_KIND, Concept.HOTEL_BRAND) if is_lodging else []
@@ -166,7 +166,7 @@ def _read_introduced_name(document: Document, prefix: Span) -> Span | None:
     return Span(start, end) if end > start else None
 
 
-def _is_name(document: Document, span: Span) -> bool:
+def is_name(document: Document, span: Span) -> bool:
     grid = document.grid
     text = grid.get_text(span)
     if not 2 < len(text) <= MAX_NAME_LENGTH or text.islower() or NOT_A_NAME_PATTERN.search(text):

@@ -52,7 +52,7 @@ def find_prices(text: str) -> list[PriceToken]:
     tokens: list[PriceToken] = []
     for symbol in CURRENCY_PATTERN.finditer(text):
         previous_end = tokens[-1].end if tokens else 0
-        if symbol.start() < previous_end:
+        if symbol.start() < previous_end or _is_inside_code(text, symbol):
             continue
         search_start = max(previous_end, symbol.start() - 24)
         before = AMOUNT_BEFORE_PATTERN.search(text, search_start, symbol.start())
@@ -77,6 +77,12 @@ def parse_amount(printed: str, currency: str) -> Decimal:
     if len(groups) > 1 and len(groups[-1]) <= decimal_places:
         return Decimal(f"{''.join(groups[:-1])}.{groups[-1]}")
     return Decimal("".join(groups))
+
+
+def _is_inside_code(text: str, symbol: re.Match[str]) -> bool:
+    """Return True for letters with a digit on each side, such as `RM` in `4RM27B`."""
+    neighbors = text[symbol.start() - 1 : symbol.start()], text[symbol.end() : symbol.end() + 1]
+    return symbol[0].isupper() and all(map(str.isdigit, neighbors))
 
 
 def _is_exact_amount(text: str, match: re.Match[str]) -> bool:

@@ -40,8 +40,15 @@ def extract_appointment(document: Document, plan_type: PlanTypeName) -> list[Dra
     if start.date.is_uncertain or has_other_start:
         flag_field(plan, "date")
     known_times = (plan.start_time, plan.end_time)
+    has_other_session = any(
+        other.time
+        and other.time.value not in known_times
+        and other.date.value == plan.date
+        and _has_adjacent_time(document, other)
+        for other in starts
+    )
     has_other_time = any(time.value not in known_times for time in document.schedule_times)
-    if has_other_time and not _has_adjacent_time(document, start):
+    if has_other_session or (has_other_time and not _has_adjacent_time(document, start)):
         flag_field(plan, "start_time")
     return [Draft(plan, start.date)]
 

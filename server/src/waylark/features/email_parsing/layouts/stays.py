@@ -41,11 +41,7 @@ def extract_stays(document: Document, needs_check_in_label: bool) -> list[Draft]
     labels = CHECK_IN_LABELS if needs_check_in_label else ALL_STAY_LABELS
     periods = find_labelled_periods(document, CHECK_IN_LABELS)
     if not needs_check_in_label:
-        periods = (
-            periods
-            or find_labelled_periods(document, labels)
-            or _find_unlabelled_periods(document, night_counts)
-        )
+        periods = periods or _find_other_periods(document, night_counts)
     periods = [period for period in periods if period.day_count > 0]
     superseded_flags = list_superseded(document.grid, [period.span for period in periods])
     current = [
@@ -88,6 +84,16 @@ def read_night_counts(grid: TextGrid) -> set[int]:
         if match := before or NIGHT_COUNT_AFTER_PATTERN.match(grid.folded, term.end):
             counts.add(int(match[1]))
     return counts - {0}
+
+
+def _find_other_periods(document: Document, night_counts: set[int]) -> list[Period]:
+    """Arrival and Departure may label only times, so the night count decides between readings."""
+    labelled = find_labelled_periods(document, ALL_STAY_LABELS)
+    if any(period.day_count in night_counts for period in labelled):
+        return labelled
+    unlabelled = _find_unlabelled_periods(document, night_counts)
+    has_stated_length = any(period.day_count in night_counts - {1} for period in unlabelled)
+    return unlabelled if has_stated_length else labelled or unlabelled
 
 
 def _find_unlabelled_periods(document: Document, night_counts: set[int]) -> list[Period]:

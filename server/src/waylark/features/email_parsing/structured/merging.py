@@ -28,11 +28,22 @@ def merge_plans(
     return plans + [
         plan
         for plan in unmatched
-        if plan.type in ("flight", "hotel", "car")
-        and not plan.review_fields
+        if not plan.review_fields
         and (plan.date, plan.start_time) not in starts
-        and (plan.type == "flight" or all(other.type != plan.type for other in plans))
+        and _is_further_plan(plan, plans, is_only_printed=len(printed_plans) == 1)
     ]
+
+
+def _is_further_plan(
+    plan: ParsedPlan, markup_plans: list[ParsedPlan], is_only_printed: bool
+) -> bool:
+    """Tell a booking that the markup omits from a misreading of one that it has."""
+    if plan.type == "flight":
+        return True
+    if plan.type in ("hotel", "car"):
+        return all(other.type != plan.type for other in markup_plans)
+    known_codes = {None, *(other.confirmation_code for other in markup_plans)}
+    return not is_only_printed and plan.confirmation_code not in known_codes
 
 
 def fill_missing_fields(plan: ParsedPlan, source: ParsedPlan) -> None:
