@@ -1,14 +1,15 @@
+import { subHours } from "date-fns/subHours";
+
 import type { LocalReminderItem, PlanRecord } from "@/libs/api/generated";
 import { formatInstant } from "@/libs/format/dates";
 import { groupBy } from "@/libs/group-by";
 import { sortByStart } from "@/libs/plans/bookings";
 import type { Notifications, ScheduledNotification } from "@/libs/services/notifications";
-import { HOUR_MS } from "@/libs/time/units";
 
 import { isSuggestion } from "./watch-state";
 
 const ID_PREFIX = "cancellation-reminder/";
-const LEAD_TIME_MS = 48 * HOUR_MS;
+const LEAD_TIME_HOURS = 48;
 // iOS keeps 64 scheduled notifications. Later reminders arrive by push.
 const MAX_REMINDER_COUNT = 50;
 
@@ -18,7 +19,7 @@ export interface LocalReminder extends LocalReminderItem {
 }
 
 function getReminderTime({ freeCancelUntil }: LocalReminderItem): Date {
-  return new Date(Date.parse(freeCancelUntil) - LEAD_TIME_MS);
+  return subHours(freeCancelUntil, LEAD_TIME_HOURS);
 }
 
 function buildReminder(legs: PlanRecord[]): LocalReminder | undefined {

@@ -1,6 +1,9 @@
 // A day is a "YYYY-MM-DD" string and a time is "HH:MM". Arithmetic runs in UTC, so neither the
 // phone's zone nor a clock change can shift a day.
-import { DAY_MS } from "./units";
+import { utc } from "@date-fns/utc";
+import { addDays as addDateDays } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+
 import { getDeviceTimezone, toLocalTime, toUtcTimestamp } from "./zones";
 
 const DAY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
@@ -16,12 +19,12 @@ export function isValidTime(time: string): boolean {
 }
 
 export function addDays(day: string, dayCount: number): string {
-  return new Date(toUtcTimestamp(day) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return addDateDays(toUtcTimestamp(day), dayCount, { in: utc }).toISOString().slice(0, 10);
 }
 
 /** Negative when `endDay` precedes `startDay`. */
 export function countDaysBetween(startDay: string, endDay: string): number {
-  return (toUtcTimestamp(endDay) - toUtcTimestamp(startDay)) / DAY_MS;
+  return differenceInCalendarDays(toUtcTimestamp(endDay), toUtcTimestamp(startDay), { in: utc });
 }
 
 /** Includes both `startDay` and `endDay`. */
