@@ -1,3 +1,4 @@
+import json
 from typing import Any
 from uuid import UUID
 
@@ -17,9 +18,7 @@ EXPORT_LIMIT_PER_USER = "10/hour"
 def build_export(transaction: Transaction, user_id: UUID) -> dict[str, Any]:
     """Return the user's data. It starts from a full pull, so it holds only what they may see."""
     request = PullRequest(trip_versions={}, user_version=SNAPSHOT)
-    records = pull_changes(transaction, user_id, request).model_dump(
-        mode="json", by_alias=True, exclude_none=True
-    )
+    records = json.loads(pull_changes(transaction, user_id, request))
     session = transaction.session
     user = get_user(transaction, user_id)
     # The calendar URL is a credential.

@@ -1,12 +1,13 @@
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam
 from sqlmodel import col, delete, select, update
 
 from waylark.core.errors import AuthenticationError
-from waylark.core.settings import Settings
 from waylark.features.common.runtime import Runtime, Transaction
 from waylark.models.users import UserSession
 
@@ -18,8 +19,9 @@ LAST_USE_RESOLUTION = timedelta(days=1)
 SESSION_QUERY = select(UserSession).where(UserSession.id == bindparam("session_id"))
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), ALGORITHM)
+@cache
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)
 
 
 def create_session_token(transaction: Transaction, user_id: UUID) -> str:
@@ -27,13 +29,16 @@ def create_session_token(transaction: Transaction, user_id: UUID) -> str:
     user_session = UserSession(user_id=user_id, created_at=now, last_used_at=now)
     transaction.session.add(user_session)
     claims = {"sub": str(user_id), "sid": str(user_session.id)}
-    return jwt.encode(claims, load_signing_key(transaction.runtime.settings), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(transaction.runtime.settings.secret_key), ALGORITHM)
 
 
 def authenticate_session(runtime: Runtime, token: str) -> UserSession:
     try:
         claims = jwt.decode(
-            token, load_signing_key(runtime.settings), [ALGORITHM], options={"require": ["sid"]}
+            token,
+            load_signing_key(runtime.settings.secret_key),
+            [ALGORITHM],
+            options={"require": ["sid"]},
         )
     except jwt.InvalidTokenError as error:
         raise AuthenticationError("session token is invalid") from error

@@ -1,3 +1,4 @@
+from operator import attrgetter
 from uuid import UUID
 
 from sqlalchemy import bindparam
@@ -29,6 +30,9 @@ from waylark.models.plans import Plan
 from waylark.models.sync import Collection, Tombstone
 from waylark.models.trips import Source, Trip
 
+# The values that a trip's limits depend on.
+get_extent = attrgetter("trip_id", "date", "end_date", "deleted_at")
+
 REQUIRED_FIELDS = ("trip_id", "type", "title", "date", "timezone")
 NON_NULL_FIELDS = (*REQUIRED_FIELDS, "status", "booking_id", "review_fields", "sort_index")
 FIELD_GROUPS = {
@@ -43,8 +47,8 @@ FIELD_GROUPS = {
     ),
     "price": ("price_paid", "currency"),
 }
-# Changing one of these can exceed a trip's limits or change which leg holds the price.
-STRUCTURAL_FIELDS = frozenset(
+# Changing one of these can change which leg holds the price.
+PRICE_HOLDER_FIELDS = frozenset(
     {"trip_id", "status", "booking_id", "deleted_at", "price_paid", *FIELD_GROUPS["schedule"]}
 )
 
@@ -109,6 +113,7 @@ def update_plan(transaction: Transaction, edit: Edit, plan_id: UUID, changes: Pl
             "only the plan's creator or the trip's owner can move it", code="move_not_allowed"
         )
 
+    previous_extent = get_extent(plan)
     apply_winning_fields(plan, fields, edit, FIELD_GROUPS)
     trip = trips[plan.trip_id]
     if trip is not previous_trip:
@@ -116,8 +121,9 @@ def update_plan(transaction: Transaction, edit: Edit, plan_id: UUID, changes: Pl
     save_plan(transaction, trip, plan)
     if "trip_id" in fields or "deleted_at" in fields:
         sync_plan_location(transaction, plan, previous_trip, trip)
-    if not STRUCTURAL_FIELDS.isdisjoint(fields):
+    if get_extent(plan) != previous_extent:
         check_trip_limits(transaction, trip)
+    if not PRICE_HOLDER_FIELDS.isdisjoint(fields):
         move_price_to_first_leg(transaction, trip, plan)
     return plan
 

@@ -1,6 +1,7 @@
 """The versioned pull. Its query count does not depend on the number of trips or plans."""
 
 from collections import defaultdict
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from typing import Any
 from uuid import UUID
@@ -22,12 +23,14 @@ SNAPSHOT = 0
 class ChangeSet:
     upserts: dict[Collection, list[Any]] = field(default_factory=lambda: defaultdict(list))
     removals: list[RemovedRecord] = field(default_factory=list)
+    plans_json: str = "[]"
 
     def add_removal(self, collection: Collection, record_id: UUID) -> None:
         self.removals.append(RemovedRecord(collection=collection, id=record_id))
 
 
-def pull_changes(transaction: Transaction, user_id: UUID, request: PullRequest) -> PullResponse:
+def pull_changes(transaction: Transaction, user_id: UUID, request: PullRequest) -> str:
+    """Return the JSON of a `PullResponse`."""
     # All queries see one snapshot, so that a plan that moves is never in both trips or in none.
     connection = transaction.session.connection(
         execution_options={"isolation_level": "REPEATABLE READ"}
@@ -48,7 +51,7 @@ def pull_changes(transaction: Transaction, user_id: UUID, request: PullRequest) 
     if base_versions:
         trips = connection.execute(pull_queries.CHANGED_TRIPS, bind_versions(base_versions)).all()
         changes.upserts[Collection.TRIPS] = [trip._asdict() for trip in trips]
-        collect_plans(connection, base_versions, changes)
+        collect_plans(connection, trips, base_versions, changes)
         if any(trip.has_changed_attachments for trip in trips):
             collect_attachments(transaction, user_id, base_versions, changes)
         if any(trip.has_new_tombstones for trip in trips):
@@ -63,7 +66,7 @@ def pull_changes(transaction: Transaction, user_id: UUID, request: PullRequest) 
         account = build_account(transaction, get_user(transaction, user_id))
         collect_user_records(transaction, user_id, user_base_version, changes)
 
-    return PullResponse(
+    response = PullResponse(
         user_version=user_version,
         is_user_snapshot=user_base_version == SNAPSHOT,
         snapshot_trip_ids=[key for key, version in base_versions.items() if version == SNAPSHOT],
@@ -72,6 +75,8 @@ def pull_changes(transaction: Transaction, user_id: UUID, request: PullRequest) 
         account=account,
         **{collection.value: changes.upserts[collection] for collection in Collection},
     )
+    other_fields = response.model_dump_json(by_alias=True, exclude_none=True, exclude={"plans"})
+    return '{"plans":' + changes.plans_json + "," + other_fields.removeprefix("{")
 
 
 def choose_base_version(known_version: int | None, version: int, purged_version: int) -> int:
@@ -86,17 +91,14 @@ def bind_versions(base_versions: dict[UUID, int]) -> dict[str, Any]:
 
 
 def collect_plans(
-    connection: Connection, base_versions: dict[UUID, int], changes: ChangeSet
+    connection: Connection, trips: Sequence[Any], base_versions: dict[UUID, int], changes: ChangeSet
 ) -> None:
-    # Plain rows, because building ORM objects is most of the cost of a large trip.
-    result = connection.execute(pull_queries.CHANGED_PLANS, bind_versions(base_versions))
-    column_names = list(result.keys())
-    for row in result.all():
-        plan = dict(zip(column_names, row, strict=True))
-        if plan["deleted_at"] is None:
-            changes.upserts[Collection.PLANS].append(plan)
-        elif base_versions[plan["trip_id"]] != SNAPSHOT:
-            changes.add_removal(Collection.PLANS, plan["id"])
+    plans_json = connection.scalar(pull_queries.CHANGED_PLANS_JSON, bind_versions(base_versions))
+    changes.plans_json = plans_json or "[]"
+    for trip in trips:
+        if base_versions[trip.id] != SNAPSHOT:
+            for plan_id in trip.deleted_plan_ids or ():
+                changes.add_removal(Collection.PLANS, plan_id)
 
 
 def collect_attachments(

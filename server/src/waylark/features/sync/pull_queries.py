@@ -9,8 +9,10 @@ from sqlalchemy import (
     Function,
     Integer,
     Select,
+    Text,
     Uuid,
     bindparam,
+    cast,
     column,
     exists,
     func,
@@ -21,7 +23,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlmodel import col
 
-from waylark.features.plans.schemas import PlanRecord
+from waylark.features.plans.record_json import PLAN_JSON_COLUMNS
 from waylark.features.sync.user_collections import USER_COLLECTION_TABLES
 from waylark.features.trips.access import select_visible_trips
 from waylark.features.trips.schemas import TripRecord
@@ -82,17 +84,29 @@ _members = (
 _pending_invites = select(
     _aggregate_json(Invite.created_at, id=Invite.id, email=Invite.email)
 ).where(col(Invite.trip_id) == Trip.id, col(Invite.status) == InviteStatus.PENDING)
+_deleted_plan_ids = select(func.array_agg(Plan.id)).where(
+    _match_changed_rows(Plan), col(Plan.deleted_at).is_not(None)
+)
 # The two flags spare most pulls a query each.
 CHANGED_TRIPS = select(
     *(getattr(Trip, name) for name in TripRecord.model_fields if name in Trip.model_fields),
     _members.label("members"),
     _pending_invites.label("pending_invites"),
+    _deleted_plan_ids.label("deleted_plan_ids"),
     exists().where(_match_changed_rows(Attachment)).label("has_changed_attachments"),
     exists().where(_match_changed_rows(Tombstone)).label("has_new_tombstones"),
 ).join_from(Trip, _base_versions, col(Trip.id) == _base_versions.c.trip_id)
 
-_plan_columns = [getattr(Plan, name) for name in (*PlanRecord.model_fields, "deleted_at")]
-CHANGED_PLANS = select(*_plan_columns).join(_base_versions, _match_changed_rows(Plan))
+_changed_plans = (
+    select(*PLAN_JSON_COLUMNS)
+    .join_from(Plan, _base_versions, _match_changed_rows(Plan))
+    .where(col(Plan.deleted_at).is_(None))
+    .subquery()
+)
+# One value: the text of a JSON array, or null when no plan changed.
+CHANGED_PLANS_JSON = select(
+    cast(func.json_strip_nulls(func.json_agg(_changed_plans.table_valued())), Text)
+)
 
 CHANGED_ATTACHMENTS = (
     sqlmodel.select(Attachment, col(Plan.deleted_at))

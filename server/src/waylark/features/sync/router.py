@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from waylark.features.auth.dependencies import CurrentSession, CurrentUserId
 from waylark.features.common.dependencies import RuntimeDependency
@@ -8,12 +8,13 @@ from waylark.features.sync.schemas import Mutation, PullRequest, PullResponse
 router = APIRouter(prefix="/sync", tags=["sync"])
 
 
-@router.post("/pull", response_model_exclude_none=True)
+@router.post("/pull", response_model=PullResponse)
 def pull_changes(
     request: PullRequest, user_id: CurrentUserId, runtime: RuntimeDependency
-) -> PullResponse:
+) -> Response:
     with runtime.begin_transaction() as transaction:
-        return pull.pull_changes(transaction, user_id, request)
+        changes_json = pull.pull_changes(transaction, user_id, request)
+    return Response(changes_json, media_type="application/json")
 
 
 @router.post("/mutations", status_code=204)
