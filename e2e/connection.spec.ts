@@ -28,12 +28,12 @@ test("a change on the server makes the open app pull it", async ({ page, account
   await expect.poll(() => pulledTripIds).toContain(trip.id);
 });
 
-test("a revoked session returns to the welcome screen", async ({ page, account, consoleGuard }) => {
+test("a revoked session returns to sign-in", async ({ page, account, consoleGuard }) => {
   consoleGuard.allowStatus(401);
   await openApp(page, account);
 
   await callApi("POST /auth/sign-out", { account });
   await page.reload();
 
-  await expect(page).toHaveURL(/welcome/);
+  await expect(page).toHaveURL(/sign-in/);
 });

@@ -15,14 +15,18 @@ interface FlightEndRowProps {
   label: "Departure" | "Arrival";
   end: FlightEnd;
   isCancelled: boolean;
+  isStale: boolean;
   /** Local days after the departure. */
   dayOffset?: number;
   /** The last line under the time. */
   children: ReactNode;
 }
 
-export function FlightEndRow({ label, end, isCancelled, dayOffset, children }: FlightEndRowProps) {
-  const { note, tone } = describeFlightEnd(end, isCancelled);
+export function FlightEndRow(props: FlightEndRowProps) {
+  const { label, end, isCancelled, isStale, dayOffset, children } = props;
+  const { note, tone: lastTone } = describeFlightEnd(end, isCancelled);
+  // Old data must not reassure.
+  const tone = isStale && lastTone === "success" ? "secondary" : lastTone;
   const timeColor = tone === "secondary" ? "text" : tone;
 
   return (

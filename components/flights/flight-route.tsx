@@ -16,10 +16,12 @@ export function FlightRoute({ plan, status }: FlightProps) {
   const departureDay = departure.expected?.date ?? plan.date;
   const arrivalDay = arrival.expected?.date ?? plan.endDate ?? departureDay;
   const isCancelled = plan.status === "cancelled" || status?.status === "cancelled";
+  const { state } = useFlightDescription({ plan, status });
+  const isStale = state === "stale";
 
   return (
     <View style={styles.route}>
-      <FlightEndRow label="Departure" end={departure} isCancelled={isCancelled}>
+      <FlightEndRow label="Departure" end={departure} isCancelled={isCancelled} isStale={isStale}>
         <Text variant="detail" color="secondary" align="right">
           {formatDay(departureDay, "weekday")}
         </Text>
@@ -29,6 +31,7 @@ export function FlightRoute({ plan, status }: FlightProps) {
         label="Arrival"
         end={arrival}
         isCancelled={isCancelled}
+        isStale={isStale}
         dayOffset={countDaysBetween(departureDay, arrivalDay)}
       >
         <LandingCountdown plan={plan} status={status} day={arrivalDay} />

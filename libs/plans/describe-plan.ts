@@ -2,6 +2,7 @@ import type { PlanRecord, TripRecord } from "@/libs/api/generated";
 import { formatDay, formatTime } from "@/libs/format/dates";
 import { formatMoney } from "@/libs/format/money";
 import { type Fact, formatCount, joinFacts } from "@/libs/format/text";
+import { isSuggestion } from "@/libs/price-watch/watch-state";
 import { getAirline } from "@/libs/reference/airlines";
 import { getTimezoneCity } from "@/libs/reference/timezones";
 import { countDaysBetween } from "@/libs/time/days";
@@ -60,6 +61,7 @@ function listTypeDetails(plan: PlanRecord): [string, Fact, PlanDetail["action"]?
 export function listPlanDetails(plan: PlanRecord, legs: PlanRecord[]): PlanDetail[] {
   const hasTiles = hasLegs(plan.type);
   const { pricePaid, currency } = findPricedLeg([plan, ...legs]) ?? {};
+  const totalLabel = isSuggestion([plan]) ? "Price" : "Total paid";
   const bookedDay = plan.bookedAt && toLocalTime(plan.bookedAt, getDeviceTimezone()).date;
   const isBookedDirect = [getAirline(plan.carrierCode)?.name, plan.company].includes(
     plan.provider ?? "",
@@ -72,7 +74,7 @@ export function listPlanDetails(plan: PlanRecord, legs: PlanRecord[]): PlanDetai
     ["Phone", plan.phoneNumber, "call"],
     [plan.type === "restaurant" ? "Table for" : "Travelers", plan.travelerCount?.toString()],
     [
-      legs.length > 1 ? `Total for ${legs.length} legs` : "Total paid",
+      legs.length > 1 ? `Total for ${legs.length} legs` : totalLabel,
       pricePaid && currency && formatMoney(pricePaid, currency),
     ],
     ["Refundable", typeof plan.refundable === "boolean" && (plan.refundable ? "Yes" : "No")],
