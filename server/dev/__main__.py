@@ -36,7 +36,7 @@ def handle_stop_signal(_signal_number: int, _frame: FrameType | None) -> None:
     # Ctrl-C reaches this process twice, from the terminal and from the parent. The second signal
     # must not interrupt the cleanup.
     for stop_signal in STOP_SIGNALS:
-        signal.signal(stop_signal, signal.SIG_IGN)
+        signal.signal(stop_signal, lambda *_arguments: None)
     sys.exit(0)
 
 
