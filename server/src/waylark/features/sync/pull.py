@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass, field
+from itertools import compress
 from typing import Any
 from uuid import UUID
 
@@ -127,7 +128,8 @@ def collect_user_records(
     transaction: Transaction, user_id: UUID, base_version: int, changes: ChangeSet
 ) -> None:
     parameters = {"user_id": user_id, "base_version": base_version}
-    for collection, query in pull_queries.CHANGED_USER_RECORDS.items():
+    flags = transaction.session.connection().execute(pull_queries.USER_COLLECTION_FLAGS, parameters)
+    for collection, query in compress(pull_queries.CHANGED_USER_RECORDS.items(), flags.one()):
         for record in transaction.session.scalars(query, parameters):
             if record.deleted_at is None:
                 changes.upserts[collection].append(record)

@@ -122,3 +122,5 @@ CHANGED_USER_RECORDS = {
     )
     for collection, table in USER_COLLECTION_TABLES.items()
 }
+# One flag for each of those queries, since most of them would return no row.
+USER_COLLECTION_FLAGS = select(*(query.exists() for query in CHANGED_USER_RECORDS.values()))

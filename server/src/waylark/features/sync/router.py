@@ -1,6 +1,10 @@
 from fastapi import APIRouter, Response
 
-from waylark.features.auth.dependencies import CurrentSession, CurrentUserId
+from waylark.features.auth.dependencies import (
+    BearerCredentials,
+    CurrentSession,
+    get_current_session,
+)
 from waylark.features.common.dependencies import RuntimeDependency
 from waylark.features.sync import mutations, pull
 from waylark.features.sync.schemas import Mutation, PullRequest, PullResponse
@@ -10,8 +14,10 @@ router = APIRouter(prefix="/sync", tags=["sync"])
 
 @router.post("/pull", response_model=PullResponse)
 def pull_changes(
-    request: PullRequest, user_id: CurrentUserId, runtime: RuntimeDependency
+    request: PullRequest, credentials: BearerCredentials, runtime: RuntimeDependency
 ) -> Response:
+    # As a dependency this would take a second thread, and the pull is the most frequent request.
+    user_id = get_current_session(runtime, credentials).user_id
     with runtime.begin_transaction() as transaction:
         changes_json = pull.pull_changes(transaction, user_id, request)
     return Response(changes_json, media_type="application/json")
