@@ -5,7 +5,8 @@ import { renameSync, writeFileSync } from "node:fs";
 const DOCUMENT_PATH = "./server/openapi.json";
 const CLIENT_DIRECTORY = "libs/api/generated";
 
-const openApiDocument = execFileSync("server/.venv/bin/waylark", ["openapi"], {
+const openApiDocument = execFileSync(".venv/bin/waylark", ["openapi"], {
+  cwd: "server",
   stdio: ["ignore", "pipe", "inherit"],
   maxBuffer: Infinity,
 });

@@ -25,7 +25,7 @@ export interface Stack {
 /** Runs `python -m dev`. Resolves to null when it fails, after it has printed the cause. */
 export async function startStack(commandArguments: string[]): Promise<Stack | null> {
   if (!existsSync(PYTHON_PATH)) {
-    console.error("server/.venv is missing. Run `poetry -C server install` first.");
+    console.error("server/.venv is missing. Run `poetry -P server install` first.");
     return null;
   }
   const child = spawn(
