@@ -25,8 +25,6 @@ interface DeviceOptions extends Partial<DataStoreOptions> {
   adapter: AxiosAdapter;
 }
 
-export type Device = Awaited<ReturnType<typeof createDevice>>;
-
 export async function createDevice({ adapter, ...options }: DeviceOptions) {
   const dataStore = await openDataStore({
     client: createClient({ adapter }),

@@ -2,7 +2,7 @@ import { AxiosError } from "axios";
 
 import { buildCapabilities, buildPullResponse } from "./factories";
 
-export interface MockRequest {
+interface MockRequest {
   /** "POST /sync/pull" */
   route: string;
   body: unknown;

@@ -6,7 +6,7 @@ import { type LocalTime, toLocalTime, toTimestamp } from "@/libs/time/zones";
 /** The industry's definition of late. */
 export const LATE_THRESHOLD_MS = 15 * MINUTE_MS;
 
-export interface FlightEndTime extends LocalTime {
+interface FlightEndTime extends LocalTime {
   timestamp: number;
 }
 

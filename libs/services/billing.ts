@@ -6,7 +6,7 @@ export interface BillingProduct {
   currency: string;
 }
 
-export type PurchaseResult =
+type PurchaseResult =
   { status: "purchased"; receipt: string } | { status: "refused" } | { status: "cancelled" };
 
 /** Store billing. The server validates each receipt before it changes the tier. */

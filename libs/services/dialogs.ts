@@ -1,4 +1,4 @@
-export interface ConfirmationRequest {
+interface ConfirmationRequest {
   title: string;
   message?: string;
   confirmLabel: string;

@@ -1,16 +1,16 @@
 /** The attachment fields that identify and describe a stored file. */
-export interface StoredFile {
+interface StoredFile {
   id: string;
   fileName: string;
   mimeType: string;
 }
 
-export interface DownloadRequest {
+interface DownloadRequest {
   url: string;
   headers: Record<string, string>;
 }
 
-export interface TextFile {
+interface TextFile {
   fileName: string;
   mimeType: string;
   text: string;
