@@ -4,6 +4,7 @@ import { formatNumber } from "./text";
 
 const EARTH_RADIUS_KM = 6371;
 const KM_PER_MILE = 1.609344;
+const MILE_REGION_CODES = ["US", "GB", "LR", "MM"];
 
 interface Coordinates {
   latitude: number;
@@ -22,9 +23,15 @@ export function getDistanceKm(origin: Coordinates, destination: Coordinates): nu
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(haversine));
 }
 
+/** The region decides when the phone reports no `measurementSystem`. */
+function usesMiles(): boolean {
+  const { measurementSystem, regionCode } = getLocales()[0];
+  if (measurementSystem) return measurementSystem !== "metric";
+  return MILE_REGION_CODES.includes(regionCode ?? "");
+}
+
 export function formatDistance(distanceKm: number): string {
-  const { measurementSystem } = getLocales()[0];
-  return measurementSystem === "us" || measurementSystem === "uk"
+  return usesMiles()
     ? `${formatNumber(Math.round(distanceKm / KM_PER_MILE))} mi`
     : `${formatNumber(Math.round(distanceKm))} km`;
 }
