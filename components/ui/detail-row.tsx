@@ -13,11 +13,19 @@ interface DetailRowProps {
   label: string;
   value: string;
   isCopyable?: boolean;
+  /** See `isSingleLine` of `Text`. */
+  isValueSingleLine?: boolean;
   /** Shows `value` as a link. */
   onPress?: () => void;
 }
 
-export function DetailRow({ label, value, isCopyable, onPress }: DetailRowProps) {
+export function DetailRow({
+  label,
+  value,
+  isCopyable,
+  isValueSingleLine,
+  onPress,
+}: DetailRowProps) {
   const isStacked = useIsTextLarge();
   const rowStyle = [styles.row, isStacked && styles.stackedRow];
   const content = (
@@ -33,6 +41,7 @@ export function DetailRow({ label, value, isCopyable, onPress }: DetailRowProps)
         variant="callout"
         color={onPress ? "action" : "text"}
         align={isStacked ? undefined : "right"}
+        isSingleLine={isValueSingleLine}
         style={styles.value}
       >
         {value}

@@ -15,6 +15,9 @@ import { Touchable } from "./touchable";
 interface RowContentProps {
   title: string;
   subtitle?: ReactNode;
+  /** See `isSingleLine` of `Text`. */
+  isTitleSingleLine?: boolean;
+  isSubtitleSingleLine?: boolean;
   /** Drawn on a square of `iconColor`. */
   icon?: IconName;
   iconColor?: keyof typeof TILE_COLORS;
@@ -26,6 +29,8 @@ interface RowContentProps {
 function RowContent({
   title,
   subtitle,
+  isTitleSingleLine,
+  isSubtitleSingleLine,
   icon,
   iconColor = "blue",
   leading,
@@ -42,11 +47,15 @@ function RowContent({
       )}
       {leading}
       <View style={styles.text}>
-        <Text variant={leading ? "rowTitle" : "body"} color={isDestructive ? "danger" : "text"}>
+        <Text
+          variant={leading ? "rowTitle" : "body"}
+          color={isDestructive ? "danger" : "text"}
+          isSingleLine={isTitleSingleLine}
+        >
           {title}
         </Text>
         {typeof subtitle === "string" ? (
-          <Text variant="detail" color="secondary">
+          <Text variant="detail" color="secondary" isSingleLine={isSubtitleSingleLine}>
             {subtitle}
           </Text>
         ) : (

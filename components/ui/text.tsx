@@ -20,9 +20,12 @@ export interface TextProps extends NativeTextProps {
   /** For confirmation codes and tokens. */
   isMonospace?: boolean;
   isStruckThrough?: boolean;
+  /** Truncates in the middle. For an email address, link or file name, which would wrap mid-word. */
+  isSingleLine?: boolean;
 }
 
 const LARGE_FONT_SIZE = 28;
+const SINGLE_LINE_PROPS = { numberOfLines: 1, ellipsizeMode: "middle" } as const;
 
 /** A nested `Text` does not inherit: repeat the parent's `variant` and `color`. */
 export function Text({
@@ -33,6 +36,7 @@ export function Text({
   isTabular,
   isMonospace,
   isStruckThrough,
+  isSingleLine,
   style,
   ...props
 }: TextProps) {
@@ -56,6 +60,7 @@ export function Text({
         isStruckThrough && styles.struckThrough,
         style,
       ]}
+      {...(isSingleLine && SINGLE_LINE_PROPS)}
       {...props}
     />
   );
