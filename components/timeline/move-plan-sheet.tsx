@@ -71,7 +71,6 @@ function TargetChoice({ plan, source, trips }: TargetChoiceProps) {
   return (
     <Sheet
       title={TITLE}
-      closeLabel="Cancel"
       action={{ label: "Move", onPress: movePlans, isLoading: isMoving, isDisabled: !target }}
     >
       <ListSection>

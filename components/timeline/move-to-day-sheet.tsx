@@ -63,7 +63,6 @@ function DayChoice({ plan, source }: { plan: PlanRecord; source: TripWithPlans }
   return (
     <Sheet
       title={TITLE}
-      closeLabel="Cancel"
       isScrollable={false}
       action={{ label: "Move", onPress: movePlan, isLoading: isMoving, isDisabled }}
     >

@@ -52,7 +52,6 @@ export function FormSheet({
   return (
     <Sheet
       {...sheetProps}
-      closeLabel="Cancel"
       action={{
         label: saveLabel,
         onPress: saveForm,

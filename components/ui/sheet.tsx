@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from "react";
-import { ActivityIndicator, Platform, View } from "react-native";
+import { ActivityIndicator, Platform, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStylesHook, useTheme } from "@/hooks/use-theme";
@@ -12,6 +12,8 @@ import { ScreenBody } from "./screen";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
+const MIN_SIDE_WIDTH = 64;
+
 interface SheetAction {
   label: string;
   onPress: () => void;
@@ -21,28 +23,31 @@ interface SheetAction {
 
 export interface SheetProps extends Omit<ComponentProps<typeof ScreenBody>, "floatingButton"> {
   title: string;
-  closeLabel?: string;
+  /** "Cancel" is at the leading edge of the header; the others are at the trailing edge. */
+  closeLabel?: "Cancel" | "Close" | "Done";
   onClose?: () => void;
+  /** Takes the trailing edge, so the sheet closes with "Cancel". */
   action?: SheetAction;
 }
 
 /** The header and body of a modal route. For a form, use `FormSheet`. */
 export function Sheet({
   title,
-  closeLabel = "Close",
-  onClose = goBack,
   action,
+  closeLabel = action ? "Cancel" : "Close",
+  onClose = goBack,
   ...bodyProps
 }: SheetProps) {
   const { scheme } = useTheme();
+  const close = { label: closeLabel, onPress: onClose };
   return (
     <ThemeContext value={SHEET_THEMES[scheme]}>
       <SheetSurface>
-        <SheetHeader
-          title={title}
-          close={{ label: closeLabel, onPress: onClose }}
-          action={action}
-        />
+        {closeLabel === "Cancel" ? (
+          <SheetHeader title={title} leading={close} trailing={action} />
+        ) : (
+          <SheetHeader title={title} trailing={close} />
+        )}
         <ScreenBody {...bodyProps} />
       </SheetSurface>
     </ThemeContext>
@@ -63,16 +68,19 @@ function SheetSurface({ children }: { children: ReactNode }) {
 
 interface SheetHeaderProps {
   title: string;
-  close: SheetAction;
-  action?: SheetAction;
+  leading?: SheetAction;
+  trailing?: SheetAction;
 }
 
-function SheetHeader({ title, close, action }: SheetHeaderProps) {
+function SheetHeader({ title, leading, trailing }: SheetHeaderProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  // Both sides have the same width, which centers the title.
+  const sideStyle = { minWidth: MIN_SIDE_WIDTH * Math.min(fontScale, MAX_TITLE_FONT_SCALE) };
   return (
     <View style={styles.header}>
-      <View style={styles.leading}>
-        <HeaderButton {...close} weight="regular" />
+      <View style={[styles.leading, sideStyle]}>
+        {leading && <HeaderButton {...leading} weight="regular" />}
       </View>
       <Text
         role="heading"
@@ -83,9 +91,8 @@ function SheetHeader({ title, close, action }: SheetHeaderProps) {
       >
         {title}
       </Text>
-      <View style={styles.trailing}>
-        {/* The empty view balances the close button, which centers the title. */}
-        {action ? <HeaderButton {...action} weight="semibold" /> : <View style={styles.button} />}
+      <View style={[styles.trailing, sideStyle]}>
+        {trailing && <HeaderButton {...trailing} weight="semibold" />}
       </View>
     </View>
   );
@@ -133,8 +140,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.xs,
   },
-  leading: { flexGrow: 1, minWidth: 64, alignItems: "flex-start" },
-  trailing: { flexGrow: 1, minWidth: 64, alignItems: "flex-end" },
+  leading: { flex: 1, alignItems: "flex-start" },
+  trailing: { flex: 1, alignItems: "flex-end" },
   title: { flexShrink: 1 },
   button: {
     minWidth: MIN_TOUCH_SIZE,
