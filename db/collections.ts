@@ -55,6 +55,11 @@ export interface RecordAddress {
   id: string;
 }
 
+export interface CollectionRecord {
+  collection: Collection;
+  record: StoredRecord;
+}
+
 export function getRecordKey(collection: Collection, id: string): string {
   return `${collection}/${id}`;
 }

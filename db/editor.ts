@@ -3,6 +3,7 @@ import type { AttachmentRecord, Mutation } from "@/libs/api/generated";
 import { getChangedFields } from "./changed-fields";
 import {
   type Collection,
+  type CollectionRecord,
   type Fields,
   getRecordKey,
   type RecordTypes,
@@ -13,7 +14,7 @@ import { deriveCreatedFields, deriveUpdatedFields } from "./derived-fields";
 import { appendEntry } from "./outbox";
 import { applyFields } from "./projection";
 import { rebaseRecords } from "./rebase";
-import { findRecord } from "./records";
+import { findRecord, listChildRecords } from "./records";
 import type { NewOutboxEntry } from "./schema";
 
 type Change = Mutation["change"];
@@ -43,9 +44,14 @@ type UploadFields = Pick<
 
 type EntryDraft = Pick<
   NewOutboxEntry,
-  "collection" | "recordId" | "operation" | "fields" | "baseRecord"
+  "collection" | "recordId" | "operation" | "fields" | "baseRecord" | "childRecords"
 > &
   Partial<Pick<NewOutboxEntry, "derivedFields">>;
+
+interface DeletedRecord {
+  baseRecord: StoredRecord;
+  childRecords: CollectionRecord[];
+}
 
 interface EditorOptions {
   database: Database;
@@ -70,8 +76,8 @@ async function getExistingRecord(sql: Executor, collection: Collection, id: stri
 
 /** Each edit writes its outbox entry and the visible record in one transaction, online or not. */
 export function createRecordEditor({ database, createId, getNow, onEdit }: EditorOptions) {
-  // Once a delete has synced, its row is gone, and Undo needs a record to show.
-  const deletedRecords = new Map<string, StoredRecord>();
+  // Once a delete has synced, its rows are gone, and Undo needs records to show.
+  const deletedRecords = new Map<string, DeletedRecord>();
 
   async function commitEdit<Result>(work: (transaction: Transaction) => Promise<Result>) {
     const result = await database.runTransaction(async (transaction) => {
@@ -179,7 +185,8 @@ export function createRecordEditor({ database, createId, getNow, onEdit }: Edito
       return commitEdit(async (transaction) => {
         const record = await findRecord(transaction.sql, collection, id);
         if (!record) return;
-        deletedRecords.set(getRecordKey(collection, id), record);
+        const childRecords = await listChildRecords(transaction.sql, { collection, record });
+        deletedRecords.set(getRecordKey(collection, id), { baseRecord: record, childRecords });
         await enqueueUpdate(transaction, collection, id, { deletedAt: getNow().toISOString() });
       });
     },
@@ -189,15 +196,15 @@ export function createRecordEditor({ database, createId, getNow, onEdit }: Edito
 
     /** Undoes a `deleteRecord` call made since the app started. */
     async restoreRecord(collection: EditableCollection, id: string): Promise<void> {
-      const baseRecord = deletedRecords.get(getRecordKey(collection, id));
-      if (!baseRecord) throw new Error(`${collection} has no deleted record with id ${id}`);
+      const deletedRecord = deletedRecords.get(getRecordKey(collection, id));
+      if (!deletedRecord) throw new Error(`${collection} has no deleted record with id ${id}`);
       await commitEdit((transaction) =>
-        enqueueEntry(transaction, baseRecord, {
+        enqueueEntry(transaction, deletedRecord.baseRecord, {
           collection,
           recordId: id,
           operation: "update",
           fields: { deletedAt: null },
-          baseRecord,
+          ...deletedRecord,
         }),
       );
     },

@@ -1,8 +1,14 @@
 // Predicts what the server will hold once it has applied the outbox.
-import { type Collection, type Fields, getRecordKey, type StoredRecord } from "./collections";
+import {
+  type Collection,
+  type CollectionRecord,
+  type Fields,
+  getRecordKey,
+  type StoredRecord,
+} from "./collections";
 import type { OutboxEntry } from "./schema";
 
-export type RecordMap = Map<string, { collection: Collection; record: StoredRecord }>;
+export type RecordMap = Map<string, CollectionRecord>;
 
 /** Omits null fields, as the server's responses do. */
 export function applyFields(record: StoredRecord, fields: Fields): StoredRecord {
@@ -20,6 +26,11 @@ function patchRecord(recordMap: RecordMap, collection: Collection, id: string, f
   recordMap.set(getRecordKey(collection, id), { collection, record: applyFields(record, fields) });
 }
 
+function addMissingRecord(recordMap: RecordMap, { collection, record }: CollectionRecord): void {
+  const key = getRecordKey(collection, record.id);
+  if (!recordMap.has(key)) recordMap.set(key, { collection, record });
+}
+
 function mergeTrips(recordMap: RecordMap, sourceId: string, targetId: string): void {
   for (const { collection, record } of recordMap.values()) {
     if (collection === "plans" && record.tripId === sourceId) {
@@ -35,9 +46,9 @@ function mergeTrips(recordMap: RecordMap, sourceId: string, targetId: string): v
 }
 
 function applyEntry(recordMap: RecordMap, entry: OutboxEntry): void {
-  const { collection, recordId, fields, baseRecord } = entry;
-  const key = getRecordKey(collection, recordId);
-  if (baseRecord && !recordMap.has(key)) recordMap.set(key, { collection, record: baseRecord });
+  const { collection, recordId, fields, baseRecord, childRecords } = entry;
+  if (baseRecord) addMissingRecord(recordMap, { collection, record: baseRecord });
+  for (const child of childRecords ?? []) addMissingRecord(recordMap, child);
   if (entry.operation !== "update") return;
   if (typeof fields.mergedIntoTripId === "string") {
     mergeTrips(recordMap, recordId, fields.mergedIntoTripId);
@@ -48,7 +59,7 @@ function applyEntry(recordMap: RecordMap, entry: OutboxEntry): void {
 
 /**
  * Applies `entries`, in order, to `serverRecords` and returns the records that remain visible.
- * `serverRecords` must include the children of each trip or plan that `entries` move or delete.
+ * `serverRecords` must include the children of each trip or plan that `entries` move, delete or restore.
  */
 export function projectRecords(serverRecords: RecordMap, entries: OutboxEntry[]): RecordMap {
   const recordMap = new Map(serverRecords);

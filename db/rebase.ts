@@ -16,17 +16,23 @@ export interface ServerUpdate extends RecordAddress {
   record: StoredRecord | null;
 }
 
-/** Matches the records that `entries` change directly or through a move, merge or delete. */
+/** Matches the records that `entries` change directly or through a move, merge, delete or restore. */
 function matchAffectedRecords(entries: OutboxEntry[]): SQL | undefined {
-  const addresses = entries.flatMap(({ collection, recordId, fields }): RecordAddress[] => [
-    { collection, id: recordId },
-    ...(typeof fields.mergedIntoTripId === "string"
-      ? [{ collection, id: fields.mergedIntoTripId }]
-      : []),
-    ...(typeof fields.planId === "string"
-      ? [{ collection: "plans" as const, id: fields.planId }]
-      : []),
-  ]);
+  const addresses = entries.flatMap(
+    ({ collection, recordId, fields, childRecords }): RecordAddress[] => [
+      { collection, id: recordId },
+      ...(childRecords ?? []).map((child) => ({
+        collection: child.collection,
+        id: child.record.id,
+      })),
+      ...(typeof fields.mergedIntoTripId === "string"
+        ? [{ collection, id: fields.mergedIntoTripId }]
+        : []),
+      ...(typeof fields.planId === "string"
+        ? [{ collection: "plans" as const, id: fields.planId }]
+        : []),
+    ],
+  );
   const cascadingEntries = entries.filter(
     ({ operation, fields }) =>
       operation === "update" && (fields.deletedAt || fields.tripId || fields.mergedIntoTripId),

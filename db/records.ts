@@ -2,8 +2,10 @@ import { and, eq, isNotNull, or, type SQL, sql as sqlFragment, type SQLWrapper }
 
 import {
   type Collection,
+  type CollectionRecord,
   COLLECTIONS,
   getRecordKey,
+  getTripId,
   type RecordAddress,
   type RecordTypes,
   type StoredRecord,
@@ -83,4 +85,30 @@ export async function findRecord(
 ): Promise<StoredRecord | undefined> {
   const [row] = await listRecordJson(sql, collection, { id });
   return row && (JSON.parse(row.json) as StoredRecord);
+}
+
+/** Lists what a delete of `record` also hides: a trip's plans and attachments, or a plan's attachments. */
+export async function listChildRecords(
+  sql: Executor,
+  { collection, record }: CollectionRecord,
+): Promise<CollectionRecord[]> {
+  const tripId = getTripId(collection, record);
+  if (tripId === null) return [];
+
+  const listTripRecords = async (childCollection: Collection) =>
+    (await listRecordJson(sql, childCollection, { tripId })).map(({ json }) => ({
+      collection: childCollection,
+      record: JSON.parse(json) as StoredRecord,
+    }));
+
+  switch (collection) {
+    case "trips":
+      return [...(await listTripRecords("plans")), ...(await listTripRecords("attachments"))];
+    case "plans":
+      return (await listTripRecords("attachments")).filter(
+        (child) => child.record.planId === record.id,
+      );
+    default:
+      return [];
+  }
 }

@@ -1,6 +1,6 @@
 import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
-import type { Collection, Fields, StoredRecord } from "./collections";
+import type { Collection, CollectionRecord, Fields, StoredRecord } from "./collections";
 
 export const records = sqliteTable(
   "records",
@@ -37,6 +37,8 @@ export const outbox = sqliteTable("outbox", {
   derivedFields: text("derived_fields", { mode: "json" }).$type<Fields>().notNull(),
   /** The record to show while the server has sent none: set by create, upload and restore. */
   baseRecord: text("base_record", { mode: "json" }).$type<StoredRecord>(),
+  /** The plans and attachments that a restore shows with `baseRecord`. */
+  childRecords: text("child_records", { mode: "json" }).$type<CollectionRecord[]>(),
   /** The record's title, for the message about a rejection. */
   recordLabel: text("record_label"),
   status: text("status", { enum: ["pending", "acknowledged", "rejected"] }).notNull(),

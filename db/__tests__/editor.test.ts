@@ -1,5 +1,14 @@
-import { buildAttachment, buildFlight, buildPlan, buildTrip, TRIP_ID } from "@/test/factories";
+import {
+  buildAttachment,
+  buildFlight,
+  buildPlan,
+  buildPullResponse,
+  buildTrip,
+  TRIP_ID,
+} from "@/test/factories";
 import { flushTasks, startDevice } from "@/test/start-device";
+
+import { applyPull } from "../apply-pull";
 
 const NEW_PLAN = {
   tripId: TRIP_ID,
@@ -181,6 +190,78 @@ it("restores a plan at once after its delete has synced", async () => {
   await device.editor.restoreRecord("plans", plan.id);
 
   expect(await device.listRecords("plans")).toEqual([plan]);
+});
+
+it("restores a plan's attachments, and no others, after its delete has synced", async () => {
+  const plans = [buildPlan(), buildPlan()];
+  const attachments = plans.map((plan) => buildAttachment({ planId: plan.id }));
+  const device = await startDevice({ plans, attachments });
+  device.api.enqueuePull({
+    removedRecords: [
+      { collection: "plans", id: plans[0].id },
+      ...attachments.map(({ id }) => ({ collection: "attachments", id })),
+    ],
+  });
+  await device.editor.deleteRecord("plans", plans[0].id);
+  await flushTasks();
+  device.api.isOnline = false;
+
+  await device.editor.restoreRecord("plans", plans[0].id);
+
+  expect(await device.listRecords("attachments")).toEqual([attachments[0]]);
+});
+
+describe("Undo of a trip's delete that has synced", () => {
+  const plan = buildPlan();
+  const attachment = buildAttachment({ planId: plan.id });
+
+  async function restoreTripOffline() {
+    const device = await startDevice({ plans: [plan], attachments: [attachment] });
+    device.api.enqueuePull({ removedTripIds: [TRIP_ID] });
+    await device.editor.deleteRecord("trips", TRIP_ID);
+    await flushTasks();
+    device.api.isOnline = false;
+    await device.editor.restoreRecord("trips", TRIP_ID);
+    await flushTasks();
+    return device;
+  }
+
+  it("shows the plans and attachments at once", async () => {
+    const { listRecords } = await restoreTripOffline();
+
+    expect([await listRecords("plans"), await listRecords("attachments")]).toEqual([
+      [plan],
+      [attachment],
+    ]);
+  });
+
+  it("applies an offline edit to a restored plan", async () => {
+    const { editor, listRecords } = await restoreTripOffline();
+
+    await editor.updateRecord("plans", plan.id, { title: "Belém" });
+
+    expect(await listRecords("plans")).toMatchObject([{ id: plan.id, title: "Belém" }]);
+  });
+
+  it("keeps the server's copy of a plan while the Undo is unsent", async () => {
+    const { database, editor, listRecords } = await restoreTripOffline();
+    const movedPlan = { ...plan, tripId: PORTO.id };
+    const response = buildPullResponse({ trips: [PORTO], plans: [movedPlan] });
+    await database.runTransaction((transaction) => applyPull(transaction, response));
+
+    await editor.updateRecord("trips", PORTO.id, { name: "Douro" });
+
+    expect(await listRecords("plans")).toEqual([movedPlan]);
+  });
+
+  it("drops a plan that the server does not restore", async () => {
+    const device = await restoreTripOffline();
+    device.api.isOnline = true;
+
+    await device.syncFully();
+
+    expect(await device.listRecords("plans")).toEqual([]);
+  });
 });
 
 it("keeps the identity of records that an edit does not change", async () => {

@@ -24,6 +24,22 @@ it("applies only new migrations and keeps existing rows", async () => {
   ]);
 });
 
+it("keeps an unsent edit when the outbox gains child_records", async () => {
+  const connection = await openConnection();
+  await migrateDatabase(connection, readMigrations().slice(0, 1));
+  await connection.executeSql(
+    `INSERT INTO outbox (id, edited_at, collection, record_id, operation, fields, derived_fields, status)
+     VALUES ('edit-1', '2027-05-01T12:00:00Z', 'trips', 'trip-1', 'update', '{}', '{}', 'pending')`,
+    [],
+  );
+
+  await migrateDatabase(connection, readMigrations());
+
+  expect(await connection.executeSql("SELECT id, child_records FROM outbox", [])).toEqual([
+    ["edit-1", null],
+  ]);
+});
+
 it("rolls back a failed migration so that it can run again", async () => {
   const connection = await openConnection();
   const failingMigration = `${CREATE_NOTES}--> statement-breakpoint\nINVALID`;
