@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlmodel import col, or_, update
+from sqlmodel import col, or_, select, update
 
 from waylark.features.accounts.service import lock_user
 from waylark.features.common.runtime import Transaction
@@ -16,27 +16,26 @@ from waylark.features.email_parsing.result import FailureReason, ParsedEmail
 from waylark.models.inbound_emails import ImportFailure, InboundEmail, ParseStatus, StoredMessage
 
 # Longer than the task's time limit, so that a retry never overlaps the attempt before it.
-RETRY_DELAY = timedelta(seconds=45)
+FIRST_RETRY_DELAY = timedelta(seconds=45)
 
 
 def claim_message(transaction: Transaction, email_id: UUID) -> StoredMessage | None:
-    """Count the attempt before it starts, so that one that kills the worker counts too."""
-    return transaction.session.scalar(
-        update(StoredMessage)
-        .where(
-            col(StoredMessage.email_id) == email_id,
-            col(StoredMessage.next_attempt_at).is_not(None),
-            or_(
-                StoredMessage.attempt_count == 0,
-                col(StoredMessage.next_attempt_at) <= transaction.now,
-            ),
-        )
-        .values(
-            attempt_count=StoredMessage.attempt_count + 1,
-            next_attempt_at=transaction.now + RETRY_DELAY,
-        )
-        .returning(StoredMessage)
+    """Count the attempt before it starts, so that one that kills the worker counts too.
+
+    The delay doubles with each attempt, so that an outage of the workers cannot use them all up.
+    """
+    query = select(StoredMessage).where(
+        StoredMessage.email_id == email_id,
+        col(StoredMessage.next_attempt_at).is_not(None),
+        or_(
+            StoredMessage.attempt_count == 0, col(StoredMessage.next_attempt_at) <= transaction.now
+        ),
     )
+    message = transaction.session.exec(query.with_for_update()).one_or_none()
+    if message:
+        message.next_attempt_at = transaction.now + FIRST_RETRY_DELAY * 2**message.attempt_count
+        message.attempt_count += 1
+    return message
 
 
 def complete_import(

@@ -22,7 +22,10 @@ from waylark.models.provider_states import ProviderCancellation
 logger = structlog.get_logger()
 
 PARSE_TIMEOUT_SECONDS = 30
-MAX_ATTEMPT_COUNT = 3
+# A parse that times out with less CPU time than this was starved by other processes.
+MAX_RETRIED_CPU_SECONDS = 10
+# With the doubling delay, these attempts span three hours.
+MAX_ATTEMPT_COUNT = 8
 BATCH_SIZE = 500
 MESSAGE_RETENTION = timedelta(days=30)
 CANCELLATION_RETENTION = timedelta(days=366)
@@ -48,13 +51,15 @@ def import_message(runtime: Runtime, email_id: str) -> None:
         abandon_import(runtime, message, ImportFailure.UNREADABLE)
         return
 
+    cpu_deadline = time.thread_time() + MAX_RETRIED_CPU_SECONDS
     if message.content is None:
         parsed_email = parse_pasted_text(message.text, received_at)
     else:
         parsed_email = parse_email(message.content, received_at)
     # The parser never raises, so it reports Celery's interruption as an unreadable message.
     if time.monotonic() >= deadline:
-        abandon_import(runtime, message, ImportFailure.TIMED_OUT)
+        if time.thread_time() >= cpu_deadline:
+            abandon_import(runtime, message, ImportFailure.TIMED_OUT)
         return
 
     try:
