@@ -22,6 +22,11 @@ def format_leg(route, day, flight="DL 2354", departs="8:10 AM", arrives="9:55 AM
     )
 
 
+OUTBOUND = format_leg("BOS-ORD", 13)
+RETURN = format_leg("ORD-BOS", 20, "DL 1187", "2:00 PM", "5:20 PM")
+LATER_RETURN = format_leg("ORD-BOS", 22, "DL 1187", "2:00 PM", "5:20 PM")
+
+
 def build_provider_email(sender, subject, text, days_after_booking=0):
     message = build_message(sender, "traveler@example.com", subject, text)
     message["Date"] = format_datetime(BOOKING_DATE + timedelta(days=days_after_booking))
