@@ -8,12 +8,14 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { AppearanceProvider } from "@/components/appearance-provider";
 import { DataProvider } from "@/components/data-provider";
 import { ErrorRecovery } from "@/components/ui/error-recovery";
+import { usePendingLink } from "@/hooks/use-pending-link";
 import { useSession } from "@/hooks/use-session";
 
 export const ErrorBoundary = ErrorRecovery;
 
 function SessionNavigator() {
   const isSignedIn = useSession().status === "signedIn";
+  usePendingLink(isSignedIn);
 
   useEffect(() => {
     hideSplashScreen();
