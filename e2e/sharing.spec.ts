@@ -70,7 +70,6 @@ test("an invite waits until its recipient signs up and verifies the address", as
 
   await pressButton(page, "Verify");
   await fillField(page, "Code", await waitForEmailCode(email, "verify your email"));
-  await pressButton(page, "Verify");
 
   await expect(page.getByRole("button", { name: "Join Lisbon" })).toBeVisible();
 });

@@ -29,6 +29,10 @@ export function VerifyEmailSheet() {
     },
   });
 
+  function submitCompleteCode({ value }: { value: string }) {
+    if (codeSchema.safeParse(value).success) void submitForm();
+  }
+
   return (
     <Sheet title="Verify email">
       <EmptyState
@@ -36,10 +40,11 @@ export function VerifyEmailSheet() {
         title="Check your email"
         message={`Enter the code we sent to ${account?.email ?? "you"}.`}
       >
-        <form.Field name="code">
+        <form.Field name="code" listeners={{ onChange: submitCompleteCode }}>
           {(field) => (
             <CodeField
               {...bindField(field)}
+              autoFocus
               apiError={getApiError("code")}
               onSubmitEditing={submitForm}
             />

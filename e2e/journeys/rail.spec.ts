@@ -66,7 +66,6 @@ test("a shared rail trip through four countries", async ({ page, secondPage: com
     await signUp(companionPage, "Mia Tanaka", email);
     await pressButton(companionPage, "Verify");
     await fillField(companionPage, "Code", await waitForEmailCode(email, "verify your email"));
-    await pressButton(companionPage, "Verify");
     await pressButton(companionPage, "Join Europe by rail");
     await getPlanRow(companionPage, "Paris to Zürich").click();
   });

@@ -181,7 +181,7 @@ describe("sign-in", () => {
 
 describe("email verification", () => {
   async function openVerification(verifyHandler: () => object) {
-    await renderApp({
+    const app = await renderApp({
       url: "/settings/account",
       account: buildAccount({ isEmailVerified: false }),
       api: {
@@ -190,22 +190,55 @@ describe("email verification", () => {
       },
     });
     await pressControl(/Verify email/);
+    return () => app.api.listRequests("POST /auth/verify-email").map(({ body }) => body.code);
   }
 
-  it("closes once the code is accepted", async () => {
-    await openVerification(() => ({ status: 204 }));
+  async function enterCode(code: string) {
+    fillFields({ Code: code });
+    await flushUpdates();
+  }
 
-    fillFields({ Code: "12345678" });
+  it.each(["12345678", " 1234-5678 "])("submits the complete code %p and closes", async (code) => {
+    const listSentCodes = await openVerification(() => ({ status: 204 }));
+
+    await enterCode(code);
+
+    expect(listSentCodes()).toEqual(["12345678"]);
+    expect(screen).toHavePathname("/settings/account");
+  });
+
+  it("neither submits nor shows an error before the last digit", async () => {
+    const listSentCodes = await openVerification(() => ({ status: 204 }));
+
+    await enterCode("1234567");
+
+    expect(listSentCodes()).toEqual([]);
+    expect(screen.queryByText(/Enter the 8 digits/)).toBeNull();
+  });
+
+  it("submits a corrected code", async () => {
+    const listSentCodes = await openVerification(respondWithError(403, "invalid_code"));
+    await enterCode("12345678");
+
+    await enterCode("1234567");
+    await enterCode("12345679");
+
+    expect(listSentCodes()).toEqual(["12345678", "12345679"]);
+  });
+
+  it("sends the same code again with Verify after a server error", async () => {
+    const listSentCodes = await openVerification(respondWithError(503, "service_unavailable"));
+    await enterCode("12345678");
+
     await pressControl("Verify");
 
-    expect(screen).toHavePathname("/settings/account");
+    expect(listSentCodes()).toEqual(["12345678", "12345678"]);
   });
 
   it("says when the code is wrong", async () => {
     await openVerification(respondWithError(403, "invalid_code"));
 
-    fillFields({ Code: "12345678" });
-    await pressControl("Verify");
+    await enterCode("12345678");
 
     expect(screen.getByText(/That code is wrong or expired/)).toBeOnTheScreen();
   });
