@@ -55,6 +55,7 @@ async function requestAppleCredential(
   if (!params) return null;
   return {
     idToken: requireValue("id_token", params.id_token),
+    authorizationCode: params.code,
     displayName: parseAppleName(params.user),
   };
 }

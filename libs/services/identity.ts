@@ -4,6 +4,8 @@ export interface ProviderCredential {
   idToken: string;
   /** Apple sends the name beside the token, on the first sign-in only. */
   displayName?: string;
+  /** Apple's, which lets the server revoke the sign-in when the account is deleted. */
+  authorizationCode?: string;
 }
 
 export interface Identity {

@@ -36,11 +36,15 @@ describe("createIdentity", () => {
 
   it("has Apple post to the API and waits on the app's scheme", async () => {
     const user = JSON.stringify({ name: { firstName: "Maya", lastName: "Lindqvist" } });
-    respondWithRedirect({ id_token: "apple-token", user });
+    respondWithRedirect({ id_token: "apple-token", code: "code-1", user });
 
     const credential = await identity.requestCredential("apple", "nonce-1");
 
-    expect(credential).toEqual({ idToken: "apple-token", displayName: "Maya Lindqvist" });
+    expect(credential).toEqual({
+      idToken: "apple-token",
+      authorizationCode: "code-1",
+      displayName: "Maya Lindqvist",
+    });
     expect(getOpenedRequest()).toMatchObject({
       nonce: "nonce-1",
       response_mode: "form_post",

@@ -36,6 +36,10 @@ class Settings(DatabaseSettings):
     # OAuth client ids. A provider without any is not offered.
     apple_client_ids: list[str] = Field(default_factory=list)
     google_client_ids: list[str] = Field(default_factory=list)
+    # The Sign in with Apple key, in PEM format. Required with `apple_client_ids`.
+    apple_team_id: str | None = None
+    apple_key_id: str | None = None
+    apple_private_key: SecretStr | None = None
 
     # Import paths ("package.module:factory") of zero-argument factories.
     price_feed: ImportString[Any] | None = None

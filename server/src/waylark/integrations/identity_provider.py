@@ -9,6 +9,7 @@ from joserfc.jwk import KeySet
 
 from waylark.core.errors import WaylarkError
 from waylark.core.settings import Settings
+from waylark.integrations.apple_tokens import AppleTokenClient, create_apple_token_client
 
 logger = structlog.get_logger()
 
@@ -20,7 +21,7 @@ GOOGLE_KEY_SET_URL = "https://www.googleapis.com/oauth2/v3/certs"
 KEY_SET_MAX_AGE = timedelta(hours=1)
 # Bounds the requests that tokens with invented key ids can cause.
 MIN_FETCH_INTERVAL = timedelta(minutes=1)
-FETCH_TIMEOUT_SECONDS = 5
+REQUEST_TIMEOUT_SECONDS = 5
 
 
 class IdentityProviderUnavailableError(WaylarkError):
@@ -38,6 +39,7 @@ class IdentityProvider:
     issuers: list[str]
     client_ids: list[str]
     key_source: KeySource
+    token_client: AppleTokenClient | None = None
 
 
 class RemoteKeySource:
@@ -71,14 +73,20 @@ class RemoteKeySource:
 
 def create_identity_providers(settings: Settings) -> dict[str, IdentityProvider]:
     """Return the providers that have client ids, by name."""
-    definitions = {
-        "apple": (APPLE_ISSUERS, settings.apple_client_ids, APPLE_KEY_SET_URL),
-        "google": (GOOGLE_ISSUERS, settings.google_client_ids, GOOGLE_KEY_SET_URL),
-    }
-    return {
-        name: IdentityProvider(
-            issuers, client_ids, RemoteKeySource(url, httpx2.Client(timeout=FETCH_TIMEOUT_SECONDS))
+    providers = {}
+    if settings.apple_client_ids:
+        http_client = httpx2.Client(timeout=REQUEST_TIMEOUT_SECONDS)
+        providers["apple"] = IdentityProvider(
+            APPLE_ISSUERS,
+            settings.apple_client_ids,
+            RemoteKeySource(APPLE_KEY_SET_URL, http_client),
+            create_apple_token_client(settings, http_client),
         )
-        for name, (issuers, client_ids, url) in definitions.items()
-        if client_ids
-    }
+    if settings.google_client_ids:
+        http_client = httpx2.Client(timeout=REQUEST_TIMEOUT_SECONDS)
+        providers["google"] = IdentityProvider(
+            GOOGLE_ISSUERS,
+            settings.google_client_ids,
+            RemoteKeySource(GOOGLE_KEY_SET_URL, http_client),
+        )
+    return providers

@@ -57,3 +57,5 @@ class UserIdentity(SQLModel, table=True):
     subject: str = Field(primary_key=True)
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
     created_at: datetime
+    # Apple only, to revoke at deletion. Using it takes APPLE_PRIVATE_KEY, which is not stored.
+    refresh_token: str | None = None

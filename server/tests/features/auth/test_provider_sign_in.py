@@ -144,10 +144,10 @@ def test_unconfigured_provider_is_unavailable(client, runtime, build_request, se
 
 
 def test_apple_response_is_relayed_to_the_app(client):
-    form = {"state": "s&1", "id_token": "a.b.c", "code": "unused"}
+    form = {"state": "s&1", "id_token": "a.b.c", "code": "code-1"}
 
     response = client.post("/auth/apple/callback", data=form, follow_redirects=False)
 
     location = urlsplit(response.headers["location"])
     assert (response.status_code, location.scheme) == (303, "waylark")
-    assert parse_qs(location.query) == {"state": ["s&1"], "id_token": ["a.b.c"]}
+    assert parse_qs(location.query) == {"state": ["s&1"], "code": ["code-1"], "id_token": ["a.b.c"]}

@@ -6,11 +6,12 @@ from sqlmodel import select
 
 from waylark.features.accounts.service import build_account, get_user
 from waylark.features.assistants.tokens import list_tokens
+from waylark.features.auth.provider_tokens import list_identities
 from waylark.features.common.runtime import Transaction
 from waylark.features.sync.pull import SNAPSHOT, pull_changes
 from waylark.features.sync.schemas import PullRequest
 from waylark.models.sync import Collection
-from waylark.models.users import UserIdentity, UserSession
+from waylark.models.users import UserSession
 
 EXPORT_LIMIT_PER_USER = "10/hour"
 
@@ -25,7 +26,7 @@ def build_export(transaction: Transaction, user_id: UUID) -> dict[str, Any]:
     account = build_account(transaction, user).model_dump(
         mode="json", by_alias=True, exclude_none=True, exclude={"calendar_url"}
     )
-    identities = session.exec(select(UserIdentity).where(UserIdentity.user_id == user_id)).all()
+    identities = list_identities(transaction, user_id)
     user_sessions = session.exec(select(UserSession).where(UserSession.user_id == user_id)).all()
     return {
         "exportedAt": transaction.now,

@@ -8,6 +8,7 @@ from waylark.features.accounts.profile import rename_user
 from waylark.features.accounts.schemas import AccountChanges, AccountDeletionRequest
 from waylark.features.auth.dependencies import CurrentUserId
 from waylark.features.auth.password_changes import confirm_password
+from waylark.features.auth.provider_tokens import list_identities, revoke_refresh_tokens
 from waylark.features.common.dependencies import RuntimeDependency
 
 router = APIRouter(prefix="/account", tags=["accounts"])
@@ -38,4 +39,6 @@ def delete_account(
 ) -> None:
     confirm_password(runtime, user_id, request.password)
     with runtime.begin_transaction() as transaction:
+        identities = list_identities(transaction, user_id)
         deletion.delete_account(transaction, user_id)
+    revoke_refresh_tokens(runtime, identities)

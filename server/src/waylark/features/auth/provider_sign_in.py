@@ -13,6 +13,7 @@ from waylark.features.auth.id_tokens import (
     create_invalid_token_error,
     verify_id_token,
 )
+from waylark.features.auth.provider_tokens import fetch_refresh_token
 from waylark.features.auth.schemas import NonceResponse, ProviderSignInRequest, SessionResponse
 from waylark.features.auth.service import SIGN_IN_LIMIT_PER_ADDRESS, start_session
 from waylark.features.auth.verification import mark_email_verified
@@ -47,22 +48,23 @@ def sign_in_with_provider(
     if provider is None:
         raise CapabilityUnavailableError(f"provider {request.provider} is not configured")
     nonce = derive_nonce(request.nonce_verifier)
-    identity = verify_id_token(provider, request.id_token, nonce, runtime.clock.get_current_time())
+    now = runtime.clock.get_current_time()
+    identity = verify_id_token(provider, request.id_token, nonce, now)
+    refresh_token = fetch_refresh_token(provider, request.authorization_code, identity.subject, now)
 
     with runtime.begin_transaction() as transaction:
         redeem_nonce(transaction, nonce)
-        if link := transaction.session.get(UserIdentity, (request.provider, identity.subject)):
-            return start_session(transaction, get_user(transaction, link.user_id))
-        user = find_or_create_user(transaction, identity, request.display_name)
-        transaction.session.add(
-            UserIdentity(
+        link = transaction.session.get(UserIdentity, (request.provider, identity.subject))
+        if link is None:
+            link = UserIdentity(
                 provider=request.provider,
                 subject=identity.subject,
-                user_id=user.id,
+                user_id=find_or_create_user(transaction, identity, request.display_name).id,
                 created_at=transaction.now,
             )
-        )
-        return start_session(transaction, user)
+            transaction.session.add(link)
+        link.refresh_token = refresh_token or link.refresh_token
+        return start_session(transaction, get_user(transaction, link.user_id))
 
 
 def redeem_nonce(transaction: Transaction, nonce: str) -> None:

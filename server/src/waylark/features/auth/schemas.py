@@ -61,10 +61,13 @@ class ProviderSignInRequest(ApiInput):
     nonce_verifier: Annotated[str, Field(max_length=128, pattern=r"^[A-Za-z0-9_-]+$")]
     # Apple gives the name to the app, once, and leaves it out of the token.
     display_name: Name | None = None
+    # Apple's, which the server exchanges for the token that it revokes at account deletion.
+    authorization_code: Annotated[str, Field(max_length=1024, pattern=r"^[ -~]+$")] | None = None
 
 
 class AppleCallbackForm(BaseModel):
     state: Annotated[str, Field(max_length=256)]
+    code: Annotated[str, Field(max_length=1024)] | None = None
     id_token: Annotated[str, Field(max_length=8192)] | None = None
     user: Annotated[str, Field(max_length=2048)] | None = None
     error: Annotated[str, Field(max_length=256)] | None = None
