@@ -4,26 +4,21 @@ from typing import Any
 
 import sqlmodel
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
-    Function,
     Integer,
     Select,
     Text,
-    Uuid,
     bindparam,
+    case,
     cast,
-    column,
     exists,
     func,
-    literal,
     select,
-    true,
 )
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import col
 
-from waylark.features.plans.record_json import PLAN_JSON_COLUMNS
+from waylark.features.plans.record_json import PLANS_JSON
 from waylark.features.sync.user_collections import USER_COLLECTION_TABLES
 from waylark.features.trips.access import select_visible_trips
 from waylark.features.trips.schemas import TripRecord
@@ -34,87 +29,91 @@ from waylark.models.sync import Tombstone, UserVersion
 from waylark.models.trips import Trip, TripMember
 from waylark.models.users import User
 
-# One row for each changed trip, with the version that the device has.
-_base_versions = (
-    func.unnest(
-        bindparam("trip_ids", type_=ARRAY(Uuid)), bindparam("versions", type_=ARRAY(Integer))
-    )
-    .table_valued(column("trip_id", Uuid), column("version", Integer))
-    .render_derived()
+# The version that stands for "send everything".
+SNAPSHOT = 0
+
+
+def _choose_base_version(
+    known_version: ColumnElement[int], table: type[Trip | UserVersion]
+) -> ColumnElement[int]:
+    """The version to send changes from. One ahead of the server's follows a restored backup."""
+    is_usable = known_version.between(table.purged_version, table.version)
+    return case((is_usable, known_version), else_=SNAPSHOT)
+
+
+def _aggregate_json(query: Select[*tuple[Any, ...]]) -> ColumnElement[Any]:
+    """The rows of `query` as a JSON array of objects, which is empty when there is no row."""
+    rows = query.subquery().table_valued()
+    return select(func.coalesce(func.json_agg(rows), func.json_build_array())).scalar_subquery()
+
+
+# A JSON object instead of two arrays, whose length would make PostgreSQL plan each pull anew.
+_known_trip_version = bindparam("trip_versions", type_=JSONB)[cast(Trip.id, Text)].as_integer()
+_visible_trips = (
+    select_visible_trips(bindparam("user_id"))
+    .add_columns(_choose_base_version(_known_trip_version, Trip).label("base_version"))
+    .cte("visible_trips")
 )
+_changed_trips = (
+    select(_visible_trips)
+    .where(_visible_trips.c.base_version != _visible_trips.c.version)
+    .cte("changed_trips")
+)
+_is_snapshot = _changed_trips.c.base_version == SNAPSHOT
 
 
 def _match_changed_rows(table: type[Plan | Attachment | Tombstone]) -> ColumnElement[bool]:
-    return (col(table.trip_id) == _base_versions.c.trip_id) & (
-        col(table.version) > _base_versions.c.version
+    return (col(table.trip_id) == _changed_trips.c.id) & (
+        col(table.version) > _changed_trips.c.base_version
     )
 
-
-def _aggregate_json(order: Any, **columns: Any) -> Function[Any]:
-    """Collect the rows into a JSON array of objects, which is empty when there is no row."""
-    keys_and_values = [part for key, value in columns.items() for part in (literal(key), value)]
-    objects = aggregate_order_by(func.json_build_object(*keys_and_values), order)
-    return func.coalesce(func.json_agg(objects), func.json_build_array())
-
-
-_visible_trips = select_visible_trips(bindparam("user_id")).subquery()
-# A row for each visible trip, or one row without a trip. Each repeats the user's version.
-VERSIONS: Select[*tuple[Any, ...]] = (
-    select(
-        col(UserVersion.version).label("user_version"),
-        col(UserVersion.purged_version).label("user_purged_version"),
-        _visible_trips.c.id,
-        _visible_trips.c.version,
-        _visible_trips.c.purged_version,
-    )
-    .outerjoin(_visible_trips, true())
-    .where(col(UserVersion.user_id) == bindparam("user_id"))
-)
 
 _members = (
-    select(
-        _aggregate_json(
-            TripMember.joined_at, userId=User.id, displayName=User.display_name, email=User.email
-        )
-    )
-    .select_from(TripMember)
+    select(col(TripMember.user_id), col(User.display_name), col(User.email))
     .join(User)
-    .where(col(TripMember.trip_id) == Trip.id)
+    .where(col(TripMember.trip_id) == _changed_trips.c.id)
+    .order_by(col(TripMember.joined_at))
+    .correlate(_changed_trips)
 )
-_pending_invites = select(
-    _aggregate_json(Invite.created_at, id=Invite.id, email=Invite.email)
-).where(col(Invite.trip_id) == Trip.id, col(Invite.status) == InviteStatus.PENDING)
+_pending_invites = (
+    select(col(Invite.id), col(Invite.email))
+    .where(col(Invite.trip_id) == _changed_trips.c.id, col(Invite.status) == InviteStatus.PENDING)
+    .order_by(col(Invite.created_at))
+    .correlate(_changed_trips)
+)
+_trips = select(
+    *(_changed_trips.c[name] for name in TripRecord.model_fields if name in Trip.model_fields),
+    _aggregate_json(_members).label("members"),
+    _aggregate_json(_pending_invites).label("pending_invites"),
+    _is_snapshot.label("is_snapshot"),
+)
+_plans_json = select(PLANS_JSON).where(_match_changed_rows(Plan), col(Plan.deleted_at).is_(None))
 _deleted_plan_ids = select(func.array_agg(Plan.id)).where(
-    _match_changed_rows(Plan), col(Plan.deleted_at).is_not(None)
+    _match_changed_rows(Plan), col(Plan.deleted_at).is_not(None), ~_is_snapshot
 )
-# The two flags spare most pulls a query each.
-CHANGED_TRIPS = select(
-    *(getattr(Trip, name) for name in TripRecord.model_fields if name in Trip.model_fields),
-    _members.label("members"),
-    _pending_invites.label("pending_invites"),
-    _deleted_plan_ids.label("deleted_plan_ids"),
-    exists().where(_match_changed_rows(Attachment)).label("has_changed_attachments"),
-    exists().where(_match_changed_rows(Tombstone)).label("has_new_tombstones"),
-).join_from(Trip, _base_versions, col(Trip.id) == _base_versions.c.trip_id)
+_tombstones = select(col(Tombstone.collection), col(Tombstone.record_id).label("id")).where(
+    _match_changed_rows(Tombstone), ~_is_snapshot
+)
 
-_changed_plans = (
-    select(*PLAN_JSON_COLUMNS)
-    .join_from(Plan, _base_versions, _match_changed_rows(Plan))
-    .where(col(Plan.deleted_at).is_(None))
-    .subquery()
-)
-# One value: the text of a JSON array, or null when no plan changed.
-CHANGED_PLANS_JSON = select(
-    cast(func.json_strip_nulls(func.json_agg(_changed_plans.table_valued())), Text)
-)
+# One row, which answers most pulls on its own. No row when the user does not exist.
+CHANGES = select(
+    col(UserVersion.version).label("user_version"),
+    _choose_base_version(bindparam("user_version", type_=Integer), UserVersion).label(
+        "user_base_version"
+    ),
+    select(func.array_agg(_visible_trips.c.id)).label("visible_trip_ids"),
+    _aggregate_json(_trips).label("trips"),
+    _plans_json.label("plans_json"),
+    _deleted_plan_ids.label("deleted_plan_ids"),
+    _aggregate_json(_tombstones).label("tombstones"),
+    exists().where(_match_changed_rows(Attachment)).label("has_changed_attachments"),
+).where(col(UserVersion.user_id) == bindparam("user_id"))
 
 CHANGED_ATTACHMENTS = (
-    sqlmodel.select(Attachment, col(Plan.deleted_at))
-    .join(_base_versions, _match_changed_rows(Attachment))
+    sqlmodel.select(Attachment, col(Plan.deleted_at), _is_snapshot)
+    .join(_changed_trips, _match_changed_rows(Attachment))
     .join(Plan, col(Plan.id) == Attachment.plan_id)
 )
-
-CHANGED_TOMBSTONES = select(Tombstone).join(_base_versions, _match_changed_rows(Tombstone))
 
 CHANGED_USER_RECORDS = {
     collection: select(table).where(
