@@ -1,14 +1,13 @@
 """Writes iCalendar (RFC 5545).
 
-It uses icalendar's value types and content lines directly: its `Event` component is several
-times slower, which a feed of hundreds of plans cannot afford.
+It uses icalendar only to fold lines: its components and value types are several times slower,
+which a feed of hundreds of plans cannot afford.
 """
 
 import datetime as dt
 import re
 from collections.abc import Iterable, Iterator
 
-from icalendar import vText
 from icalendar.parser import Contentline
 
 from waylark.features.calendar.events import FeedPlan, build_events, describe_plan
@@ -26,6 +25,7 @@ CALENDAR_PROPERTIES = (
 MAX_LINE_BYTES = 75
 # RFC 5545 forbids control characters, and some parsers end a line at a Unicode separator.
 FORBIDDEN_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f\x85\u2028\u2029]")
+ESCAPES = str.maketrans({"\\": r"\\", ";": r"\;", ",": r"\,", "\n": r"\n", "\r": r"\n"})
 
 
 def render_calendar(plans: Iterable[FeedPlan]) -> bytes:
@@ -63,9 +63,7 @@ def render_time(name: str, value: dt.date) -> str:
 
 def render_text(name: str, text: str) -> str:
     """Escape and fold `text`."""
-    # vText turns a backslash before "N" into a line break, so it never receives a backslash.
-    parts = FORBIDDEN_CHARACTERS.sub(" ", text).split("\\")
-    value = "\\\\".join(vText(part).to_ical().decode() for part in parts)
+    value = FORBIDDEN_CHARACTERS.sub(" ", text).replace("\r\n", "\n").translate(ESCAPES)
     line = f"{name}:{value}"
     # Folding is the slowest step, and most lines need none.
     return line if len(line.encode()) <= MAX_LINE_BYTES else Contentline(line).to_ical().decode()
