@@ -8,7 +8,8 @@ from waylark.features.accounts.service import build_account, get_user
 from waylark.features.assistants.tokens import list_tokens
 from waylark.features.auth.provider_tokens import list_identities
 from waylark.features.common.runtime import Transaction
-from waylark.features.sync.pull import SNAPSHOT, pull_changes
+from waylark.features.sync.pull import pull_changes
+from waylark.features.sync.pull_queries import SNAPSHOT
 from waylark.features.sync.schemas import PullRequest
 from waylark.models.sync import Collection
 from waylark.models.users import UserSession

@@ -20,8 +20,8 @@ from waylark.features.common.validation import (
     get_changed_fields,
     refuse_cleared_fields,
 )
+from waylark.features.plans.locking import lock_plan
 from waylark.features.plans.queries import select_visible_plans
-from waylark.features.plans.service import lock_plan
 from waylark.features.sync.conflicts import Edit, apply_winning_fields
 from waylark.models.attachments import Attachment, AttachmentKind
 from waylark.models.plans import Plan
@@ -47,7 +47,7 @@ def create_attachment(transaction: Transaction, user_id: UUID, new: NewAttachmen
     size_bytes = new.content.seek(0, os.SEEK_END)
     if size_bytes > MAX_ATTACHMENT_BYTES:
         raise PayloadTooLargeError("an attachment is limited to 10 MB", code="file_too_large")
-    plan, trips = lock_plan(transaction, new.plan_id, user_id)
+    plan, trips, _ = lock_plan(transaction, new.plan_id, user_id)
     if existing := transaction.session.get(Attachment, new.id):
         if existing.owner_id != user_id:
             raise ConflictError(f"attachment id {new.id} is already in use")
@@ -83,7 +83,7 @@ def update_attachment(
     attachment = transaction.session.get(Attachment, attachment_id)
     if attachment is None:
         raise create_attachment_not_found_error(attachment_id)
-    plan, trips = lock_plan(transaction, attachment.plan_id, edit.user_id)
+    plan, trips, _ = lock_plan(transaction, attachment.plan_id, edit.user_id)
     transaction.session.refresh(attachment)
     if attachment.owner_id != edit.user_id:
         if attachment.is_private:

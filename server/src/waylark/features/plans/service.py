@@ -1,7 +1,6 @@
 from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import bindparam
 from sqlmodel import col, select, update
 
 from waylark.core.errors import ConflictError, PermissionDeniedError
@@ -14,14 +13,13 @@ from waylark.features.common.validation import (
     require_fields,
 )
 from waylark.features.plans.bookings import move_price_to_first_leg
-from waylark.features.plans.queries import create_plan_not_found_error
+from waylark.features.plans.locking import lock_plan
 from waylark.features.plans.rules import derive_instants, validate_plan
 from waylark.features.plans.schemas import PlanChanges
 from waylark.features.sync.conflicts import Edit, apply_winning_fields
 from waylark.features.trips.access import (
     list_member_ids,
     lock_trip,
-    lock_trips,
     resolve_merged_trip_id,
 )
 from waylark.features.trips.limits import check_trip_limits
@@ -50,11 +48,6 @@ FIELD_GROUPS = {
 # Changing one of these can change which leg holds the price.
 PRICE_HOLDER_FIELDS = frozenset(
     {"trip_id", "status", "booking_id", "deleted_at", "price_paid", *FIELD_GROUPS["schedule"]}
-)
-
-TRIP_ID_QUERY = select(Plan.trip_id).where(Plan.id == bindparam("plan_id"))
-PLAN_QUERY = (
-    select(Plan).where(Plan.id == bindparam("plan_id")).execution_options(populate_existing=True)
 )
 
 
@@ -106,7 +99,7 @@ def update_plan(transaction: Transaction, edit: Edit, plan_id: UUID, changes: Pl
     if changes.trip_id:
         fields["trip_id"] = resolve_merged_trip_id(transaction, changes.trip_id)
 
-    plan, trips = lock_plan(transaction, plan_id, edit.user_id, fields.get("trip_id"))
+    plan, trips, leg_count = lock_plan(transaction, plan_id, edit.user_id, fields.get("trip_id"))
     previous_trip = trips[plan.trip_id]
     if len(trips) > 1 and edit.user_id not in (plan.created_by, previous_trip.owner_id):
         raise PermissionDeniedError(
@@ -123,25 +116,10 @@ def update_plan(transaction: Transaction, edit: Edit, plan_id: UUID, changes: Pl
         sync_plan_location(transaction, plan, previous_trip, trip)
     if get_extent(plan) != previous_extent:
         check_trip_limits(transaction, trip)
-    if not PRICE_HOLDER_FIELDS.isdisjoint(fields):
+    may_have_other_legs = leg_count > 1 or "booking_id" in fields
+    if may_have_other_legs and not PRICE_HOLDER_FIELDS.isdisjoint(fields):
         move_price_to_first_leg(transaction, trip, plan)
     return plan
-
-
-def lock_plan(
-    transaction: Transaction, plan_id: UUID, user_id: UUID, target_trip_id: UUID | None = None
-) -> tuple[Plan, dict[UUID, Trip]]:
-    """Lock the plan's trip and the trip that it moves to, then read the plan, deleted or not."""
-    session = transaction.session
-    trip_id = session.exec(TRIP_ID_QUERY, params={"plan_id": plan_id}).one_or_none()
-    if trip_id is None:
-        raise create_plan_not_found_error(plan_id)
-    trips = lock_trips(transaction, [trip_id, target_trip_id or trip_id], user_id)
-    plan = session.exec(PLAN_QUERY, params={"plan_id": plan_id}).one()
-    if plan.trip_id != trip_id:
-        # Another transaction moved the plan while this one waited for the lock.
-        return lock_plan(transaction, plan_id, user_id, target_trip_id)
-    return plan, trips
 
 
 def save_plan(transaction: Transaction, trip: Trip, plan: Plan) -> None:

@@ -56,7 +56,7 @@ def pull_changes(transaction: Transaction, user_id: UUID, request: PullRequest) 
         **{collection.value: changes.upserts[collection] for collection in Collection},
     )
     other_fields = response.model_dump_json(by_alias=True, exclude_none=True, exclude={"plans"})
-    return '{"plans":' + row.plans_json + "," + other_fields.removeprefix("{")
+    return "".join(['{"plans":', row.plans_json, ",", other_fields.removeprefix("{")])
 
 
 def collect_attachments(

@@ -32,6 +32,8 @@ from waylark.models.users import User
 # The version that stands for "send everything".
 SNAPSHOT = 0
 
+AnySelect = Select[*tuple[Any, ...]]
+
 
 def _choose_base_version(
     known_version: ColumnElement[int], table: type[Trip | UserVersion]
@@ -41,7 +43,7 @@ def _choose_base_version(
     return case((is_usable, known_version), else_=SNAPSHOT)
 
 
-def _aggregate_json(query: Select[*tuple[Any, ...]]) -> ColumnElement[Any]:
+def _aggregate_json(query: AnySelect) -> ColumnElement[Any]:
     """The rows of `query` as a JSON array of objects, which is empty when there is no row."""
     rows = query.subquery().table_valued()
     return select(func.coalesce(func.json_agg(rows), func.json_build_array())).scalar_subquery()
@@ -91,12 +93,12 @@ _plans_json = select(PLANS_JSON).where(_match_changed_rows(Plan), col(Plan.delet
 _deleted_plan_ids = select(func.array_agg(Plan.id)).where(
     _match_changed_rows(Plan), col(Plan.deleted_at).is_not(None), ~_is_snapshot
 )
-_tombstones = select(col(Tombstone.collection), col(Tombstone.record_id).label("id")).where(
-    _match_changed_rows(Tombstone), ~_is_snapshot
-)
+_tombstones: AnySelect = select(
+    col(Tombstone.collection), col(Tombstone.record_id).label("id")
+).where(_match_changed_rows(Tombstone), ~_is_snapshot)
 
 # One row, which answers most pulls on its own. No row when the user does not exist.
-CHANGES = select(
+CHANGES: AnySelect = select(
     col(UserVersion.version).label("user_version"),
     _choose_base_version(bindparam("user_version", type_=Integer), UserVersion).label(
         "user_base_version"

@@ -1,14 +1,12 @@
 from fastapi import APIRouter, Response
 
-from waylark.features.auth.dependencies import (
-    BearerCredentials,
-    CurrentSession,
-    get_current_session,
-)
+from waylark.features.auth.dependencies import BearerCredentials, get_current_session
 from waylark.features.common.dependencies import RuntimeDependency
 from waylark.features.sync import mutations, pull
 from waylark.features.sync.schemas import Mutation, PullRequest, PullResponse
 
+# These are the most frequent requests, so they call `get_current_session` themselves: as a
+# dependency it would run in a second thread.
 router = APIRouter(prefix="/sync", tags=["sync"])
 
 
@@ -16,7 +14,6 @@ router = APIRouter(prefix="/sync", tags=["sync"])
 def pull_changes(
     request: PullRequest, credentials: BearerCredentials, runtime: RuntimeDependency
 ) -> Response:
-    # As a dependency this would take a second thread, and the pull is the most frequent request.
     user_id = get_current_session(runtime, credentials).user_id
     with runtime.begin_transaction() as transaction:
         changes_json = pull.pull_changes(transaction, user_id, request)
@@ -25,7 +22,8 @@ def pull_changes(
 
 @router.post("/mutations", status_code=204)
 def apply_mutation(
-    mutation: Mutation, user_session: CurrentSession, runtime: RuntimeDependency
+    mutation: Mutation, credentials: BearerCredentials, runtime: RuntimeDependency
 ) -> None:
+    user_session = get_current_session(runtime, credentials)
     with runtime.begin_transaction() as transaction:
         mutations.apply_mutation(transaction, user_session, mutation)
