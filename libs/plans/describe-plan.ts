@@ -48,7 +48,7 @@ function listTypeDetails(plan: PlanRecord): [string, Fact, PlanDetail["action"]?
       ];
     case "car":
       return [
-        ["Company", plan.company],
+        ["Company", plan.company !== plan.title && plan.company],
         ["Pickup", plan.pickupLocation, "openMap"],
         ["Return", plan.dropoffLocation, "openMap"],
       ];
@@ -97,7 +97,7 @@ export function describeDeadline(plan: PlanRecord, now: Date) {
   const zoneText = plan.type === "hotel" ? "hotel" : getTimezoneCity(plan.timezone);
   return {
     tone: remainingMs < DEADLINE_WARNING_MS ? "warning" : "success",
-    text: `Cancel free until ${dayText}, ${formatTime(time)} ${zoneText} time`,
+    text: `Free cancellation ends ${dayText}, ${formatTime(time)} ${zoneText} time`,
   } as const;
 }
 

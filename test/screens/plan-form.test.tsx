@@ -34,6 +34,15 @@ it("takes the zone from the airport found by its city", async () => {
   ]);
 });
 
+it("asks for no deadline once the booking is marked as not refundable", async () => {
+  await openForm(`tripId=${TRIP_ID}`);
+  expect(screen.getByText("Free cancellation ends")).toBeOnTheScreen();
+
+  await pressControl("No", "radio");
+
+  expect(screen.queryByText("Free cancellation ends")).toBeNull();
+});
+
 it("asks for the zones of an airport that is not listed", async () => {
   await openForm(`tripId=${TRIP_ID}`);
 

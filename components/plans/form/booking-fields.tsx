@@ -21,8 +21,8 @@ import {
 } from "./form-fields";
 
 const REFUNDABLE_OPTIONS = [
-  { value: "yes", label: "Refundable" },
-  { value: "no", label: "Non-refundable" },
+  { value: "yes", label: "Yes" },
+  { value: "no", label: "No" },
   { value: "unknown", label: "Not sure" },
 ] as const;
 
@@ -62,17 +62,22 @@ function RefundFields() {
 
   return (
     <>
-      <ChipRow
-        label="Refund terms"
-        options={REFUNDABLE_OPTIONS}
-        value={refundable}
-        onChange={(value) => api.setFieldValue("refundable", value)}
-      />
+      <View style={styles.choice}>
+        <Text aria-hidden variant="label" color="secondary">
+          Refundable
+        </Text>
+        <ChipRow
+          label="Refundable"
+          options={REFUNDABLE_OPTIONS}
+          value={refundable}
+          onChange={(value) => api.setFieldValue("refundable", value)}
+        />
+      </View>
       {(refundable !== "no" || freeCancelDate !== "") && (
-        <FieldRow>
+        <>
           <PlanDateField
             name="freeCancelDate"
-            label="Cancel free until"
+            label="Free cancellation ends"
             initialValue={date}
             isClearable
           />
@@ -83,7 +88,7 @@ function RefundFields() {
               accessibilityLabel="Cancellation deadline time"
             />
           )}
-        </FieldRow>
+        </>
       )}
     </>
   );
@@ -108,4 +113,5 @@ export function BookingFields({ pricedLeg }: { pricedLeg?: PlanRecord }) {
 
 const styles = StyleSheet.create({
   group: { gap: 6 },
+  choice: { paddingTop: 2 },
 });
