@@ -104,7 +104,7 @@ const TYPE_CASES = [
       "Hotel name": "Casa do Miradouro",
       "End date": "2031-03-14",
       Address: "Rua das Flores 12",
-      "Cancel free until": "2031-03-08",
+      "Free cancellation ends": "2031-03-08",
       "Cancellation deadline time": "18:00",
       Room: "Double",
       Rate: "Flexible",
@@ -157,7 +157,7 @@ const TYPE_CASES = [
     typeLabel: "Activity",
     input: { Name: "<b>Tram</b> 28", "Booked with": "Carris" },
     expected: { type: "activity", title: "<b>Tram</b> 28", date: "2031-03-10", provider: "Carris" },
-    visibleTexts: ["<b>Tram</b> 28", "Any time of day", "Carris", "Added by you"],
+    visibleTexts: ["<b>Tram</b> 28", "Any time", "Carris", "Added by you"],
   },
 ];
 

@@ -54,7 +54,7 @@ function DocumentRow({ attachment, isStored, isUnsent, showsFileName }: Document
           subtitle={
             <>
               {fileName ? (
-                <Text variant="detail" color="secondary" numberOfLines={1}>
+                <Text variant="detail" color="secondary" isSingleLine>
                   {fileName}
                 </Text>
               ) : null}

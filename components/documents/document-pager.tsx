@@ -8,7 +8,7 @@ import {
 } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
-import { useContentPadding } from "@/components/ui/screen";
+import { useContentPadding } from "@/components/ui/screen-body";
 import { Text } from "@/components/ui/text";
 import type { AttachmentRecord } from "@/libs/api/generated";
 import { SPACING } from "@/libs/theme";

@@ -37,6 +37,7 @@ function EditDocumentForm({ attachment }: { attachment: AttachmentRecord }) {
       <ListSection>
         <ListRow
           title={attachment.fileName}
+          isTitleSingleLine
           subtitle={formatFileSize(attachment.sizeBytes)}
           leading={<IconCircle icon={DOCUMENT_KINDS[values.kind].icon} />}
         />

@@ -5,14 +5,19 @@ import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { SectionHeader } from "@/components/ui/section-header";
 import { useRecords } from "@/hooks/use-records";
-import type { PlanRecord } from "@/libs/api/generated";
+import type { PlanRecord, PlanType } from "@/libs/api/generated";
 import { listPlanDocuments } from "@/libs/documents/document-kinds";
 
 import { DocumentList } from "./document-list";
 
+const TICKET_TITLES: Partial<Record<PlanType, string>> = {
+  flight: "Add a boarding pass",
+  train: "Add a ticket or file",
+  activity: "Add a ticket or file",
+};
+
 function getEmptyTitle({ type, status }: PlanRecord): string {
-  if (status === "cancelled") return "Add a receipt or file";
-  return type === "flight" ? "Add a boarding pass" : "Add a ticket or file";
+  return (status !== "cancelled" && TICKET_TITLES[type]) || "Add a receipt or file";
 }
 
 /** The Documents section of Plan Detail. */

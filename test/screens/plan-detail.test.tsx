@@ -20,7 +20,7 @@ function openMenu() {
 it("shows the cancellation deadline in the hotel's zone", async () => {
   await openPlan(buildHotel({ timezone: "Asia/Tokyo", freeCancelUntil: "2099-05-02T09:00:00Z" }));
 
-  expect(screen.getByText(/^Cancel free until May 2, 6:00\sPM hotel time/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Free cancellation ends May 2, 6:00\sPM hotel time/)).toBeOnTheScreen();
 });
 
 it("shows the real duration of a night train when the clocks go back", async () => {
@@ -131,6 +131,18 @@ it("asks for no boarding pass on a cancelled flight", async () => {
   await openPlan(buildFlight({ status: "cancelled" }));
 
   expect(screen.getByText("Add a receipt or file")).toBeOnTheScreen();
+});
+
+it("asks for no ticket on a hotel", async () => {
+  await openPlan(buildHotel());
+
+  expect(screen.getByText("Add a receipt or file")).toBeOnTheScreen();
+});
+
+it("does not repeat a rental company that is the title", async () => {
+  await openPlan(buildPlan({ type: "car", title: "Sixt", company: "Sixt" }));
+
+  expect(screen.queryByText("Company")).toBeNull();
 });
 
 it("puts a train's coach and seat side by side, before the code", async () => {

@@ -77,16 +77,18 @@ function PlanDetail({ plan }: { plan: PlanRecord }) {
       actions={<PlanMenu plan={plan} canMove={canMove} />}
     >
       {!isFlight && <PlanHeading plan={plan} />}
-      {!isFlight && plan.status === "cancelled" && (
-        <Banner
-          tone="danger"
-          icon="closeCircle"
-          title="Cancelled"
-          message="It stays here for your records until you delete it."
-        />
-      )}
       <ReviewCard plan={plan} />
-      {isFlight ? <FlightCard plan={plan} /> : <ScheduleCard plan={plan} />}
+      <View>
+        {!isFlight && plan.status === "cancelled" && (
+          <Banner
+            tone="danger"
+            icon="closeCircle"
+            title="Cancelled"
+            message="It stays here for your records until you delete it."
+          />
+        )}
+        {isFlight ? <FlightCard plan={plan} /> : <ScheduleCard plan={plan} />}
+      </View>
       {isFlight && plan.status === "cancelled" && <AddCreditRow flight={plan} />}
       {/* At a gate or on a platform, the ticket comes before the booking's terms. */}
       {hasLegs(plan.type) ? (

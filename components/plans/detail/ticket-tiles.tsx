@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
-import { ROW_PADDING } from "@/components/ui/divider";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useIsTextLarge } from "@/hooks/use-is-text-large";
@@ -54,7 +53,7 @@ export function TicketTiles({ plan }: { plan: PlanRecord }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
-  tile: { flexGrow: 1, flexBasis: 130, gap: SPACING.xs, padding: ROW_PADDING },
+  tile: { flexGrow: 1, flexBasis: 130, gap: SPACING.xs },
   fullWidth: { flexBasis: "100%" },
   valueRow: { flexDirection: "row", alignItems: "center", gap: 6 },
   value: { flexShrink: 1 },
