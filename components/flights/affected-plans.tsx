@@ -9,6 +9,7 @@ import { useRecords } from "@/hooks/use-records";
 import type { AffectedPlan, PlanRecord } from "@/libs/api/generated";
 import { describeAffectedPlan } from "@/libs/flights/describe-consequences";
 import { callNumber, getDialableNumber } from "@/libs/plans/links";
+import { PLAN_TYPES } from "@/libs/plans/plan-types";
 import { toTimestamp } from "@/libs/time/zones";
 
 interface AffectedPlansProps {
@@ -42,7 +43,13 @@ function AffectedPlanCard({ plan, affected }: { plan: PlanRecord; affected: Affe
         onPress={() => router.push(`/plans/${plan.id}`)}
       />
       {(confirmationCode || phoneNumber) && <Divider isInset />}
-      {confirmationCode && <DetailRow label="Confirmation" value={confirmationCode} isCopyable />}
+      {confirmationCode && (
+        <DetailRow
+          label={`${PLAN_TYPES[plan.type].label} confirmation`}
+          value={confirmationCode}
+          isCopyable
+        />
+      )}
       {confirmationCode && phoneNumber && <Divider isInset />}
       {phoneNumber && (
         <DetailRow

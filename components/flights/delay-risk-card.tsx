@@ -43,8 +43,8 @@ export function DelayRiskCard({ plan, status }: FlightProps) {
       <Card isPadded={false}>
         <ListRow
           leading={<IconCircle icon="chart" tone="secondary" />}
-          title="Not enough data"
-          subtitle="Delay prediction covers US airlines on flights within the US."
+          title="Delay prediction"
+          subtitle="Not enough data. It covers US airlines on flights within the US."
         />
       </Card>
     );

@@ -11,23 +11,25 @@ import { joinFacts } from "@/libs/format/text";
 import { getAirport } from "@/libs/reference/airports";
 import { RADII, SPACING } from "@/libs/theme";
 
-/** The duration and distance, or in flight the progress. */
+/** The duration and distance, or in flight the progress. After landing, the plane is at the end. */
 export function RouteLine(props: FlightProps) {
   const styles = useStyles();
   const { progress, departure, arrival } = useFlightDescription(props);
 
   if (progress === undefined) {
     const summary = summarizeRoute(departure, arrival);
+    const hasLanded = props.status?.status === "landed";
+    const trackStyle = [styles.track, styles.stretch, hasLanded && styles.completed];
     return (
-      <View style={styles.line}>
+      <View testID="route-line" style={[styles.line, hasLanded && styles.reversed]}>
         <Plane />
-        <View style={[styles.track, styles.stretch]} />
+        <View style={trackStyle} />
         {summary ? (
           <>
             <Text variant="detail" color="secondary" isTabular style={styles.summary}>
               {summary}
             </Text>
-            <View style={[styles.track, styles.stretch]} />
+            <View style={trackStyle} />
           </>
         ) : null}
       </View>
@@ -77,6 +79,8 @@ function summarizeRoute(departure: FlightEnd, arrival: FlightEnd): string {
 
 const useStyles = createStylesHook(({ colors }) => ({
   line: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  reversed: { flexDirection: "row-reverse" },
+  completed: { backgroundColor: colors.flight },
   progress: { gap: 2 },
   track: { height: 3, borderRadius: RADII.pill, backgroundColor: colors.divider },
   stretch: { flex: 1 },

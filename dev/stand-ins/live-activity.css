@@ -1,3 +1,6 @@
+.lock-screen:not([open]) {
+  display: none;
+}
 .lock-screen[open] {
   display: flex;
   flex-direction: column;
@@ -9,6 +12,7 @@
   max-height: none;
   padding: 12px 12px 12vh;
   border: 0;
+  border-radius: 0;
   outline: 0;
   background: linear-gradient(#0f2058, #27429a 55%, #c8694f);
   color: #fff;

@@ -22,8 +22,13 @@ function formatCountdown(remainingMs: number): string {
   return `${Math.floor(remainingMs / 3_600_000)}:${minutesAndSeconds}`;
 }
 
-function renderEnd(end: LiveActivityEnd, side: "leading" | "trailing"): HTMLElement {
-  const time = createElement(end.tone, formatActivityTime(end));
+function renderEnd(
+  end: LiveActivityEnd,
+  side: "leading" | "trailing",
+  isStale: boolean,
+): HTMLElement {
+  const tone = isStale && end.tone === "success" ? "neutral" : end.tone;
+  const time = createElement(tone, formatActivityTime(end));
   const heading = createElement("activity-heading", createElement("", end.airport), time);
   return createElement(side, heading, createElement("activity-note", end.note));
 }
@@ -32,6 +37,7 @@ function renderActivity(content: LiveActivityContent, nowMs: number): HTMLElemen
   const stage = selectCurrentStage(content, nowMs);
   if (!stage) return [];
   const { untilMs, hasCountdown, gate, isAirborne, isArrival } = stage;
+  const isStale = stage !== content.stages[0];
   const countdown = hasCountdown && untilMs ? formatCountdown(untilMs - nowMs) : "";
   const createGateChip = () =>
     gate ? createElement("activity-gate", `${isArrival ? "↘" : "↗"} ${gate}`) : "";
@@ -50,12 +56,12 @@ function renderActivity(content: LiveActivityContent, nowMs: number): HTMLElemen
     createElement(
       "activity-row activity-note",
       createElement("", content.flight),
-      stage === content.stages[0] ? content.caption : "No recent update",
+      isStale ? "No recent update" : content.caption,
     ),
     createElement(
       "activity-row",
-      renderEnd(content.departure, "leading"),
-      renderEnd(content.arrival, "trailing"),
+      renderEnd(content.departure, "leading", isStale),
+      renderEnd(content.arrival, "trailing", isStale),
     ),
     createElement("activity-track", flown),
     createElement(

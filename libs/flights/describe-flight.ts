@@ -95,7 +95,7 @@ function summarizeFlight(flight: Flight): FlightSummary {
   if (status.checkedAt && isStale(flight)) {
     const age = formatRelativeTime(status.checkedAt, nowMs);
     const sentence = describeNextStep(flight);
-    const detail = `Last updated ${age} · Times may have changed`;
+    const detail = "No recent update · Times may have changed";
     return { state: "stale", tone: "warning", label: `Updated ${age}`, sentence, detail };
   }
   return status.status === "departed" ? summarizeAirborne(flight) : summarizeDeparture(flight);

@@ -38,7 +38,8 @@ export function FlightActivity(content: LiveActivityContent): LiveActivityLayout
   const stage = content.stages.find((item) => !item.untilMs || item.untilMs > nowMs);
   if (!stage) return { banner: null };
   // A later stage is reached by the clock alone, as in airplane mode.
-  const caption = stage === content.stages[0] ? content.caption : "No recent update";
+  const isStale = stage !== content.stages[0];
+  const caption = isStale ? "No recent update" : content.caption;
   const link = widgetURL(`waylark:///plans/${content.planId}`);
 
   const getTextModifiers = (size: number, color: string) => [
@@ -61,7 +62,8 @@ export function FlightActivity(content: LiveActivityContent): LiveActivityLayout
         })
       : "--";
     const airportText = renderText(end.airport, size, colors.neutral);
-    const timeText = renderText(time, size, colors[end.tone]);
+    const tone = isStale && end.tone === "success" ? "neutral" : end.tone;
+    const timeText = renderText(time, size, colors[tone]);
     return (
       <VStack alignment={alignment} spacing={0}>
         <HStack spacing={5}>

@@ -51,3 +51,10 @@ it("shows the gate and the countdown in the compact Dynamic Island", () => {
     "timer to 2027-05-04T07:15:00.000Z",
   ]);
 });
+
+it.each([
+  ["current", "2027-05-04T05:15:00Z", true],
+  ["stale", "2027-05-04T08:00:00Z", false],
+])("decides on the on-time color for %s times", (_, now, expected) => {
+  expect(JSON.stringify(renderLayout(now).banner).includes("#30D158")).toBe(expected);
+});
