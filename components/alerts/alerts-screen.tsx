@@ -7,7 +7,8 @@ import { NotificationPermissionBanner } from "@/components/notifications/permiss
 import { ChipRow } from "@/components/ui/chip";
 import { EmptyState, ErrorState } from "@/components/ui/empty-state";
 import { MenuButton } from "@/components/ui/icon-button";
-import { TabScreen, useContentPadding } from "@/components/ui/screen";
+import { TabScreen } from "@/components/ui/screen";
+import { useContentPadding } from "@/components/ui/screen-body";
 import { SkeletonList } from "@/components/ui/skeleton";
 import type { RecordEdit } from "@/db/editor";
 import { useAccount } from "@/hooks/use-account";
@@ -78,10 +79,6 @@ function FeedList({ items }: { items: FeedItem[] }) {
   const now = useNow();
   const contentPadding = useContentPadding();
   const visibleItems = items.filter((item) => filter === "all" || item.kind === filter);
-  const options = FILTERS.map(({ value, label }) => {
-    const unreadCount = items.filter((item) => item.kind === value && item.isUnread).length;
-    return { value, label: unreadCount > 0 ? `${label} ${unreadCount}` : label };
-  });
 
   return (
     <FlashList
@@ -96,7 +93,7 @@ function FeedList({ items }: { items: FeedItem[] }) {
         <View style={styles.header}>
           <SavingsSummary />
           {items.length > 0 && (
-            <ChipRow label="Filter alerts" options={options} value={filter} onChange={setFilter} />
+            <ChipRow label="Filter alerts" options={FILTERS} value={filter} onChange={setFilter} />
           )}
         </View>
       }

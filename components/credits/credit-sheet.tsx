@@ -134,7 +134,7 @@ export function CreditSheet({
   if (credit || !creditId) return <CreditForm credit={credit ?? null} defaults={defaults} />;
   return (
     <Sheet title="Travel credit">
-      {!isPending && <EmptyState icon="ticket" title="This credit was deleted" />}
+      {!isPending && <EmptyState icon="ticket" tone="secondary" title="This credit was deleted" />}
     </Sheet>
   );
 }

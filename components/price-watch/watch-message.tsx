@@ -50,13 +50,13 @@ const MESSAGES: Record<InactiveWatchState, Message> = {
     icon: "radar",
     tone: "action",
     title: "Waiting for the first price",
-    body: "We’ll keep checking until it starts, and tell you if it drops.",
+    body: "We’ll keep checking, and tell you if it drops.",
   },
   noMatch: {
     icon: "search",
     tone: "secondary",
     title: "No matching price right now",
-    body: "We only compare exactly what you booked, and it isn’t on sale. We’ll keep checking.",
+    body: "We compare only the exact thing you booked. We’ll keep looking for it.",
   },
   ended: {
     icon: "checkCircle",

@@ -51,10 +51,10 @@ describe("Alerts", () => {
     ]);
   });
 
-  it("filters by kind, with each filter's unread count", async () => {
+  it("filters by kind", async () => {
     await renderApp({ url: "/alerts", records });
 
-    await pressControl("Savings 1", "radio");
+    await pressControl("Savings", "radio");
 
     expect(listTitles()).toEqual(["Get $50 as travel credit"]);
   });

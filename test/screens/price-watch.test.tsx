@@ -1,3 +1,4 @@
+import { setStringAsync } from "expo-clipboard";
 import { openURL } from "expo-linking";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
@@ -6,6 +7,8 @@ import { createFakeNotifications } from "@/test/fake-services";
 import { pressControl } from "@/test/press-control";
 import { buildPriceAlert, buildPriceWatch, NOW, WATCHED_FLIGHT } from "@/test/price-factories";
 import { renderApp } from "@/test/render-app";
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 
 jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),
@@ -87,6 +90,14 @@ describe("Claim Detail", () => {
     const app = await renderClaim({ status: "new" });
 
     expect(await app.listQueuedChanges()).toMatchObject([{ fields: { status: "viewed" } }]);
+  });
+
+  it("copies the confirmation code", async () => {
+    await renderClaim();
+
+    await pressControl("Copy Confirmation, GH4T9Z");
+
+    expect(setStringAsync).toHaveBeenCalledWith("GH4T9Z");
   });
 
   it.each([
