@@ -41,7 +41,7 @@ export function ImportCard({ email, plans, now }: ImportCardProps) {
             {getImportTitle(email)}
           </Text>
           {email.fromAddress !== account?.email && (
-            <Text variant="detail" color="secondary" numberOfLines={1}>
+            <Text variant="detail" color="secondary" isSingleLine>
               {getImportSource(email)}
             </Text>
           )}

@@ -1,9 +1,11 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
+import { AfterPull } from "@/components/sync/after-pull";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { ROW_PADDING } from "@/components/ui/divider";
 import { EmptyState, ErrorState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { IconCircle } from "@/components/ui/icon-circle";
@@ -43,12 +45,15 @@ export function ImportDetailScreen({ emailId }: { emailId: string }) {
       {firstSync === "failed" ? (
         <ErrorState onRetry={syncNow} />
       ) : email === null && firstSync === "done" ? (
-        <EmptyState
-          icon="inbox"
-          tone="secondary"
-          title="This email was deleted"
-          message="Any plans it added are still in your trips."
-        />
+        <AfterPull>
+          <EmptyState
+            icon="inbox"
+            tone="secondary"
+            title="This email was deleted"
+            message="Any plans it added are still in your trips."
+            action={{ label: "Go back", onPress: goBack }}
+          />
+        </AfterPull>
       ) : (
         <SkeletonList />
       )}
@@ -126,6 +131,6 @@ function ImportDetail({ email, plans }: { email: InboundEmailRecord; plans: Plan
 
 const styles = StyleSheet.create({
   heading: { gap: SPACING.xs, paddingHorizontal: 2 },
-  status: { flexDirection: "row", gap: SPACING.md },
+  status: { flexDirection: "row", gap: SPACING.md, padding: ROW_PADDING },
   statusText: { flex: 1 },
 });

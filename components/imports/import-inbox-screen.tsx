@@ -4,7 +4,8 @@ import { StyleSheet, View } from "react-native";
 
 import { EmptyState, ErrorState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
-import { DetailScreen, useContentPadding } from "@/components/ui/screen";
+import { DetailScreen } from "@/components/ui/screen";
+import { useContentPadding } from "@/components/ui/screen-body";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useMarkImportsSeen } from "@/hooks/use-import-activity";

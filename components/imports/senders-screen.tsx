@@ -37,13 +37,14 @@ export function SendersScreen() {
   return (
     <DetailScreen title="Allowed senders">
       <ListSection footer="Waylark adds bookings only when they come from these addresses.">
-        <ListRow icon="person" title={account.email} subtitle="Your account" />
+        <ListRow icon="person" title={account.email} isTitleSingleLine subtitle="Your account" />
         {account.senderEmails.map((email) => (
           <ListRow
             key={email}
             icon="mail"
             iconColor="green"
             title={email}
+            isTitleSingleLine
             trailing={
               <IconButton
                 icon="closeCircle"

@@ -38,7 +38,7 @@ export function AllowSenderAction({ notice, onAction }: NoticeActionProps) {
 export function PasteAction({ onAction }: NoticeActionProps) {
   return (
     <Button
-      label="Paste"
+      label="Paste the text"
       variant="plain"
       onPress={() => {
         onAction();

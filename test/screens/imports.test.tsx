@@ -1,9 +1,10 @@
 import { getStringAsync, setStringAsync } from "expo-clipboard";
-import { fireEvent, screen } from "expo-router/testing-library";
+import { router } from "expo-router";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { buildAccount, buildHotel, buildTrip, TRIP_ID } from "@/test/factories";
 import { pressControl } from "@/test/press-control";
-import { renderApp } from "@/test/render-app";
+import { flushUpdates, renderApp } from "@/test/render-app";
 
 jest.mock("expo-clipboard", () => ({
   getStringAsync: jest.fn(),
@@ -121,6 +122,17 @@ describe("a failed import", () => {
     await pressControl("Delete email");
 
     expect(app.api.listRequests("DELETE /imports/email-1")).toHaveLength(1);
+  });
+
+  it("is not reported as deleted while a pull may still bring it", async () => {
+    const app = await renderApp({ url: "/imports" });
+    app.api.handlers["POST /sync/pull"] = () => new Promise(() => {});
+
+    act(() => router.push("/imports/email-2"));
+    await flushUpdates();
+
+    expect(screen.getByRole("progressbar")).toBeOnTheScreen();
+    expect(screen.queryByText("This email was deleted")).toBeNull();
   });
 
   it("says so when it is deleted while open", async () => {

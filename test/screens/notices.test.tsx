@@ -53,7 +53,7 @@ describe("a notice", () => {
   it("offers Paste for an unverified sender", async () => {
     await renderNotice({ kind: "unverified_sender", senderEmail: "maya@example.com" });
 
-    await pressControl("Paste");
+    await pressControl("Paste the text");
 
     expect(screen).toHavePathname("/sheets/paste-confirmation");
   });
