@@ -4,6 +4,7 @@ from functools import cached_property
 
 from waylark.features.email_parsing.entities.airlines import AirlineMention, find_airline_mentions
 from waylark.features.email_parsing.entities.airports import AirportMention, find_airport_mentions
+from waylark.features.email_parsing.entities.codes import CodeMention, find_codes
 from waylark.features.email_parsing.entities.dates import DateReference, DateToken, find_dates
 from waylark.features.email_parsing.entities.flight_numbers import (
     FlightMention,
@@ -60,6 +61,10 @@ class Document:
     @cached_property
     def airports(self) -> list[AirportMention]:
         return find_airport_mentions(self.grid, self._dates_and_prices)
+
+    @cached_property
+    def codes(self) -> list[CodeMention]:
+        return find_codes(self)
 
     @cached_property
     def _dates_and_prices(self) -> list[Span]:

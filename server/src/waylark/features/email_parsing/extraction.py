@@ -7,7 +7,6 @@ from waylark.features.email_parsing.details.names import find_provider
 from waylark.features.email_parsing.details.payment import add_totals
 from waylark.features.email_parsing.details.places import locate_plan
 from waylark.features.email_parsing.document import Document
-from waylark.features.email_parsing.entities.codes import find_codes
 from waylark.features.email_parsing.entities.dates import DateReference
 from waylark.features.email_parsing.intent import Intent, is_booking, read_intent
 from waylark.features.email_parsing.layouts.drafts import is_schedule_flagged
@@ -85,9 +84,10 @@ def _apply_intent(document: Document, plans: list[ParsedPlan], intent: Intent) -
 
 
 def _complete_plans(documents: list[Document], plans: list[ParsedPlan], is_change: bool) -> None:
-    provider = find_provider(documents[0])
-    for plan in plans:
-        plan.provider = plan.provider or provider
+    if not all(plan.provider for plan in plans):
+        provider = find_provider(documents[0])
+        for plan in plans:
+            plan.provider = plan.provider or provider
     first_location, *_ = [locate_plan(plan) for plan in plans]
     add_totals(documents, plans, first_location.country if first_location else None, is_change)
 
@@ -108,7 +108,7 @@ def _add_missing_codes(documents: list[Document], plans: list[ParsedPlan]) -> No
     """The code may be in the body when the itinerary is in an attachment, or the reverse."""
     if all(plan.confirmation_code for plan in plans):
         return
-    mentions = [mention for document in documents for mention in find_codes(document)]
+    mentions = [mention for document in documents for mention in document.codes]
     for plan in plans:
         if plan.confirmation_code is None and (mention := choose_code(mentions, plan.type)):
             set_code(plan, mention)
@@ -132,7 +132,7 @@ def _read_cancelled_codes(document: Document, intent: Intent) -> list[CancelledC
     if not intent.is_cancellation or intent.has_other_subject:
         return []
     plan_type = next(iter(rank_plan_types(document)), None)
-    mention = choose_code(find_codes(document), plan_type)
+    mention = choose_code(document.codes, plan_type)
     # Shops and subscriptions are cancelled too, so the message needs travel vocabulary.
     if mention is None or not (plan_type or intent.has_reservation_subject):
         return []

@@ -21,7 +21,6 @@ from waylark.features.email_parsing.details.names import find_brand, find_provid
 from waylark.features.email_parsing.details.payment import add_section_totals
 from waylark.features.email_parsing.details.policies import add_cancellation_policy
 from waylark.features.email_parsing.document import Document
-from waylark.features.email_parsing.entities.codes import find_codes
 from waylark.features.email_parsing.layouts.drafts import Draft
 from waylark.features.email_parsing.result import ParsedPlan
 from waylark.features.email_parsing.text.spans import Span
@@ -34,7 +33,7 @@ SECTION_HEAD_LENGTH = 400
 
 def add_details(document: Document, drafts: list[Draft]) -> None:
     drafts = sorted(drafts, key=lambda draft: draft.span.start)
-    assign_codes(find_codes(document), drafts)
+    assign_codes(document.codes, drafts)
     add_section_totals(document, drafts)
     provider = find_provider(document)
     traveler_count = count_travelers(document)

@@ -7,9 +7,9 @@ from dataclasses import dataclass
 from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.entities.prices import (
     AMOUNT,
-    CURRENCY_PATTERN,
     SHARED_SYMBOLS,
     PriceToken,
+    iterate_currencies,
     parse_amount,
     parse_currency,
 )
@@ -34,7 +34,7 @@ CURRENCIES_BY_COUNTRY = {
 }
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True, eq=False)
 class TotalMention(Span):
     price: PriceToken
     rank: int
@@ -164,6 +164,6 @@ def _is_same_currency(first: str, second: str) -> bool:
 
 def _find_currency(document: Document, label_line: Span) -> str | None:
     """Return the currency in a label such as "Total (EUR)", else that of the first price."""
-    if stated := CURRENCY_PATTERN.search(document.grid.text, label_line.start, label_line.end):
+    if stated := next(iterate_currencies(document.grid.text, label_line), None):
         return parse_currency(stated[0])
     return document.prices[0].currency if document.prices else None

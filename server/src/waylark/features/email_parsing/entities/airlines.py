@@ -5,7 +5,7 @@ from functools import cache
 
 from waylark.core.airlines import Airline, list_airlines
 from waylark.features.email_parsing.text.grid import TextGrid
-from waylark.features.email_parsing.text.phrases import PhraseIndex
+from waylark.features.email_parsing.text.phrases import PhraseTrie
 from waylark.features.email_parsing.text.spans import Span
 
 # These follow "United" and "American" when the word is not the airline.
@@ -13,7 +13,7 @@ OTHER_NAME_ENDINGS = (" states", " kingdom", " arab", " express c")
 MIN_DOMAIN_NAME_LENGTH = 6
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True, eq=False)
 class AirlineMention(Span):
     airline: Airline
 
@@ -36,9 +36,9 @@ def _is_airline_name(grid: TextGrid, span: Span, airline: Airline) -> bool:
 
 
 @cache
-def _load_airline_names() -> PhraseIndex[Airline]:
-    index: PhraseIndex[Airline] = PhraseIndex()
+def _load_airline_names() -> PhraseTrie[Airline]:
+    trie: PhraseTrie[Airline] = PhraseTrie()
     for airline in list_airlines():
         for name in (airline.name, *airline.aliases):
-            index.add_phrase(name, airline)
-    return index
+            trie.add_phrase(name, airline)
+    return trie

@@ -9,14 +9,16 @@ from functools import cache
 from waylark.core.airports import Airport, calculate_distance_km, find_airport
 from waylark.features.email_parsing.text.folding import fold_text
 from waylark.features.email_parsing.text.grid import TextGrid
-from waylark.features.email_parsing.text.phrases import PhraseIndex
+from waylark.features.email_parsing.text.phrases import PhraseTrie
 from waylark.features.email_parsing.text.spans import Span, get_start, list_between, overlaps_any
+from waylark.features.email_parsing.text.words import iterate_matches
 from waylark.features.email_parsing.vocabulary.tables import VOCABULARY_DIRECTORY
 
 # The last two alternatives are the halves of an agency's route, as in `FRAJFK HK1`.
 CODE_PATTERN = re.compile(
     r"\b[A-Z]{3}\b|\b[A-Z]{3}(?=[A-Z]{3} HK\d)|(?<=\b[A-Z]{3})[A-Z]{3}(?= HK\d)"
 )
+CAPITALS_PATTERN = re.compile("[A-Z][A-Z][A-Z]")
 ROUTE_SEPARATOR = r" ?(?:[-–—>→➔➝✈/]{1,2}|to) ?"
 ROUTE_BEFORE_PATTERN = re.compile(rf"\b[A-Z]{{3}}{ROUTE_SEPARATOR}\Z")
 ROUTE_AFTER_PATTERN = re.compile(rf"{ROUTE_SEPARATOR}[A-Z]{{3}}\b")
@@ -31,7 +33,7 @@ MAX_MERGE_DISTANCE = 45
 MAX_SERVED_DISTANCE_KM = 130
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True, eq=False)
 class AirportMention(Span):
     airports: tuple[Airport, ...]
     """Several for a city with more than one airport, the main one first."""
@@ -40,7 +42,7 @@ class AirportMention(Span):
 
 @dataclass(frozen=True)
 class _AirportTable:
-    names: PhraseIndex[Airport]
+    names: PhraseTrie[Airport]
     major_codes: frozenset[str]
     word_codes: frozenset[str]
     abbreviations: frozenset[str]
@@ -49,7 +51,7 @@ class _AirportTable:
 def find_airport_mentions(grid: TextGrid, excluded: Sequence[Span]) -> list[AirportMention]:
     """Return the airports outside the `excluded` spans. `London Heathrow (LHR)` is one mention."""
     names = [
-        AirportMention(start, end, tuple(airports), has_code=False)
+        AirportMention(start, end, airports, has_code=False)
         for start, end, airports in _load_table().names.match_phrases(grid.words)
         if grid.text[start].isupper()
     ]
@@ -75,7 +77,8 @@ def load_airport_cities() -> frozenset[tuple[str, str]]:
 
 
 def _find_codes(grid: TextGrid, names: list[AirportMention]) -> Iterator[AirportMention]:
-    for match in CODE_PATTERN.finditer(grid.text):
+    starts = (capitals.start() for capitals in CAPITALS_PATTERN.finditer(grid.text))
+    for match in iterate_matches(CODE_PATTERN, grid.text, starts):
         airport = find_airport(match[0])
         if airport is None or match[0] in _load_table().abbreviations:
             continue
@@ -156,7 +159,7 @@ def _resolve_cities(mentions: list[AirportMention]) -> list[AirportMention]:
 def _load_table() -> _AirportTable:
     table = tomllib.loads((VOCABULARY_DIRECTORY / "airports.toml").read_text(encoding="utf-8"))
     major_codes = table["major_codes"].split()
-    names: PhraseIndex[Airport] = PhraseIndex()
+    names: PhraseTrie[Airport] = PhraseTrie()
     airports = list(filter(None, map(find_airport, major_codes)))
     reserved_names = GENERIC_SHORT_NAMES | {fold_text(airport.city) for airport in airports}
     for airport in airports:

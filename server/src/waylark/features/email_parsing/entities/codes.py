@@ -1,15 +1,20 @@
 """Finds what may be a confirmation code, and ranks each candidate by its label."""
 
+from __future__ import annotations
+
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass
+from typing import TYPE_CHECKING
 
 from waylark.core.cities import find_city
-from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.text.grid import Term, TextGrid
 from waylark.features.email_parsing.text.labels import iterate_values
 from waylark.features.email_parsing.text.spans import Span, get_start, list_between, overlaps_any
 from waylark.features.email_parsing.vocabulary.concepts import Concept
+
+if TYPE_CHECKING:
+    from waylark.features.email_parsing.document import Document
 
 # The lowest rank is the best. A doubtful generic label ranks one worse.
 BEST_RANK = 0
@@ -48,7 +53,7 @@ MAX_LABEL_LINE_LENGTH = 150
 MAX_VALUE_LINE_LENGTH = 70
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True, eq=False)
 class CodeMention(Span):
     code: str
     rank: int

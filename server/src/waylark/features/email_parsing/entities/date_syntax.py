@@ -7,6 +7,7 @@ from dataclasses import dataclass, replace
 from typing import NamedTuple
 
 from waylark.features.email_parsing.text.spans import Span, get_start, overlaps_any
+from waylark.features.email_parsing.text.words import Words, iterate_matches
 from waylark.features.email_parsing.vocabulary.calendar_names import (
     load_month_numbers,
     load_weekday_numbers,
@@ -19,7 +20,7 @@ NOT_A_TIME = r"(?!\d|[:.,h]\d| ?[ap]\.?m\b| ?(?:h|uhr|kg)\b)"
 # A comma may follow the day without a space: `May 3,2027`.
 NOT_A_DAY = r"(?!\d|[:.h]\d| ?[ap]\.?m\b| ?(?:h|uhr|kg)\b)"
 DAY_BEFORE_PATTERN = re.compile(
-    rf"(?<![\d$€£])(?<!\d[:.,/])(?:(?P<first_day>\d\d?){ORDINAL}{RANGE_WORD})?"
+    rf"(?=\d)(?<![\d$€£])(?<!\d[:.,/])(?:(?P<first_day>\d\d?){ORDINAL}{RANGE_WORD})?"
     rf"(?P<day>\d\d?){ORDINAL}(?P<gap>[-/\s]?)(?:de |of )?\Z"
 )
 DAY_AFTER_PATTERN = re.compile(
@@ -29,14 +30,12 @@ DAY_AFTER_PATTERN = re.compile(
 LONG_YEAR_PATTERN = re.compile(r"\.?,?\s?[-/]?(?:del? )?(20\d\d)(?!\d|[.,:]\d\d\b(?![:.]\d))")
 SHORT_YEAR_PATTERN = re.compile(rf"\.?(?P<gap>,? ?'|[-/ ]|, |)(?P<year>\d\d){NOT_A_TIME}")
 LEADING_YEAR_PATTERN = re.compile(r"(?<![\w#])(?<![a-z#] )(20\d\d)\.?[ /-]\Z")
-YEAR_FIRST_PATTERN = re.compile(
-    r"(?=2)(?<![\d/.-])(20\d\d)[-/.年] ?(\d\d?)[-/.月] ?(\d\d?)(?!\d)日?"
-)
+YEAR_FIRST_PATTERN = re.compile(r"(?<![\d/.-])(20\d\d)[-/.年] ?(\d\d?)[-/.月] ?(\d\d?)(?!\d)日?")
 YEAR_LAST_PATTERN = re.compile(
-    r"(?=\d)(?<![\d/])(?<!\d[.:])(\d\d?)(?P<separator>[-/.]) ?(\d\d?)(?P=separator)"
+    r"(?<![\d/])(?<!\d[.:])(\d\d?)(?P<separator>[-/.]) ?(\d\d?)(?P=separator)"
     r"(?: ?(20\d\d)|(\d\d))(?![\d/]|[.:]\d)"
 )
-NO_YEAR_PATTERN = re.compile(r"(?=\d)(?<![\d/.:])(\d\d?)(?:/(\d\d?)|\.(\d\d?)\.)(?![\d/])")
+NO_YEAR_PATTERN = re.compile(r"(?<![\d/.:])(\d\d?)(?:/(\d\d?)|\.(\d\d?)\.)(?![\d/])")
 # Without a year or a weekday, `12/10` is a date only before a time or another date.
 DATE_CONTEXT_PATTERN = re.compile(
     rf"[\s,•·|-]{{1,3}}(?:[a-z]{{1,4}} )?\d\d?[:h]\d\d|{RANGE_WORD}(?:zum )?\d\d?[./]\d\d?[./]"
@@ -57,7 +56,7 @@ class DateReading(NamedTuple):
     day: int
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True, eq=False)
 class DateMatch(Span):
     readings: tuple[DateReading, ...]
     """Two for an ambiguous numeric date, day first and then month first; otherwise one."""
@@ -69,9 +68,10 @@ class DateMatch(Span):
     """True for the 9 of `9-14 August`, which may be an unrelated number."""
 
 
-def match_dates(folded: str, reference_year: int, language: str | None) -> list[DateMatch]:
-    """Return the dates in `folded`, in order. Each span includes the weekday before it."""
-    candidates = [*_match_numeric_dates(folded), *_match_named_dates(folded, reference_year)]
+def match_dates(words: Words, reference_year: int, language: str | None) -> list[DateMatch]:
+    """Return the dates in `words`, in order. Each span includes the weekday before it."""
+    folded = words.folded
+    candidates = [*_match_numeric_dates(words), *_match_named_dates(words, reference_year)]
     matches: list[DateMatch] = []
     for match in sorted(candidates, key=get_start):
         if match.readings and not overlaps_any(matches, match.start, match.end):
@@ -79,13 +79,14 @@ def match_dates(folded: str, reference_year: int, language: str | None) -> list[
     return matches
 
 
-def _match_numeric_dates(folded: str) -> Iterator[DateMatch]:
-    for match in YEAR_FIRST_PATTERN.finditer(folded):
+def _match_numeric_dates(words: Words) -> Iterator[DateMatch]:
+    folded, starts = words.folded, words.number_starts
+    for match in iterate_matches(YEAR_FIRST_PATTERN, folded, starts):
         yield DateMatch(*match.span(), _create_readings(*map(int, match.groups())))
-    for match in YEAR_LAST_PATTERN.finditer(folded):
+    for match in iterate_matches(YEAR_LAST_PATTERN, folded, starts):
         year = int(match[4] or f"20{match[5]}")
         yield _create_numeric_match(match, year, int(match[3]), match["separator"] == ".")
-    for match in NO_YEAR_PATTERN.finditer(folded):
+    for match in iterate_matches(NO_YEAR_PATTERN, folded, starts):
         has_weekday = _find_weekday_before(folded, 0, match.start()) is not None
         if has_weekday or DATE_CONTEXT_PATTERN.match(folded, match.end()):
             yield _create_numeric_match(match, None, int(match[2] or match[3]), bool(match[3]))
@@ -103,12 +104,10 @@ def _create_numeric_match(
     return DateMatch(*match.span(), day_first + month_first, is_day_first=is_day_first)
 
 
-def _match_named_dates(folded: str, reference_year: int) -> Iterator[DateMatch]:
-    months = load_month_numbers()
+def _match_named_dates(words: Words, reference_year: int) -> Iterator[DateMatch]:
+    folded, months = words.folded, load_month_numbers()
     consumed_end = 0
-    for word in LETTERS_PATTERN.finditer(folded):
-        if word[0] not in months:
-            continue
+    for word in iterate_matches(LETTERS_PATTERN, folded, words.list_starts(months.keys())):
         search_start = max(consumed_end, word.start() - 20)
         before = DAY_BEFORE_PATTERN.search(folded, search_start, word.start())
         after = DAY_AFTER_PATTERN.match(folded, word.end())

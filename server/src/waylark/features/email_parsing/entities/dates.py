@@ -26,7 +26,7 @@ MONTH_FIRST_HINT_PATTERN = re.compile(r"\bUSD\b|(?<![A-Z])\$|\b[A-Z]{2},? \d{5}\
 DAY_FIRST_HINT_PATTERN = re.compile(r"[£€]|\b(?:EUR|GBP|AUD|NZD|INR|CHF|SGD)\b|\.(?:uk|au|nz|ie)\b")
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class DateReference:
     """The day from which a missing year is inferred."""
 
@@ -35,7 +35,7 @@ class DateReference:
     """False when only the day of the forward is known."""
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True, eq=False)
 class DateToken(Span):
     value: date
     is_uncertain: bool
@@ -49,7 +49,7 @@ class DateToken(Span):
 
 
 def find_dates(grid: TextGrid, reference: DateReference, language: str) -> list[DateToken]:
-    matches = match_dates(grid.folded, reference.day.year, language)
+    matches = match_dates(grid.words, reference.day.year, language)
     years = {
         (reading.month, reading.day): reading.year
         for match in matches

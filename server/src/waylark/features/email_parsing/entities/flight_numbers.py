@@ -15,12 +15,14 @@ from waylark.features.email_parsing.text.spans import (
     get_start,
     overlaps_any,
 )
+from waylark.features.email_parsing.text.words import iterate_matches
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
 NUMBER = r"(?P<number>\d{1,4})(?![\w%]|[:.,-]\d|/\d{4}| ?(?i:[ap]m|kg|of \d|x )\b)"
 DESIGNATOR_PATTERN = re.compile(
     rf"(?<![\w#.-])(?P<carrier>[A-Z]{{2,3}}|[A-Z]\d|\d[A-Z])(?P<gap>[ \t\v-]?| - ){NUMBER}"
 )
+DESIGNATOR_START_PATTERN = re.compile("[A-Z0-9][A-Z0-9]+")
 NUMBER_AFTER_NAME_PATTERN = re.compile(
     rf"(?:,? (?:inc|ltd|ag)\.?)?(?: \(\w\w\))?[ ,:-]{{0,3}}(?:#|no\.? )?{NUMBER}"
 )
@@ -44,7 +46,7 @@ MAX_AIRLINE_DISTANCE = 60
 FlightKey = tuple[str | None, str]
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True, eq=False)
 class FlightMention(Span):
     carrier_code: str | None
     number: str
@@ -84,7 +86,8 @@ def _find_designators(
     grid: TextGrid, airlines: Sequence[AirlineMention]
 ) -> Iterator[FlightMention]:
     named_codes = {mention.airline.code for mention in airlines}
-    for match in DESIGNATOR_PATTERN.finditer(grid.text):
+    starts = (match.start() for match in DESIGNATOR_START_PATTERN.finditer(grid.text))
+    for match in iterate_matches(DESIGNATOR_PATTERN, grid.text, starts):
         carrier = IATA_CODES_BY_ICAO.get(match["carrier"], match["carrier"])
         number = match["number"].lstrip("0")
         if len(carrier) > 2 or not number or LOOKALIKE_PATTERN.fullmatch(match[0]):

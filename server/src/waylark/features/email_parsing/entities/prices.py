@@ -1,6 +1,7 @@
 """Finds amounts of money."""
 
 import re
+from collections.abc import Iterator
 from dataclasses import dataclass
 from decimal import Decimal
 
@@ -26,10 +27,11 @@ SHARED_SYMBOLS = ("$", "¥", "kr")
 AMBIGUOUS_SYMBOLS = ("MAD", "PEN", "CRC", "Fr.")
 SYMBOLS = sorted([*CURRENCIES_BY_SYMBOL, *SHARED_SYMBOLS], key=len, reverse=True)
 CURRENCY_PATTERN = re.compile(
-    # The lookahead only saves time: no symbol starts with another character.
-    rf"(?=[^\sa-df-jl-y])(?<![A-Za-z])(?<![A-Z]\d)"
     rf"(?:{CURRENCY_CODES}|{'|'.join(map(re.escape, SYMBOLS))})(?![A-Za-z])"
 )
+# As a lookbehind in CURRENCY_PATTERN, this would stop `re` from skipping to the first letter.
+WORD_START_PATTERN = re.compile(r"(?<![A-Za-z])(?<![A-Z]\d)")
+NON_DIGIT_PATTERN = re.compile(r"\D")
 # Groups of three digits, or of two in India, then optional decimals.
 GROUPED_DIGITS = r"\d{1,3}(?:[ .,'’]\d{3}|,\d\d(?=,\d{3})){1,4}"
 AMOUNT = rf"(?P<amount>(?:{GROUPED_DIGITS}|\d{{1,9}})(?:[.,]\d\d?)?)"
@@ -37,11 +39,11 @@ AMOUNT_AFTER_PATTERN = re.compile(
     rf"\)?[.:]?\s?[$€£¥]?\s?{AMOUNT}(?![\d:]|[.,/]\d|(?<!\d\d)[A-Z])"
     rf"(?: ?(?P<code>{CURRENCY_CODES})\b(?! ?\d))?"
 )
-AMOUNT_BEFORE_PATTERN = re.compile(rf"(?<![\w.,:/]){AMOUNT}(?:[,.:]-)?\s?\Z")
+AMOUNT_BEFORE_PATTERN = re.compile(rf"(?=\d)(?<![\w.,:/]){AMOUNT}(?:[,.:]-)?\s?\Z")
 THREE_DECIMAL_CURRENCIES = frozenset({"KWD", "BHD", "OMR", "JOD", "TND"})
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True, eq=False)
 class PriceToken(Span):
     amount: Decimal
     currency: str
@@ -50,7 +52,7 @@ class PriceToken(Span):
 
 def find_prices(text: str) -> list[PriceToken]:
     tokens: list[PriceToken] = []
-    for symbol in CURRENCY_PATTERN.finditer(text):
+    for symbol in iterate_currencies(text, Span(0, len(text))):
         previous_end = tokens[-1].end if tokens else 0
         if symbol.start() < previous_end or _is_inside_code(text, symbol):
             continue
@@ -66,13 +68,18 @@ def find_prices(text: str) -> list[PriceToken]:
     return tokens
 
 
+def iterate_currencies(text: str, region: Span) -> Iterator[re.Match[str]]:
+    symbols = CURRENCY_PATTERN.finditer(text, region.start, region.end)
+    return (symbol for symbol in symbols if WORD_START_PATTERN.match(text, symbol.start()))
+
+
 def parse_currency(printed: str) -> str:
     return CURRENCIES_BY_SYMBOL.get(printed, printed)
 
 
 def parse_amount(printed: str, currency: str) -> Decimal:
     """Parse digits with any group separators; the last separator may be the decimal mark."""
-    groups = re.split(r"\D", printed)
+    groups = NON_DIGIT_PATTERN.split(printed)
     decimal_places = 3 if currency in THREE_DECIMAL_CURRENCIES else 2
     if len(groups) > 1 and len(groups[-1]) <= decimal_places:
         return Decimal(f"{''.join(groups[:-1])}.{groups[-1]}")
@@ -94,9 +101,11 @@ def _choose_amount(
     before: re.Match[str] | None, after: re.Match[str] | None
 ) -> re.Match[str] | None:
     """Prefer the amount in the symbol's own cell, then the one with decimals, then the latter."""
+    if before is None or after is None:
+        return before or after
 
     def rank_amount(match: re.Match[str]) -> tuple[bool, bool, bool]:
         is_same_cell = not any(separator in match[0] for separator in "\n\t\v")
         return is_same_cell, not match["amount"].isdigit(), match is after
 
-    return max(filter(None, (before, after)), key=rank_amount, default=None)
+    return max(before, after, key=rank_amount)

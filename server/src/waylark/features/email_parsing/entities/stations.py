@@ -43,12 +43,12 @@ MAX_LINE_LENGTH = 130
 MIN_SENTENCE_LENGTH = 30
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True, eq=False)
 class TrainMention(Span):
     number: str
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True, eq=False)
 class StationMention(Span):
     name: str
     city: City | None

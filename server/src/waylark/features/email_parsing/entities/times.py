@@ -13,17 +13,19 @@ from waylark.features.email_parsing.text.spans import (
     Span,
     mask_spans,
 )
+from waylark.features.email_parsing.text.words import iterate_matches
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
 UNRELATED_TIME_LABELS = UNRELATED_DATE_LABELS | {Concept.OTHER_TIME}
 DATE_MASK = "\x01"
 PRICE_MASK = "\x02"
+TIME_WORDS = frozenset({"noon", "midday", "midnight", "mediodia", "mezzogiorno"})
 TIME_PATTERN = re.compile(
-    r"(?=[\dmn])(?<![\d+#])(?<!\d[:.,])(?<![a-su-z])(?<!gmt-)(?<!utc-)(?:"
+    r"(?<![\d+#])(?<!\d[:.,])(?<![a-su-z])(?<!gmt-)(?<!utc-)(?:"
     r"(?P<hour>\d\d?)(?:(?P<separator>[:.]| ?h ?|u)(?P<minute>\d\d)(?::\d\d)?|(?P<compact>\d\d))?"
     r"(?!\d|[.,]\d)(?:(?:\s?(?P<meridiem>[ap])\.? ?m\b\.?|(?P<letter>[ap])\b)"
     r"| ?(?P<unit>uhr|uur|hours|hrs|hs|h|noon|midnight)\b)?"
-    r"|(?<![a-z])(?P<word>noon|midday|midnight|mediodia|mezzogiorno)\b)"
+    rf"|(?<![a-z])(?P<word>{'|'.join(sorted(TIME_WORDS))})\b)"
 )
 TIME_PREFIX_PATTERN = re.compile(
     r"\b(?:kl|klockan|om|ore|alle|um|las|as|das|avant|apres|des|a partir de)\.? \Z"
@@ -48,7 +50,7 @@ MAX_GAP = 150
 MAX_LABEL_DISTANCE = 25
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True, eq=False)
 class TimeToken(Span):
     value: time
     labels: frozenset[Concept]
@@ -66,7 +68,8 @@ def find_times(
     grid: TextGrid, dates: Sequence[Span], prices: Sequence[Span], language: str
 ) -> list[TimeToken]:
     text = mask_spans(mask_spans(grid.folded, dates, DATE_MASK), prices, PRICE_MASK)
-    matches = list(TIME_PATTERN.finditer(text))
+    starts = sorted(grid.words.number_starts + grid.words.list_starts(TIME_WORDS))
+    matches = list(iterate_matches(TIME_PATTERN, text, starts))
     separator_counts = Counter(match["separator"] for match in matches)
     has_colon_times = separator_counts[":"] > max(separator_counts["h"], 1)
     tokens: list[TimeToken] = []

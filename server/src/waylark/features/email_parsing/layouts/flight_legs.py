@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
-from functools import cache
+from functools import cache, cached_property
 
 from waylark.core.airports import Airport
 from waylark.features.email_parsing.document import Document
@@ -56,7 +56,7 @@ class FlightLeg(TimedFlight):
     def flight_key(self) -> FlightKey | None:
         return self.flight.key if self.flight else None
 
-    @property
+    @cached_property
     def departure(self) -> datetime:
         return datetime.combine(
             find_departure_date(self.times, self.dates), self.times.departure.value
@@ -83,6 +83,10 @@ def complete_legs(
     times = [flight.times for flight in flights]
     dates = assign_dates(document, times)
 
+    mention_costs = {
+        mention: _calculate_mention_cost(grid, mention) for mention in document.airports
+    }
+
     @cache
     def check_route(index: int, origin: Airport, destination: Airport) -> bool | None:
         leg_dates = dates[index]
@@ -94,7 +98,7 @@ def complete_legs(
         index: int, origin: AirportMention, destination: AirportMention
     ) -> int:
         is_plausible = check_route(index, origin.airports[0], destination.airports[0])
-        cost = _calculate_mention_cost(grid, origin) + _calculate_mention_cost(grid, destination)
+        cost = mention_costs[origin] + mention_costs[destination]
         return cost + IMPLAUSIBLE_ROUTE_COST * (is_plausible is False)
 
     routes = assign_places(grid, times, document.airports, calculate_route_cost, _is_same_city)

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 from itertools import pairwise
+from operator import itemgetter
 
 from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.entities.flight_numbers import (
@@ -21,6 +22,10 @@ from waylark.features.email_parsing.limits import MAX_PLANS, enforce_size_limit
 from waylark.features.email_parsing.text.grid import TextGrid
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
+DEPARTURE_ONLY_LAYOUTS = (
+    FlightLayout.NUMBER_THEN_DEPARTURE_ONLY,
+    FlightLayout.DEPARTURE_ONLY_THEN_NUMBER,
+)
 INVERSION_PENALTY = 3
 COVERAGE_BONUS = 7
 # Two readings whose scores are this close are both possible.
@@ -32,10 +37,14 @@ def read_flight_legs(
 ) -> tuple[list[FlightLeg], bool]:
     """Return the legs in printed order, and whether other departure times fit as well."""
     grid = document.grid
-    readings = [
-        _read_layout(document, list_timed_flights(grid, flights, times, layout))
-        for layout in FlightLayout
-    ]
+    readings: list[list[FlightLeg]] = []
+    for layout in FlightLayout:
+        # The layouts without arrival times come last, and cannot improve on a complete reading.
+        if layout in DEPARTURE_ONLY_LAYOUTS and any(
+            _is_complete(legs, flights) for legs in readings
+        ):
+            break
+        readings.append(_read_layout(document, list_timed_flights(grid, flights, times, layout)))
     scored = [(_score_reading(grid, legs, flights), legs) for legs in readings]
     (best_score, best_legs), *others = sorted(scored, key=lambda reading: -reading[0])
     if not best_legs:
@@ -46,6 +55,11 @@ def read_flight_legs(
         for score, legs in others
     )
     return _add_missing_legs(best_legs, [leg for _, legs in others for leg in legs]), is_ambiguous
+
+
+def _is_complete(legs: list[FlightLeg], flights: list[FlightMention]) -> bool:
+    plausible_keys = {leg.flight_key for leg in legs if leg.is_plausible}
+    return all(flight.key in plausible_keys for flight in flights)
 
 
 def _read_layout(document: Document, flights: list[TimedFlight]) -> list[FlightLeg]:
@@ -87,8 +101,9 @@ def _has_evidence(leg: FlightLeg) -> bool:
 def _select_legs(grid: TextGrid, legs: Iterable[FlightLeg]) -> list[FlightLeg]:
     """Drop the legs that repeat or contradict a leg with a higher score."""
     selected: list[FlightLeg] = []
-    for leg in sorted(legs, key=lambda leg: -score_leg(grid, leg)):
-        if score_leg(grid, leg) > 0 and not any(_is_conflict(leg, other) for other in selected):
+    scored_legs = [(score_leg(grid, leg), leg) for leg in legs]
+    for score, leg in sorted(scored_legs, key=itemgetter(0), reverse=True):
+        if score > 0 and not any(_is_conflict(leg, other) for other in selected):
             selected.append(leg)
             enforce_size_limit(len(selected), MAX_PLANS)
     selected = [leg for leg in selected if not _is_journey_summary(leg, selected)]

@@ -1,6 +1,7 @@
 """Checks a flight's times against the distance between its airports."""
 
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import date, datetime, time, timedelta
+from functools import cache
 from zoneinfo import ZoneInfo
 
 from waylark.core.airports import Airport, calculate_distance_km
@@ -45,5 +46,12 @@ def is_plausible_flight(
 def _calculate_duration(
     origin: Airport, destination: Airport, departure: datetime, arrival: datetime
 ) -> timedelta:
-    departure_instant = departure.replace(tzinfo=ZoneInfo(origin.timezone)).astimezone(UTC)
-    return arrival.replace(tzinfo=ZoneInfo(destination.timezone)) - departure_instant
+    origin_offset = _load_timezone(origin.timezone).utcoffset(departure) or timedelta()
+    destination_offset = _load_timezone(destination.timezone).utcoffset(arrival) or timedelta()
+    return (arrival - destination_offset) - (departure - origin_offset)
+
+
+@cache
+def _load_timezone(name: str) -> ZoneInfo:
+    # ZoneInfo keeps only its last 8 zones, and reads any other from its file again.
+    return ZoneInfo(name)

@@ -2,8 +2,8 @@
 
 from bisect import bisect_left
 from collections.abc import Callable, Hashable, Iterator, Sequence
-from dataclasses import dataclass, replace
-from enum import Enum, auto
+from dataclasses import dataclass
+from enum import IntEnum, auto
 from itertools import combinations, pairwise
 from typing import Generic, TypeVar
 
@@ -31,7 +31,7 @@ SEQUENCE_BREAK_COST = 300
 ValueT = TypeVar("ValueT")
 
 
-class Position(Enum):
+class Position(IntEnum):
     BEFORE_TIMES = auto()
     BETWEEN_TIMES = auto()
     AFTER_TIMES = auto()
@@ -54,7 +54,7 @@ class LegTimes:
         return Span(self.departure.start, (self.arrival or self.departure).end)
 
 
-@dataclass(frozen=True)
+@dataclass(slots=True)
 class Option(Generic[ValueT]):
     """One way to read a leg. `style` says where the value is in relation to the leg's times."""
 
@@ -76,11 +76,12 @@ def choose_consistent_options(
     legs belongs to the one before or the one after. `is_sequence` says whether the value of one
     leg can follow that of the previous leg.
     """
+    candidates_by_leg = [_list_cheapest_per_style(options) for options in options_by_leg]
 
     def choose_options(style: Hashable) -> list[Option[ValueT] | None]:
         return [
             min(options, key=lambda option: option.calculate_cost(style), default=None)
-            for options in options_by_leg
+            for options in candidates_by_leg
         ]
 
     def calculate_total_cost(style: Hashable) -> float:
@@ -96,6 +97,14 @@ def choose_consistent_options(
     styles = dict.fromkeys(option.style for options in options_by_leg for option in options)
     best_style = min(styles, key=calculate_total_cost, default=None)
     return [option.value if option else None for option in choose_options(best_style)]
+
+
+def _list_cheapest_per_style(options: Sequence[Option[ValueT]]) -> list[Option[ValueT]]:
+    cheapest: dict[Hashable, Option[ValueT]] = {}
+    for option in options:
+        if option.style not in cheapest or option.cost < cheapest[option.style].cost:
+            cheapest[option.style] = option
+    return list(cheapest.values())
 
 
 def can_be_one_leg(grid: TextGrid, departure: TimeToken, arrival: TimeToken) -> bool:
@@ -135,9 +144,9 @@ def assign_places(
     """
     options_by_leg = [
         [
-            replace(option, cost=option.cost + calculate_route_cost(index, *option.value))
-            for option in _iterate_routes(grid, leg, places)
-            if not is_same_place(*option.value)
+            Option(route, style, cost + calculate_route_cost(index, *route))
+            for route, style, cost in _iterate_routes(grid, leg, places)
+            if not is_same_place(*route)
         ]
         for index, leg in enumerate(legs)
     ]
@@ -148,7 +157,8 @@ def assign_places(
 
 def _iterate_routes(
     grid: TextGrid, leg: LegTimes, places: Sequence[SpanT]
-) -> Iterator[Option[tuple[SpanT, SpanT]]]:
+) -> Iterator[tuple[tuple[SpanT, SpanT], Hashable, int]]:
+    """Yield each possible origin and destination, with their style and their cost."""
     first_index = bisect_left(places, leg.span.start, key=get_start)
     window = places[max(first_index - PLACE_WINDOW_SIZE, 0) : first_index + PLACE_WINDOW_SIZE]
     origin_distances = [grid.measure_distance(place, leg.departure) for place in window]
@@ -167,7 +177,7 @@ def _iterate_routes(
             cost -= SAME_ROW_BONUS
         if leg.arrival and style in MIRRORED_STYLES:
             cost += MIRRORED_STYLE_COST
-        yield Option((window[origin], window[destination]), style, cost)
+        yield (window[origin], window[destination]), style, cost
 
 
 def _locate_span(span: Span, leg: LegTimes) -> Position:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from waylark.features.email_parsing.details.names import is_name
 from waylark.features.email_parsing.document import Document
-from waylark.features.email_parsing.entities.codes import GENERIC_RANK, CodeMention, find_codes
+from waylark.features.email_parsing.entities.codes import GENERIC_RANK, CodeMention
 from waylark.features.email_parsing.entities.dates import DateToken
 from waylark.features.email_parsing.text.grid import Segment, TextGrid
 from waylark.features.email_parsing.text.labels import is_label
@@ -24,7 +24,7 @@ MAX_HEADING_LENGTH = 90
 MAX_TRAILING_LENGTH = 500
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True, eq=False)
 class Section(Span):
     heading: str
     date: DateToken
@@ -32,7 +32,7 @@ class Section(Span):
     """The labelled codes whose first occurrence in the body is in this section."""
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class _Boundary:
     start: int
     heading: str
@@ -61,7 +61,7 @@ def find_sections(document: Document) -> list[Section]:
 
 def _list_distinct_codes(document: Document) -> list[CodeMention]:
     codes: dict[str, CodeMention] = {}
-    for mention in find_codes(document):
+    for mention in document.codes:
         if mention.rank <= GENERIC_RANK and mention.start >= document.body.start:
             codes.setdefault(mention.code, mention)
     return list(codes.values())

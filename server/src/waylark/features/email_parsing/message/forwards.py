@@ -8,6 +8,7 @@ from datetime import date, datetime, time, timedelta, timezone
 from waylark.features.email_parsing.entities.date_syntax import match_dates
 from waylark.features.email_parsing.entities.times import parse_first_time, parse_utc_offset
 from waylark.features.email_parsing.text.folding import fold_text
+from waylark.features.email_parsing.text.words import Words
 
 FIELD_NAMES = {
     "sender": "From|Von|De|Da|Van|Från|Fra|Mittente|Expéditeur|Od|Lähettäjä|Feladó",
@@ -23,6 +24,8 @@ FIELD_NAMES = {
 FIELD_PATTERN = re.compile(
     "(?:" + "|".join(f"(?P<{kind}>{names})" for kind, names in FIELD_NAMES.items()) + r") ?:\s?"
 )
+# The colon of a clock time is not that of a field.
+COLON_PATTERN = re.compile(r":(?<!\d:)")
 ATTRIBUTION_PATTERN = re.compile(
     r"^(?:On|Am|Le|El|Em|Il|Op|Den) (?P<date>[^\n@]{0,50}\d[:.]\d\d(?: ?[AP]M)?)"
     r"(?P<sender>[^\n@]{0,120}\n?[^\n@]{0,60}@[^\n]{1,100}):$",
@@ -78,7 +81,7 @@ def strip_subject_prefix(subject: str) -> str:
 def parse_header_date(date_text: str, forwarded_at: datetime) -> datetime | None:
     """Parse a localized header date. Without an offset, it is in the zone of `forwarded_at`."""
     folded = fold_text(date_text)
-    match = next(iter(match_dates(folded, forwarded_at.year, language=None)), None)
+    match = next(iter(match_dates(Words(folded), forwarded_at.year, language=None)), None)
     if match is None:
         return None
     readings = [date(year, month, day) for year, month, day in match.readings if year]
@@ -114,7 +117,7 @@ def _find_field_headers(text: str) -> list[_Header]:
 
 def _iterate_fields(text: str) -> Iterator[re.Match[str]]:
     # Searching only before each colon is ten times faster than trying the names everywhere.
-    for colon in re.finditer(":", text):
+    for colon in COLON_PATTERN.finditer(text):
         search_start = max(colon.start() - MAX_FIELD_NAME_LENGTH, 0)
         matches = FIELD_PATTERN.finditer(text, search_start, colon.end() + 1)
         yield from (match for match in matches if match.end() > colon.start())

@@ -61,10 +61,7 @@ class _MessageReader:
         self._part_counter = itertools.count()
 
     def read_bytes(self, raw_message: bytes, depth: int) -> MailMessage:
-        line_count = max(raw_message.count(b"\n"), raw_message.count(b"\r"))
-        enforce_size_limit(line_count, MAX_MESSAGE_LINES)
-        boundary_count = min(raw_message.lower().count(b"multipart/"), MAX_MIME_PARTS)
-        enforce_size_limit(line_count * boundary_count, MAX_BOUNDARY_COMPARISONS)
+        _enforce_line_limits(raw_message)
         # compat32 is several times faster than the default policy, which reparses each header
         # on every access.
         counting_policy = compat32.clone(message_factory=self._create_part)
@@ -121,13 +118,24 @@ class _BoundedHeaderMessage(Message):
         super().set_raw(name, value[:MAX_HEADER_LENGTH])
 
 
+def _enforce_line_limits(raw_message: bytes) -> None:
+    line_count = max(raw_message.count(b"\n"), raw_message.count(b"\r"))
+    enforce_size_limit(line_count, MAX_MESSAGE_LINES)
+    if line_count * MAX_MIME_PARTS > MAX_BOUNDARY_COMPARISONS:
+        boundary_count = min(raw_message.lower().count(b"multipart/"), MAX_MIME_PARTS)
+        enforce_size_limit(line_count * boundary_count, MAX_BOUNDARY_COMPARISONS)
+
+
 def _decode_header(source: Message, name: str) -> str:
     values = (value for key, value in source.raw_items() if key.lower() == name)
     return _decode_text_header(next(values, ""))
 
 
 def _decode_text_header(value: str) -> str:
-    return " ".join(str(default_policy.header_fetch_parse("subject", value)).split())
+    # The header parser is slow, and changes only encoded words and raw UTF-8.
+    if "=?" in value or not value.isascii():
+        value = default_policy.header_fetch_parse("subject", value)
+    return " ".join(value.split())
 
 
 def _read_date(source: Message) -> datetime | None:

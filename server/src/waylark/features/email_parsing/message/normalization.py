@@ -10,16 +10,19 @@ INVISIBLE_PATTERN = re.compile(
     "[\x00-\x08\x0e-\x1f\x7f\xad\u034f\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe0f\ufeff"
     "\ud800-\udfff®™℠]"
 )
-LINE_BREAK_PATTERN = re.compile("\r\n?|[\f\x85\u2028\u2029]")
+LINE_BREAK_PATTERN = re.compile("[\r\f\x85\u2028\u2029]")
 LINK_PATTERN = re.compile(
     r"(?=[<(\[htc])(?:[<(\[] ?)?(?:https?://|(?<=[<\[])(?:tel|cid):)[^\s<>]*>?(?: [)\]])?"
     r"|\[image:[^\]\n]{0,200}\]"
 )
-QUOTE_PATTERN = re.compile(r"^[> ]+", re.MULTILINE)
-DECORATION_PATTERN = re.compile(r"\*+|[-=_~.]{4,}|(?:- ){3,}-?")
+# Every match of LINK_PATTERN has one of these, and they are much faster to search for.
+LINK_MARKERS = ("://", "tel:", "cid:", "[image:")
+# A pattern that starts with a repetition, such as ` {2,}`, is several times slower to search for.
+RULE_PATTERN = re.compile(r"[-=_~.][-=_~.]{3,}")
+DASHED_RULE_PATTERN = re.compile(r"- - (?:- )+-?")
+SPACES_PATTERN = re.compile("  +")
 # In plain text, a wide gap or a vertical bar separates columns.
-COLUMN_GAP_PATTERN = re.compile(r" {3,}|\|")
-SPACES_PATTERN = re.compile(r" {2,}")
+COLUMN_GAP_PATTERN = re.compile(r"   +|\|")
 # A line this long that continues in lowercase was wrapped by the mail client.
 MIN_WRAPPED_LINE_LENGTH = 60
 MAX_LINE_LENGTH = 300
@@ -32,8 +35,7 @@ def normalize_plain_text(text: str) -> str:
 
 
 def normalize_rendered_html(text: str) -> str:
-    unquoted = _remove_quoting_and_links(text)
-    return _normalize_rows(unquoted)
+    return _normalize_rows(_remove_quoting_and_links(text))
 
 
 def normalize_line(text: str) -> str:
@@ -42,12 +44,15 @@ def normalize_line(text: str) -> str:
 
 
 def _remove_quoting_and_links(text: str) -> str:
-    return QUOTE_PATTERN.sub("", LINK_PATTERN.sub(" ", _normalize_characters(text)))
+    text = _normalize_characters(text)
+    if any(marker in text for marker in LINK_MARKERS):
+        text = LINK_PATTERN.sub(" ", text)
+    return "\n".join(line.lstrip("> ") for line in text.split("\n"))
 
 
 def _normalize_characters(text: str) -> str:
     enforce_size_limit(len(text), MAX_TEXT_LENGTH)
-    visible = INVISIBLE_PATTERN.sub("", LINE_BREAK_PATTERN.sub("\n", text))
+    visible = INVISIBLE_PATTERN.sub("", LINE_BREAK_PATTERN.sub("\n", text.replace("\r\n", "\n")))
     return unicodedata.normalize("NFKC", visible)
 
 
@@ -66,13 +71,16 @@ def _join_wrapped_lines(text: str) -> str:
 
 
 def _normalize_rows(text: str) -> str:
-    undecorated = SPACES_PATTERN.sub(" ", DECORATION_PATTERN.sub(" ", text))
-    rows = (
-        "\t".join(filter(None, map(_normalize_cell, row.split("\t"))))
-        for row in undecorated.split("\n")
-    )
-    return "\n".join(filter(None, rows))
+    text = DASHED_RULE_PATTERN.sub(" ", RULE_PATTERN.sub(" ", text)).replace("*", " ")
+    rows = SPACES_PATTERN.sub(" ", text).split("\n")
+    return "\n".join(filter(None, map(_normalize_row, rows)))
+
+
+def _normalize_row(row: str) -> str:
+    return "\t".join(filter(None, map(_normalize_cell, row.split("\t"))))
 
 
 def _normalize_cell(cell: str) -> str:
-    return "\v".join(filter(None, (line.strip(" •●·|") for line in cell.split("\v"))))
+    if "\v" in cell:
+        return "\v".join(filter(None, map(_normalize_cell, cell.split("\v"))))
+    return cell.strip(" •●·|")

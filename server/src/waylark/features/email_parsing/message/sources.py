@@ -92,5 +92,5 @@ def _read_attachments(message: MailMessage) -> list[str]:
         ],
         [render_wallet_pass(file.content) for file in documents if file.mime_type != PDF_TYPE],
     ]
-    texts = (normalize_plain_text("\n".join(group)[:MAX_TEXT_LENGTH]) for group in groups)
+    texts = (normalize_plain_text("\n".join(group)[:MAX_TEXT_LENGTH]) for group in groups if group)
     return list(filter(None, texts))

@@ -4,12 +4,13 @@ import re
 from bisect import bisect_right
 from collections import defaultdict
 from dataclasses import dataclass
+from functools import cache
 
 from waylark.features.email_parsing.text.folding import fold_text
-from waylark.features.email_parsing.text.phrases import Words
 from waylark.features.email_parsing.text.spans import Span, get_start
+from waylark.features.email_parsing.text.words import Words
 from waylark.features.email_parsing.vocabulary.concepts import Concept
-from waylark.features.email_parsing.vocabulary.tables import load_term_index
+from waylark.features.email_parsing.vocabulary.tables import load_term_trie
 
 SEGMENT_PATTERN = re.compile(r"[^\n\t\v]+")
 # What a line break and a row break add to a distance, in characters.
@@ -17,7 +18,7 @@ SEGMENT_DISTANCE = 8
 ROW_DISTANCE = 12
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True, eq=False)
 class Segment(Span):
     """One line of one cell."""
 
@@ -27,7 +28,7 @@ class Segment(Span):
     column: int
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True, eq=False)
 class Term(Span):
     concepts: frozenset[Concept]
 
@@ -42,35 +43,14 @@ class TextGrid:
         self.text = text
         self.folded = fold_text(text)
         self.words = Words(self.folded)
-        self.segments: list[Segment] = []
-        self.rows: list[list[Cell]] = []
-        for match in SEGMENT_PATTERN.finditer(text):
-            self._add_segment(match)
+        self.rows = _split_rows(text)
+        self.segments = [segment for row in self.rows for cell in row for segment in cell]
         self._segment_starts = [segment.start for segment in self.segments]
-
-        self.terms: list[Term] = []
+        self.terms = _find_terms(self.words)
         self._terms_by_concept: defaultdict[Concept, list[Term]] = defaultdict(list)
-        for start, end, concepts in load_term_index().match_phrases(self.words):
-            self._add_term(Term(start, end, frozenset(concepts)))
-
-    def _add_term(self, term: Term) -> None:
-        ignored_terms = self._terms_by_concept[Concept.IGNORED]
-        if ignored_terms and term.start < ignored_terms[-1].end:
-            return
-        self.terms.append(term)
-        for concept in term.concepts:
-            self._terms_by_concept[concept].append(term)
-
-    def _add_segment(self, match: re.Match[str]) -> None:
-        separator = self.text[match.start() - 1] if self.segments else "\n"
-        if separator == "\n":
-            self.rows.append([])
-        if separator != "\v":
-            self.rows[-1].append([])
-        row_index, column_index = len(self.rows) - 1, len(self.rows[-1]) - 1
-        segment = Segment(*match.span(), match[0], len(self.segments), row_index, column_index)
-        self.rows[-1][-1].append(segment)
-        self.segments.append(segment)
+        for term in self.terms:
+            for concept in term.concepts:
+                self._terms_by_concept[concept].append(term)
 
     def list_terms(self, *concepts: Concept) -> list[Term]:
         if len(concepts) == 1:
@@ -82,10 +62,13 @@ class TextGrid:
         return self.text[span.start : span.end]
 
     def get_segment(self, position: int) -> Segment:
-        return self.segments[max(bisect_right(self._segment_starts, position) - 1, 0)]
+        return self.segments[bisect_right(self._segment_starts, position, lo=1) - 1]
 
     def get_cell(self, segment: Segment) -> Cell:
         return self.rows[segment.row][segment.column]
+
+    def is_same_line(self, first: Span, second: Span) -> bool:
+        return self.get_segment(first.start) is self.get_segment(second.start)
 
     def is_same_row(self, first: Span, second: Span) -> bool:
         return self.get_segment(first.start).row == self.get_segment(second.start).row
@@ -101,3 +84,34 @@ class TextGrid:
             + SEGMENT_DISTANCE * abs(second_segment.index - first_segment.index)
             + ROW_DISTANCE * abs(second_segment.row - first_segment.row)
         )
+
+
+def _split_rows(text: str) -> list[list[Cell]]:
+    rows: list[list[Cell]] = []
+    for index, match in enumerate(SEGMENT_PATTERN.finditer(text)):
+        start, end = match.span()
+        separator = text[start - 1] if index else "\n"
+        if separator == "\n":
+            rows.append([])
+        row = rows[-1]
+        if separator != "\v":
+            row.append([])
+        row[-1].append(Segment(start, end, match[0], index, len(rows) - 1, len(row) - 1))
+    return rows
+
+
+def _find_terms(words: Words) -> list[Term]:
+    """Return the vocabulary terms, without those that start inside an ignored phrase."""
+    terms = []
+    ignored_end = 0
+    for start, end, concepts in load_term_trie().match_phrases(words):
+        if start >= ignored_end:
+            terms.append(Term(start, end, _get_concept_set(concepts)))
+            if Concept.IGNORED in concepts:
+                ignored_end = end
+    return terms
+
+
+@cache
+def _get_concept_set(concepts: tuple[Concept, ...]) -> frozenset[Concept]:
+    return frozenset(concepts)

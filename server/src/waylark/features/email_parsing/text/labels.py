@@ -35,7 +35,7 @@ def find_label(grid: TextGrid, value: Span, concepts: Set[Concept]) -> Term | No
     if value.start - segment.start > MAX_LABEL_GAP:
         return None
     for candidate in _iterate_label_segments(grid, segment):
-        if is_label(grid, candidate) and (terms := _list_terms(grid, candidate, concepts)):
+        if (terms := _list_terms(grid, candidate, concepts)) and is_label(grid, candidate):
             is_button = Concept.BUTTON in terms[-1].concepts and not candidate.text.endswith(":")
             # A header row that has lost its columns does not say which label is whose.
             is_row = len(terms) > 2 and any(term.concepts & COLUMN_CONCEPTS for term in terms)
@@ -74,13 +74,13 @@ def is_label(grid: TextGrid, segment: Segment) -> bool:
     """Return True when `segment` names a value and holds none."""
     if segment.text.endswith(":"):
         return True
-    if len(segment.text) > MAX_LABEL_LENGTH:
+    if len(segment.text) > MAX_LABEL_LENGTH or DIGIT_PATTERN.search(segment.text):
         return False
-    terms = list_between(grid.terms, segment.start, segment.end)
-    length = sum(term.end - term.start + 1 for term in terms if term.concepts - VALUE_CONCEPTS)
-    return length / len(segment.text) >= MIN_LABEL_COVERAGE and not DIGIT_PATTERN.search(
-        segment.text
-    )
+    length = 0
+    for term in list_between(grid.terms, segment.start, segment.end):
+        if not term.concepts <= VALUE_CONCEPTS:
+            length += term.end - term.start + 1
+    return length / len(segment.text) >= MIN_LABEL_COVERAGE
 
 
 def is_heading(grid: TextGrid, term: Span) -> bool:
@@ -99,7 +99,7 @@ def is_field_label(grid: TextGrid, term: Span) -> bool:
 
 def _list_terms(grid: TextGrid, span: Span, concepts: Set[Concept]) -> list[Term]:
     terms = list_between(grid.terms, span.start, span.end)
-    return [term for term in terms if term.concepts & concepts]
+    return [term for term in terms if not term.concepts.isdisjoint(concepts)]
 
 
 def _iterate_label_segments(grid: TextGrid, segment: Segment) -> Iterator[Segment]:
@@ -142,11 +142,13 @@ def _find_stacked_value(grid: TextGrid, segment: Segment) -> Segment | None:
     def count_labels(segments: Iterable[Segment]) -> int:
         return len(list(takewhile(lambda other: other.text.endswith(":"), segments)))
 
+    if not segment.text.endswith(":"):
+        return None
     following_count = count_labels(
         grid.segments[segment.index : segment.index + MAX_STACKED_LABELS]
     )
     preceding = grid.segments[max(segment.index - MAX_STACKED_LABELS, 0) : segment.index]
     label_count = following_count + count_labels(reversed(preceding))
     value_index = segment.index + label_count
-    is_stack = following_count and label_count >= MIN_STACKED_LABELS
+    is_stack = label_count >= MIN_STACKED_LABELS
     return grid.segments[value_index] if is_stack and value_index < len(grid.segments) else None

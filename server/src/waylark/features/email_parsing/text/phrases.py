@@ -1,53 +1,44 @@
 """Dictionary matching of multi-word phrases, in time linear in the length of the text."""
 
-import re
 from collections.abc import Iterator
+from dataclasses import dataclass, field
 from typing import Generic, TypeVar
 
 from waylark.features.email_parsing.text.folding import fold_text
-
-# A cell or line break is a token, so that no phrase matches across it.
-WORD_PATTERN = re.compile(r"[a-z]+|[0-9]+|[#\n\t\v]")
+from waylark.features.email_parsing.text.words import Words
 
 ValueT = TypeVar("ValueT")
 
 
-class Words:
-    """The tokens of folded text. Punctuation is ignored."""
+@dataclass(slots=True)
+class PhraseTrie(Generic[ValueT]):
+    """A node for one phrase: its values, and a child for each word that can follow it."""
 
-    def __init__(self, folded_text: str) -> None:
-        self.matches = list(WORD_PATTERN.finditer(folded_text))
-        self.texts = [match[0] for match in self.matches]
-
-
-class PhraseIndex(Generic[ValueT]):
-    def __init__(self) -> None:
-        self._values: dict[str, list[ValueT]] = {}
-        self._prefixes: set[str] = set()
+    values: tuple[ValueT, ...] = ()
+    children: dict[str, "PhraseTrie[ValueT]"] = field(default_factory=dict)
 
     def add_phrase(self, phrase: str, value: ValueT) -> None:
-        words = Words(fold_text(phrase)).texts
-        values = self._values.setdefault(" ".join(words), [])
-        if value not in values:
-            values.append(value)
-        self._prefixes.update(" ".join(words[:count]) for count in range(1, len(words) + 1))
+        node = self
+        for word in Words(fold_text(phrase)).texts:
+            node = node.children.setdefault(word, PhraseTrie())
+        if value not in node.values:
+            node.values += (value,)
 
-    def match_phrases(self, words: Words) -> Iterator[tuple[int, int, list[ValueT]]]:
+    def match_phrases(self, words: Words) -> Iterator[tuple[int, int, tuple[ValueT, ...]]]:
         """Yield the start, end and values of each match that is not inside a longer one.
 
         Matches may overlap: `your booking` and `booking reference` share a word.
         """
-        texts = words.texts
-        covered_count = 0
-        first_indexes = [index for index, word in enumerate(texts) if word in self._prefixes]
-        for index in first_indexes:
-            phrase, word_count, values = texts[index], index + 1, None
-            while phrase in self._prefixes:
-                if word_count > covered_count and phrase in self._values:
-                    values, covered_count = self._values[phrase], word_count
-                if word_count == len(texts):
-                    break
-                phrase = f"{phrase} {texts[word_count]}"
-                word_count += 1
+        # The empty word ends a phrase that runs to the end of the text.
+        texts = [*words.texts, ""]
+        last_index = -1
+        for first_index in words.list_indexes(self.children.keys()):
+            index, values = first_index, None
+            node = self.children.get(texts[index])
+            while node is not None:
+                if node.values and index > last_index:
+                    values, last_index = node.values, index
+                index += 1
+                node = node.children.get(texts[index])
             if values:
-                yield words.matches[index].start(), words.matches[covered_count - 1].end(), values
+                yield words.starts[first_index], words.ends[last_index], values

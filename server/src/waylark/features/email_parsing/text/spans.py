@@ -7,8 +7,10 @@ from operator import attrgetter
 from typing import TypeVar
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True, eq=False)
 class Span:
+    """Never modified. Not frozen, which would slow the creation of each token."""
+
     start: int
     end: int
 
@@ -19,7 +21,8 @@ get_start = attrgetter("start")
 
 def list_between(spans: Sequence[SpanT], start: int, end: int) -> Sequence[SpanT]:
     """Return the spans that start at or after `start` and before `end`."""
-    return spans[bisect_left(spans, start, key=get_start) : bisect_left(spans, end, key=get_start)]
+    first_index = bisect_left(spans, start, key=get_start)
+    return spans[first_index : bisect_left(spans, end, first_index, key=get_start)]
 
 
 def find_previous(spans: Sequence[SpanT], position: int) -> SpanT | None:
@@ -54,7 +57,9 @@ def group_nearby_spans(spans: Sequence[SpanT], max_gap: int) -> list[list[SpanT]
 
 def mask_spans(text: str, spans: Sequence[Span], filler: str) -> str:
     """Return `text` with each character of `spans` replaced by `filler`."""
-    characters = list(text)
-    for span in spans:
-        characters[span.start : span.end] = filler * (span.end - span.start)
-    return "".join(characters)
+    parts, position = [], 0
+    for span in sorted(spans, key=get_start):
+        start = max(span.start, position)
+        parts += [text[position:start], filler * (span.end - start)]
+        position = max(span.end, start)
+    return "".join([*parts, text[position:]])

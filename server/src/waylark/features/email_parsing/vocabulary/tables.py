@@ -12,7 +12,8 @@ from functools import cache
 from pathlib import Path
 
 from waylark.features.email_parsing.text.folding import fold_text
-from waylark.features.email_parsing.text.phrases import PhraseIndex, Words
+from waylark.features.email_parsing.text.phrases import PhraseTrie
+from waylark.features.email_parsing.text.words import Words
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
 VOCABULARY_DIRECTORY = Path(__file__).parent
@@ -24,18 +25,18 @@ Table = dict[Concept, list[str]]
 
 
 @cache
-def load_term_index() -> PhraseIndex[Concept]:
-    index: PhraseIndex[Concept] = PhraseIndex()
+def load_term_trie() -> PhraseTrie[Concept]:
+    trie: PhraseTrie[Concept] = PhraseTrie()
     for path in [*LANGUAGE_PATHS, VOCABULARY_DIRECTORY / "brands.toml"]:
         table = _load_table(path)
         reservation_words = set(table.get(Concept.RESERVATION, []))
         for concept in table.keys() - {Concept.FUNCTION_WORD}:
             for phrase in table[concept]:
-                index.add_phrase(phrase, concept)
+                trie.add_phrase(phrase, concept)
                 # A phrase hides the words inside it, but "your table" is still a reservation.
                 if reservation_words.intersection(phrase.split()):
-                    index.add_phrase(phrase, Concept.RESERVATION)
-    return index
+                    trie.add_phrase(phrase, Concept.RESERVATION)
+    return trie
 
 
 def get_brand_name(printed_name: str) -> str:
@@ -44,9 +45,8 @@ def get_brand_name(printed_name: str) -> str:
 
 
 def detect_language(words: Words) -> str:
-    distinct_words = set(words.texts)
     counts = {
-        language: len(distinct_words & function_words)
+        language: len(words.indexes_by_text.keys() & function_words)
         for language, function_words in _load_function_words().items()
     }
     return max(counts, key=lambda language: (counts[language], language == "en"))
