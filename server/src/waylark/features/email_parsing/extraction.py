@@ -3,21 +3,22 @@
 from dataclasses import dataclass, field
 
 from waylark.features.email_parsing.details.codes import choose_code, set_code
-from waylark.features.email_parsing.details.names import find_provider
 from waylark.features.email_parsing.details.payment import add_totals
 from waylark.features.email_parsing.details.places import locate_plan
+from waylark.features.email_parsing.details.providers import find_provider
 from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.entities.dates import DateReference
 from waylark.features.email_parsing.intent import Intent, is_booking, read_intent
-from waylark.features.email_parsing.layouts.drafts import is_schedule_flagged
+from waylark.features.email_parsing.layouts.plan_types import rank_plan_types
 from waylark.features.email_parsing.layouts.sections import find_sections
-from waylark.features.email_parsing.layouts.selection import rank_plan_types
 from waylark.features.email_parsing.limits import MAX_PLANS, enforce_size_limit
 from waylark.features.email_parsing.message.sources import Source
-from waylark.features.email_parsing.printed_plans import flag_unread_bookings, read_printed_plans
+from waylark.features.email_parsing.printed_plans import read_printed_plans
 from waylark.features.email_parsing.result import CancelledCode, ParsedPlan
+from waylark.features.email_parsing.review_fields import is_schedule_flagged
 from waylark.features.email_parsing.structured.merging import merge_plans
 from waylark.features.email_parsing.structured.schema_org import read_reservations
+from waylark.features.email_parsing.unread_bookings import flag_unread_bookings
 from waylark.features.email_parsing.validation import sort_plans, validate_plans
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 

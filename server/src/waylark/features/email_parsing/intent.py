@@ -65,15 +65,15 @@ def read_intent(document: Document) -> Intent:
 def is_booking(documents: list[Document], plans: list[ParsedPlan], intent: Intent) -> bool:
     """Tell a booking from an offer, a survey or a receipt that also has dates and places."""
     plan = plans[0]
-    if intent.has_other_subject or _is_about_the_past(documents[0], plans, intent):
+    if intent.has_other_subject or _is_sent_after_trip(documents[0], plans, intent):
         return False
     if plan.type == "restaurant":
         return _is_table_booking(documents[0], plan, intent)
     # A real confirmation may carry an offer at the top, but then it also has a code.
-    outweighs_offer = (_has_certain_code(plan) and plan.end_date) or (
+    has_booking_evidence = (_has_certain_code(plan) and plan.end_date) or (
         plan.confirmation_code and intent.has_booking_subject
     )
-    if intent.has_other_terms and not outweighs_offer:
+    if intent.has_other_terms and not has_booking_evidence:
         return False
     has_attachment = len(documents) > 1
     if plan.type == "activity":
@@ -85,7 +85,7 @@ def _has_certain_code(plan: ParsedPlan) -> bool:
     return plan.confirmation_code is not None and "confirmationCode" not in plan.review_fields
 
 
-def _is_about_the_past(document: Document, plans: list[ParsedPlan], intent: Intent) -> bool:
+def _is_sent_after_trip(document: Document, plans: list[ParsedPlan], intent: Intent) -> bool:
     """Return True for a statement or a review request, which is sent after the trip."""
     last_day = max(filter(None, (plan.end_date or plan.date for plan in plans)))
     is_over = document.reference.is_sent_date and (document.reference.day - last_day).days > 1

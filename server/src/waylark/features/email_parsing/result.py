@@ -1,12 +1,13 @@
 """The parser's output. This module is light, so the API process can import it."""
 
 import datetime as dt
-from decimal import Decimal
 from enum import StrEnum
 from typing import Literal
 
 from pydantic import BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
+
+from waylark.models.plans import PlanDetails
 
 PlanTypeName = Literal["flight", "hotel", "car", "train", "restaurant", "activity"]
 
@@ -29,8 +30,12 @@ class ResultModel(BaseModel):
     model_config = ConfigDict(alias_generator=to_camel, populate_by_name=True)
 
 
-class ParsedPlan(ResultModel):
-    """One plan. Dates and times are local; a field that the email does not state is None."""
+class ParsedPlan(ResultModel, PlanDetails):
+    """One plan. Dates and times are local; a field that the email does not state is None.
+
+    `price_paid` is the booking's total, on its first plan only. `free_cancel_until` is aware when
+    the email states a zone, and otherwise naive and local to the plan.
+    """
 
     type: PlanTypeName
     status: Literal["confirmed", "cancelled"] = "confirmed"
@@ -43,46 +48,8 @@ class ParsedPlan(ResultModel):
     end_timezone: str | None = None
     city: str | None = None
     """The destination of a leg, or the location of any other plan."""
-
-    confirmation_code: str | None = None
-    provider: str | None = None
-    price_paid: Decimal | None = None
-    """The booking's total, on its first plan only."""
-    currency: str | None = None
-    refundable: bool | None = None
-    free_cancel_until: dt.datetime | None = None
-    """Aware when the email states a zone, otherwise naive and local to the plan."""
-    booked_at: dt.datetime | None = None
-    traveler_count: int | None = None
-    seat: str | None = None
-    address: str | None = None
-    phone_number: str | None = None
-    notes: str | None = None
-    latitude: float | None = None
-    longitude: float | None = None
     review_fields: list[str] = Field(default_factory=list)
     """The camelCase names of the fields that the traveler should check."""
-
-    carrier_code: str | None = None
-    flight_number: str | None = None
-    dep_airport: str | None = None
-    arr_airport: str | None = None
-    fare_class: str | None = None
-
-    property_name: str | None = None
-    room_type: str | None = None
-    rate_name: str | None = None
-
-    company: str | None = None
-    car_class: str | None = None
-    pickup_location: str | None = None
-    dropoff_location: str | None = None
-
-    operator_name: str | None = None
-    train_number: str | None = None
-    dep_station: str | None = None
-    arr_station: str | None = None
-    coach_number: str | None = None
 
 
 class CancelledCode(ResultModel):

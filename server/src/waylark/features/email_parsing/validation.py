@@ -6,9 +6,9 @@ from zoneinfo import ZoneInfo
 
 from waylark.core.airports import calculate_distance_km, find_airport
 from waylark.features.email_parsing.entities.dates import PAST_TOLERANCE
-from waylark.features.email_parsing.layouts.drafts import flag_field
 from waylark.features.email_parsing.layouts.flight_schedule import is_plausible_flight
 from waylark.features.email_parsing.result import ParsedPlan, PlanTypeName
+from waylark.features.email_parsing.review_fields import flag_field
 
 REQUIRED_FIELDS: dict[PlanTypeName, tuple[str, ...]] = {
     "flight": (

@@ -40,7 +40,7 @@ def find_labelled_value(
 def find_cabin(grid: TextGrid, region: Span) -> str | None:
     for term in list_between(grid.list_terms(Concept.CABIN), region.start, region.end):
         name = grid.get_text(term)
-        if not name.islower() and len(grid.get_segment(term.start).text) <= MAX_VALUE_LENGTH:
+        if not name.islower() and grid.get_line_length(term) <= MAX_VALUE_LENGTH:
             return name.title() if name.isupper() else name
     return None
 

@@ -8,8 +8,9 @@ from waylark.features.email_parsing.entities.codes import (
     TICKET_RANK,
     CodeMention,
 )
-from waylark.features.email_parsing.layouts.drafts import Draft, flag_field
+from waylark.features.email_parsing.layouts.drafts import Draft
 from waylark.features.email_parsing.result import ParsedPlan, PlanTypeName
+from waylark.features.email_parsing.review_fields import flag_field
 from waylark.features.email_parsing.text.spans import find_next, find_previous, list_between
 
 RECORD_LOCATOR_PATTERN = re.compile(r"[A-Z0-9]{5,7}")

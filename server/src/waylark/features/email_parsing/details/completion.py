@@ -17,11 +17,13 @@ from waylark.features.email_parsing.details.attributes import (
     find_rate_name,
 )
 from waylark.features.email_parsing.details.codes import assign_codes
-from waylark.features.email_parsing.details.names import find_brand, find_provider, find_venue_name
+from waylark.features.email_parsing.details.names import find_venue_name
 from waylark.features.email_parsing.details.payment import add_section_totals
 from waylark.features.email_parsing.details.policies import add_cancellation_policy
+from waylark.features.email_parsing.details.providers import find_brand, find_provider
 from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.layouts.drafts import Draft
+from waylark.features.email_parsing.limits import MAX_PLANS, enforce_size_limit
 from waylark.features.email_parsing.result import ParsedPlan
 from waylark.features.email_parsing.text.spans import Span
 from waylark.features.email_parsing.vocabulary.concepts import Concept
@@ -31,7 +33,21 @@ LEG_DETAILS_LENGTH = 400
 SECTION_HEAD_LENGTH = 400
 
 
-def add_details(document: Document, drafts: list[Draft]) -> None:
+def complete_drafts(document: Document, drafts: list[Draft]) -> list[Draft]:
+    """Add the details to `drafts`, and return those that are not advertisements."""
+    enforce_size_limit(len(drafts), MAX_PLANS)
+    if drafts:
+        _add_details(document, drafts)
+    return [draft for draft in drafts if not _is_offer(draft.plan, drafts[0].plan)]
+
+
+def _is_offer(plan: ParsedPlan, main_plan: ParsedPlan) -> bool:
+    """Return True for a hotel or a car that is advertised for the dates of the real booking."""
+    has_own_code = plan.confirmation_code != main_plan.confirmation_code
+    return plan.type != main_plan.type and not has_own_code and not plan.address
+
+
+def _add_details(document: Document, drafts: list[Draft]) -> None:
     drafts = sorted(drafts, key=lambda draft: draft.span.start)
     assign_codes(document.codes, drafts)
     add_section_totals(document, drafts)

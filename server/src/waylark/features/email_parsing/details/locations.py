@@ -51,7 +51,7 @@ COMMON_CITY_NAMES = {
     "Köln": "Cologne",
 }
 MAX_CITY_WORDS = 3
-MAX_TEXT_LENGTH = 300
+MAX_PLACE_LENGTH = 300
 # Inside a longer name, only a city this large is more likely than a coincidence.
 MIN_EMBEDDED_CITY_POPULATION = 100_000
 
@@ -65,10 +65,10 @@ class Location:
 
 def locate_place(text: str) -> Location | None:
     """Return the location that `text`, an address or a venue's name, mentions."""
-    text = STATE_NAME_PATTERN.sub(_abbreviate_state, text[:MAX_TEXT_LENGTH])
+    text = STATE_NAME_PATTERN.sub(_abbreviate_state, text[:MAX_PLACE_LENGTH])
     code = AIRPORT_CODE_PATTERN.search(text)
-    if code and (airport := find_airport(code[1])):
-        return Location(airport.city, airport.country, airport.timezone)
+    if code and (location := locate_airport(code[1])):
+        return location
     parts = _split_parts(text)
     country = _find_country(parts[-1]) if len(parts) > 1 else None
     state_match = US_STATE_PATTERN.search(text)
@@ -78,17 +78,22 @@ def locate_place(text: str) -> Location | None:
             return create_location(city)
         # Without a ZIP code, CA may be Canada and DE may be Germany.
         if country in (None, "US") or (state_match["with_zip"] and parts[-1] == state):
-            return Location(_guess_locality(parts), "US", US_TIMEZONES[state])
+            return Location(_infer_locality(parts), "US", US_TIMEZONES[state])
     if city := _find_city(parts, country, region=None):
         return create_location(city)
     if country is None:
         return None
     zones = get_global("territory_zones").get(country, [])
     return Location(
-        _guess_locality(parts),
+        _infer_locality(parts),
         country,
         MAIN_TIMEZONES.get(country) or (zones[0] if len(zones) == 1 else None),
     )
+
+
+def locate_airport(code: str | None) -> Location | None:
+    airport = find_airport(code or "")
+    return Location(airport.city, airport.country, airport.timezone) if airport else None
 
 
 def create_location(city: City) -> Location:
@@ -134,10 +139,10 @@ def _find_city(parts: list[str], country: str | None, region: str | None) -> Cit
         phrase for part in reversed(searched_parts) for phrase in _iterate_phrases(part)
     ):
         city = find_likely_city(phrase, country, region)
-        is_well_known = city and (
+        is_major_city = city and (
             city.population >= MIN_EMBEDDED_CITY_POPULATION or has_major_airport(city)
         )
-        if is_well_known and not _find_country(phrase):
+        if is_major_city and not _find_country(phrase):
             return city
     return None
 
@@ -165,7 +170,7 @@ def _load_country_codes() -> dict[str, str]:
     return codes
 
 
-def _guess_locality(parts: list[str]) -> str | None:
+def _infer_locality(parts: list[str]) -> str | None:
     """Return the name of a town that is too small for the city table."""
     names = (REGION_CODE_PATTERN.sub("", part) for part in parts[1:] if not _find_country(part))
     name = next((name for name in names if len(name) > 2), None)

@@ -1,7 +1,7 @@
-"""Finds the name of a hotel, restaurant or event, and of the company that sold the booking."""
+"""Finds the name of a hotel, restaurant or event."""
 
 import re
-from collections import Counter, defaultdict
+from collections import defaultdict
 from collections.abc import Iterator
 from email.utils import parseaddr
 
@@ -10,18 +10,11 @@ from waylark.features.email_parsing.result import ParsedPlan
 from waylark.features.email_parsing.text.labels import read_text_value
 from waylark.features.email_parsing.text.spans import Span, find_next, list_between
 from waylark.features.email_parsing.vocabulary.concepts import BRAND_CONCEPTS, Concept
-from waylark.features.email_parsing.vocabulary.tables import get_brand_name
 
 SENTENCE_CONCEPTS = frozenset(
     {Concept.BOOKING, Concept.CONFIRMATION_CODE, Concept.GENERIC_CODE, Concept.NAME_PREFIX}
-    | {
-        Concept.NAME_SUFFIX,
-        Concept.CHECK_IN,
-        Concept.CHECK_OUT,
-        Concept.TOTAL,
-        Concept.GRAND_TOTAL,
-        Concept.PHONE,
-    }
+    | {Concept.NAME_SUFFIX, Concept.CHECK_IN, Concept.CHECK_OUT, Concept.TOTAL}
+    | {Concept.GRAND_TOTAL, Concept.PHONE}
 )
 NAME_END_PATTERN = re.compile(r" [|(#–-]|[!,]| on \w{3}|(?<=\w{3})\.(?: |$)| No\.| for \d")
 NOT_A_NAME_PATTERN = re.compile(
@@ -29,15 +22,9 @@ NOT_A_NAME_PATTERN = re.compile(
     r"|(?i:^(?:dear|hi|hello|hey|hallo|bonjour|hola|olá|ciao|hej|thanks?|mrs?|ms|your?|we)\b)"
     r"|(?i: team$)"
 )
-SENDER_NOISE_PATTERN = re.compile(
-    r"\b(?:no-?reply|reservations?|bookings?|confirmations?|customer (?:services?|care)|team"
-    r"|via .*)\b",
-    re.IGNORECASE,
-)
 MAX_NAME_LENGTH = 90
 MIN_REPEATED_LENGTH = 6
 MAX_SEARCHED_LINES = 120
-MAX_PROVIDER_OFFSET = 400
 
 LABEL_WEIGHT = 3.5
 SUBJECT_SENTENCE_WEIGHT = 3
@@ -53,61 +40,20 @@ FIRST_LINE_WEIGHT = 0.5
 def find_venue_name(
     document: Document, plan: ParsedPlan, address: Span | None, start: int
 ) -> str | None:
-    """Return the name that the most independent clues agree on."""
+    """Return the name that the most independent signals agree on."""
     scores: defaultdict[str, float] = defaultdict(float)
     for name, weight in dict.fromkeys(
-        _iterate_clues(document, address, plan.type == "hotel", start)
+        _iterate_candidates(document, address, plan.type == "hotel", start)
     ):
         if name != plan.confirmation_code:
             scores[name] += weight
     return max(scores, key=lambda name: scores[name], default=None)
 
 
-def find_provider(document: Document) -> str | None:
-    """Return the seller: the brand or the name in the sender, else a brand in the text."""
-    grid, sender = document.grid, document.sender
-    display_name, address = parseaddr(sender.text)
-    brands = [
-        *(
-            (term.start, get_brand_name(grid.get_text(term)))
-            for term in grid.list_terms(*BRAND_CONCEPTS)
-        ),
-        *((mention.start, mention.airline.name) for mention in document.airlines),
-    ]
-    domain = re.sub(r"[^a-z0-9]", "", address.partition("@")[2].lower())
-    for start, name in sorted(brands):
-        if start < sender.end or re.sub(r"[^a-z0-9]", "", name.lower()) in domain:
-            return name
-    if name := " ".join(SENDER_NOISE_PATTERN.sub("", display_name).split()).strip(" -|,"):
-        return name[:MAX_NAME_LENGTH]
-    return next(
-        (
-            name
-            for start, name in sorted(brands)
-            if start < document.body.start + MAX_PROVIDER_OFFSET
-        ),
-        None,
-    )
-
-
-def find_brand(document: Document, concept: Concept, seller: str | None) -> str | None:
-    """Return the most often printed brand of one kind, preferring any other to the `seller`."""
-    grid = document.grid
-    printed_names = (grid.get_text(term) for term in grid.list_terms(concept))
-    counts = Counter(get_brand_name(name) for name in printed_names if not name.islower())
-    is_agency = any(
-        Concept.SELLER_BRAND in term.concepts
-        for term in list_between(grid.terms, 0, document.sender.end)
-    )
-    return max(
-        counts, key=lambda name: (not is_agency or name != seller, counts[name]), default=None
-    )
-
-
-def _iterate_clues(
+def _iterate_candidates(
     document: Document, address: Span | None, is_lodging: bool, start: int
 ) -> Iterator[tuple[str, float]]:
-    """Yield each candidate name with the weight of one clue for it."""
+    """Yield each candidate name with the weight of one signal for it."""
     grid = document.grid
     labelled = read_text_value(grid, Concept.NAME_LABEL, start=start)
     if labelled and is_name(document, labelled):
@@ -121,13 +67,13 @@ def _iterate_clues(
                 grid.list_terms(Concept.PROPERTY_KIND), name.start, name.end
             ):
                 yield grid.get_text(name), LODGING_WORD_WEIGHT
-    yield from _iterate_line_clues(document, address, is_lodging, start)
+    yield from _iterate_line_candidates(document, address, is_lodging, start)
     sender_name = parseaddr(document.sender.text)[0]
     if sender_name and not list_between(grid.list_terms(*BRAND_CONCEPTS), 0, document.sender.end):
         yield sender_name[:MAX_NAME_LENGTH], SENDER_WEIGHT
 
 
-def _iterate_line_clues(
+def _iterate_line_candidates(
     document: Document, address: Span | None, is_lodging: bool, start: int
 ) -> Iterator[tuple[str, float]]:
     grid = document.grid

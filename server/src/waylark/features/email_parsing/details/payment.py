@@ -9,8 +9,9 @@ from waylark.features.email_parsing.details.totals import (
 )
 from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.entities.prices import PriceToken
-from waylark.features.email_parsing.layouts.drafts import Draft, flag_field
+from waylark.features.email_parsing.layouts.drafts import Draft
 from waylark.features.email_parsing.result import ParsedPlan
+from waylark.features.email_parsing.review_fields import flag_field
 from waylark.features.email_parsing.text.spans import list_between
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
@@ -19,16 +20,14 @@ def add_totals(
     documents: list[Document], plans: list[ParsedPlan], country: str | None, is_change: bool
 ) -> None:
     """`plans` are in travel order, and `country` is where the first one starts."""
-    first_plans = list(
-        {(plan.type, plan.confirmation_code): plan for plan in reversed(plans)}.values()
-    )
+    first_plans = {_get_booking_key(plan): plan for plan in reversed(plans)}
     # The total of a changed ticket is what the change cost, not the new value of the ticket.
     is_fee = is_change and (
         plans[0].type in ("flight", "train")
         or any(document.grid.list_terms(Concept.CHANGE_FEE) for document in documents)
     )
     for plan in plans:
-        if is_fee or not any(plan is first_plan for first_plan in first_plans):
+        if is_fee or plan is not first_plans[_get_booking_key(plan)]:
             plan.price_paid = plan.currency = None
     if is_fee or plans[0].status == "cancelled" or any(plan.price_paid for plan in plans):
         return
@@ -45,9 +44,7 @@ def add_totals(
 
 def add_section_totals(document: Document, drafts: list[Draft]) -> None:
     """Price each of several bookings in `document`, if each has its own total below it."""
-    first_drafts = {
-        (draft.plan.type, draft.plan.confirmation_code): draft for draft in reversed(drafts)
-    }
+    first_drafts = {_get_booking_key(draft.plan): draft for draft in reversed(drafts)}
     bookings = sorted(first_drafts.values(), key=lambda draft: draft.span.start)
     if len(bookings) < 2:
         return
@@ -57,6 +54,10 @@ def add_section_totals(document: Document, drafts: list[Draft]) -> None:
     if all(sections):
         for draft, section in zip(bookings, sections, strict=True):
             _set_price(document, draft.plan, section[0].price, country=None)
+
+
+def _get_booking_key(plan: ParsedPlan) -> tuple[str, str | None]:
+    return plan.type, plan.confirmation_code
 
 
 def _set_price(

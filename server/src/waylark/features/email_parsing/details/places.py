@@ -1,7 +1,11 @@
 """Derives each plan's zones, city and title from its airports, stations or address."""
 
-from waylark.core.airports import find_airport
-from waylark.features.email_parsing.details.locations import Location, create_location, locate_place
+from waylark.features.email_parsing.details.locations import (
+    Location,
+    create_location,
+    locate_airport,
+    locate_place,
+)
 from waylark.features.email_parsing.entities.stations import find_station_city
 from waylark.features.email_parsing.result import ParsedPlan, PlanTypeName
 
@@ -19,7 +23,7 @@ MAX_RAIL_LONGITUDE_DELTA = 55
 def locate_plan(plan: ParsedPlan) -> Location | None:
     """Set the zones, the city and the title of `plan`, and return where it starts."""
     if plan.type == "flight":
-        start, end = _locate_airport(plan.dep_airport), _locate_airport(plan.arr_airport)
+        start, end = locate_airport(plan.dep_airport), locate_airport(plan.arr_airport)
     elif plan.type == "train":
         start, end = _locate_stations(plan.dep_station, plan.arr_station)
     else:
@@ -32,11 +36,6 @@ def locate_plan(plan: ParsedPlan) -> Location | None:
     plan.end_timezone = end.timezone if end and plan.end_date else None
     plan.title = plan.title or _create_title(plan, start)
     return start
-
-
-def _locate_airport(code: str | None) -> Location | None:
-    airport = find_airport(code or "")
-    return Location(airport.city, airport.country, airport.timezone) if airport else None
 
 
 def _locate_stations(*names: str | None) -> tuple[Location | None, Location | None]:

@@ -5,7 +5,7 @@ from datetime import date, datetime, time, timedelta, timezone
 
 from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.entities.dates import DateToken
-from waylark.features.email_parsing.entities.times import parse_utc_offset
+from waylark.features.email_parsing.entities.utc_offsets import parse_utc_offset
 from waylark.features.email_parsing.result import ParsedPlan
 from waylark.features.email_parsing.text.grid import Term
 from waylark.features.email_parsing.text.spans import Span, find_next, list_between
@@ -57,8 +57,11 @@ def _read_deadline(document: Document, term: Term, start: datetime) -> datetime 
     grid = document.grid
     # A heading's policy is on the line below it.
     line_end = grid.get_segment(term.end + 2).end
-    denial = find_next(grid.list_terms(Concept.NON_REFUNDABLE), term.start)
-    end = min(term.end + MAX_DEADLINE_OFFSET, denial.start if denial else len(grid.text))
+    non_refundable_term = find_next(grid.list_terms(Concept.NON_REFUNDABLE), term.start)
+    end = min(
+        term.end + MAX_DEADLINE_OFFSET,
+        non_refundable_term.start if non_refundable_term else len(grid.text),
+    )
     reference = document.reference
     # A fee that applies from the day of booking leaves no time to cancel.
     earliest = (

@@ -16,7 +16,7 @@ from waylark.features.email_parsing.vocabulary.concepts import Concept
 if TYPE_CHECKING:
     from waylark.features.email_parsing.document import Document
 
-# The lowest rank is the best. A doubtful generic label ranks one worse.
+# The lowest rank is the best. An ambiguous generic label ranks one worse.
 BEST_RANK = 0
 ORDER_RANK = 2
 GENERIC_RANK = 3
@@ -80,11 +80,11 @@ def _find_labelled_codes(document: Document) -> Iterator[CodeMention]:
         if _is_airline_code(document, match):
             rank = BEST_RANK
         elif rank == GENERIC_RANK:
-            doubt_count = _count_doubts(grid, label, match)
-            if doubt_count > 1:
+            penalty = _calculate_label_penalty(grid, label, match)
+            if penalty > 1:
                 continue
-            rank += doubt_count
-        elif rank == ORDER_RANK and len(grid.get_segment(label.start).text) > MAX_LABEL_LINE_LENGTH:
+            rank += penalty
+        elif rank == ORDER_RANK and grid.get_line_length(label) > MAX_LABEL_LINE_LENGTH:
             rank = UNLABELLED_RANK
         code = re.sub(r"\D", "", match[0]) if match["digit_groups"] else match[0]
         yield CodeMention(*match.span(), code, rank)
@@ -170,7 +170,7 @@ def _is_airline_code(document: Document, match: re.Match[str]) -> bool:
     )
 
 
-def _count_doubts(grid: TextGrid, label: Term, code: re.Match[str]) -> int:
+def _calculate_label_penalty(grid: TextGrid, label: Term, code: re.Match[str]) -> int:
     """Count the signs that a word such as "booking" is not the label of the code after it."""
     line = grid.get_segment(label.start)
     is_heading = line.end < code.start() and not line.text.endswith((":", "#"))

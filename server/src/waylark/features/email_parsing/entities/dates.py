@@ -1,4 +1,4 @@
-"""Resolves each printed date to a calendar date, and records when that took a guess."""
+"""Resolves each printed date to a calendar date, and records whether that is uncertain."""
 
 import re
 from contextlib import suppress
@@ -67,20 +67,16 @@ def find_dates(grid: TextGrid, reference: DateReference, language: str) -> list[
             continue
         label = find_label(grid, match, SCHEDULE_LABELS | UNRELATED_DATE_LABELS)
         # A label applies to the first date after it on its line.
-        is_spent = label and label is previous_label and _is_on_line(grid, label, match)
+        is_label_consumed = label and label is previous_label and grid.is_same_line(label, match)
         previous_label = label
         is_uncertain = not is_certain or (len(match.readings) > 1 and not is_order_certain)
-        labels = label.concepts if label and not is_spent else frozenset()
+        labels = label.concepts if label and not is_label_consumed else frozenset()
         tokens.append(
             DateToken(
                 match.start, match.end, value, is_uncertain, bool(year), match.is_bare_day, labels
             )
         )
     return tokens
-
-
-def _is_on_line(grid: TextGrid, label: Span, value: Span) -> bool:
-    return grid.get_segment(label.start) is grid.get_segment(value.start)
 
 
 def _infer_year(
@@ -150,7 +146,7 @@ def _measure_spread(matches: list[DateMatch], index: int) -> int:
     days = [31 * match.readings[index].month + match.readings[index].day for match in matches]
     gaps = [abs(second - first) for first, second in pairwise(days)]
     return sum(
-        min(gaps[max(position - 1, 0) : position + 1], default=0)
-        for position, match in enumerate(matches)
+        min(gaps[max(match_index - 1, 0) : match_index + 1], default=0)
+        for match_index, match in enumerate(matches)
         if len(match.readings) > 1
     )

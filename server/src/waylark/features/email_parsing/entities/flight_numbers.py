@@ -115,8 +115,7 @@ def _read_adjacent_labels(grid: TextGrid, span: Span) -> frozenset[Concept]:
     label = find_label(grid, span, DESIGNATOR_LABELS)
     if label is None:
         return frozenset()
-    is_on_same_line = grid.get_segment(label.start) is grid.get_segment(span.start)
-    is_distant = is_on_same_line and span.start - label.end > MAX_LABEL_GAP
+    is_distant = grid.is_same_line(label, span) and span.start - label.end > MAX_LABEL_GAP
     return frozenset() if is_distant else label.concepts
 
 

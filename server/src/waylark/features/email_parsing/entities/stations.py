@@ -1,4 +1,4 @@
-"""Finds train numbers, and the phrases that have the form of a station's name."""
+"""Finds the phrases that have the form of a station's name."""
 
 import re
 from collections.abc import Iterator
@@ -8,21 +8,11 @@ from waylark.core.cities import City
 from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.entities.cities import find_likely_city
 from waylark.features.email_parsing.entities.dates import SCHEDULE_LABELS
+from waylark.features.email_parsing.entities.train_numbers import TrainMention
 from waylark.features.email_parsing.text.grid import Segment, TextGrid
-from waylark.features.email_parsing.text.spans import Span, get_start, list_between, mask_spans
+from waylark.features.email_parsing.text.spans import Span, list_between, mask_spans
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
-TRAIN_CATEGORIES = (
-    "ICE|IC|EC|ECE|EN|NJ|RJX?|RE|RB|IRE?|TER|AVE|FLX|AP|ES|EST|THA|FR"
-    "|(?i:TGV(?: inoui| lyria)?|ouigo|alvia|avlo|iryo|italo|frecciarossa(?: 1000)?|frecciargento"
-    "|regionale|intercity|intercités|intercidades|alfa pendular|eurostar|acela|northeast regional)"
-)
-NUMBER_END = r"(?![\w:]|[.,]\d)"
-TRAIN_NUMBER_PATTERN = re.compile(
-    rf"(?<![\w-])(?P<category>{TRAIN_CATEGORIES})[ \t]?(?:[nN][o°.]{{1,2}} ?|#)?"
-    rf"(?P<number>\d{{1,5}}){NUMBER_END}"
-)
-LABELLED_NUMBER_PATTERN = re.compile(rf"[.°: #]{{0,4}}\s?([A-Z]{{0,2}}\d{{1,5}}){NUMBER_END}")
 # Up to eight words without digits, the first of them capitalized.
 NAME_PATTERN = re.compile(r"[^\W\d_a-zß-ÿ][^\W\d]*(?:[ ,.'’()&-]{1,3}[^\W\d]+){0,7}[.)]?")
 ROUTE_SEPARATOR_PATTERN = re.compile(
@@ -44,29 +34,11 @@ MIN_SENTENCE_LENGTH = 30
 
 
 @dataclass(slots=True, eq=False)
-class TrainMention(Span):
-    number: str
-
-
-@dataclass(slots=True, eq=False)
 class StationMention(Span):
     name: str
     city: City | None
     is_certain: bool
     """True for a name with a city or a word for "station" in it."""
-
-
-def find_train_mentions(document: Document) -> list[TrainMention]:
-    grid = document.grid
-    mentions = [
-        TrainMention(*match.span(), f"{match['category']} {match['number']}")
-        for match in TRAIN_NUMBER_PATTERN.finditer(grid.text, document.body.start)
-    ]
-    for label in grid.list_terms(Concept.TRAIN):
-        match = LABELLED_NUMBER_PATTERN.match(grid.text, label.end)
-        if match and not document.has_entity(Span(*match.span(1))):
-            mentions.append(TrainMention(label.start, match.end(), match[1]))
-    return sorted(mentions, key=get_start)
 
 
 def find_station_mentions(

@@ -4,15 +4,12 @@ import re
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
-from datetime import time, timedelta
+from datetime import time
 
 from waylark.features.email_parsing.entities.dates import SCHEDULE_LABELS, UNRELATED_DATE_LABELS
 from waylark.features.email_parsing.text.grid import Term, TextGrid
 from waylark.features.email_parsing.text.labels import find_label
-from waylark.features.email_parsing.text.spans import (
-    Span,
-    mask_spans,
-)
+from waylark.features.email_parsing.text.spans import Span, mask_spans
 from waylark.features.email_parsing.text.words import iterate_matches
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
@@ -35,17 +32,9 @@ OTHER_UNIT_PATTERN = re.compile(r" ?(?:m|min|mins|minutes|mn|kg|km|%|miles|std)\
 ADJACENT_DATE_PATTERN = re.compile(rf"(?:{DATE_MASK}|\bhk\d)[ \t,/-]{{1,3}}(?:at )?\Z")
 RANGE_PATTERN = re.compile(r" ?(?:-|to|until|till|and|bis|a|as|tot|alle|→)(?: kl\.?)? ?")
 DAY_OFFSET_PATTERN = re.compile(r"\s?\(?(?:[jd] ?)?(?:\+ ?([12])|(-1) ?d)(?![\d:.]| \d{3}| ?\(\d)")
-UTC_OFFSET_PATTERN = re.compile(r"(?:GMT|UTC| )([+-])(\d\d?):?(\d\d)?\b")
-ZONE_NAME_PATTERN = re.compile(r"\b[A-Z]{3,4}\b")
-UTC_OFFSET_HOURS = {
-    **{"UTC": 0, "GMT": 0, "WET": 0, "BST": 1, "WEST": 1, "CET": 1, "MEZ": 1, "CEST": 2, "MESZ": 2},
-    **{"EET": 2, "EEST": 3, "OESZ": 3, "JST": 9, "AEST": 10, "AEDT": 11, "EDT": -4, "EST": -5},
-    **{"CDT": -5, "CST": -6, "MDT": -6, "MST": -7, "PDT": -7, "PST": -8, "HST": -10, "BRT": -3},
-}
 DURATION_PATTERN = re.compile(r"\d ?(?:h|hrs?|hours?|m|mins?|minutes|std)(?![a-z])")
 # `2h15` is a time in these languages, and a duration in the others.
 LANGUAGES_WITH_H_TIMES = ("fr", "pt", "es", "nl")
-MAX_OFFSET_HOURS = 14
 MAX_GAP = 150
 MAX_LABEL_DISTANCE = 25
 
@@ -88,9 +77,11 @@ def find_times(
             continue
         # A label applies to the first value after it on its row, which may be a range.
         has_earlier_time = label is previous_label and "\n" not in gap
-        is_spent = not is_range_end and (has_earlier_time or _has_duration(grid, label, span))
+        is_label_consumed = not is_range_end and (
+            has_earlier_time or _has_duration(grid, label, span)
+        )
         previous_label = label
-        labels = label.concepts if label and not is_spent else frozenset()
+        labels = label.concepts if label and not is_label_consumed else frozenset()
         if is_range_end:
             labels &= UNRELATED_TIME_LABELS
             tokens[-1] = _share_meridiem(grid, tokens[-1], match, value)
@@ -105,25 +96,13 @@ def parse_first_time(folded: str) -> time | None:
     return next(filter(None, map(_read_time, matches)), None)
 
 
-def parse_utc_offset(text: str) -> timedelta | None:
-    """Return the offset that `text` states as digits or as a zone abbreviation."""
-    match = UTC_OFFSET_PATTERN.search(text)
-    if match and int(match[2]) <= MAX_OFFSET_HOURS:
-        offset = timedelta(hours=int(match[2]), minutes=int(match[3] or 0))
-        return -offset if match[1] == "-" else offset
-    for name in ZONE_NAME_PATTERN.findall(text):
-        if name in UTC_OFFSET_HOURS:
-            return timedelta(hours=UTC_OFFSET_HOURS[name])
-    return None
-
-
 def _has_duration(grid: TextGrid, label: Term | None, time_span: Span) -> bool:
     """Return True for `Duration 2h 15m 08:50`, where the label is not that of the time."""
-    if label is None or Concept.OTHER_TIME not in label.concepts:
-        return False
-    is_same_line = grid.get_segment(label.start) is grid.get_segment(time_span.start)
-    return is_same_line and bool(
-        DURATION_PATTERN.search(grid.folded, label.start - 2, time_span.start)
+    return (
+        label is not None
+        and Concept.OTHER_TIME in label.concepts
+        and grid.is_same_line(label, time_span)
+        and DURATION_PATTERN.search(grid.folded, label.start - 2, time_span.start) is not None
     )
 
 

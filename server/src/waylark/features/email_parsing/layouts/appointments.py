@@ -6,8 +6,9 @@ from datetime import timedelta
 from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.entities.dates import PAST_TOLERANCE, DateToken
 from waylark.features.email_parsing.entities.times import TimeToken
-from waylark.features.email_parsing.layouts.drafts import Draft, flag_field
+from waylark.features.email_parsing.layouts.drafts import Draft
 from waylark.features.email_parsing.result import ParsedPlan, PlanTypeName
+from waylark.features.email_parsing.review_fields import flag_field
 from waylark.features.email_parsing.text.spans import find_next, find_previous
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
@@ -81,12 +82,12 @@ def _find_start_time(document: Document, date: DateToken) -> TimeToken | None:
 
 def _score_start(document: Document, start: _Start) -> float:
     grid, reference, date = document.grid, document.reference, start.date
-    weighted_clues = [
+    weighted_features = [
         (Concept.EVENT_START in date.labels, 2),
         (Concept.EVENT_END in date.labels, -4),
         (start.time is not None, 3),
         (_has_adjacent_time(document, start), 2),
-        (len(grid.get_segment(date.start).text) >= MIN_PROSE_LENGTH, -2),
+        (grid.get_line_length(date) >= MIN_PROSE_LENGTH, -2),
         # The day of the message is more often the day of the purchase than of the event.
         (date.value == reference.day, -6),
         (reference.is_sent_date and date.value < reference.day - PAST_TOLERANCE, -9),
@@ -94,7 +95,8 @@ def _score_start(document: Document, start: _Start) -> float:
     # Of similar candidates, the first is the plan and the later ones are its end or an offer.
     relative_position = date.start / len(grid.text)
     return (
-        sum(weight for is_present, weight in weighted_clues if is_present) - 2.5 * relative_position
+        sum(weight for is_present, weight in weighted_features if is_present)
+        - 2.5 * relative_position
     )
 
 

@@ -2,8 +2,6 @@
 
 from dataclasses import dataclass
 
-from pydantic.alias_generators import to_camel
-
 from waylark.features.email_parsing.result import ParsedPlan
 from waylark.features.email_parsing.text.spans import Span
 
@@ -13,13 +11,3 @@ class Draft:
     plan: ParsedPlan
     span: Span
     """Where the plan is printed, so that its details can be looked for nearby."""
-
-
-def flag_field(plan: ParsedPlan, field_name: str) -> None:
-    """Ask the traveler to check the field of `plan` whose snake_case name is `field_name`."""
-    if to_camel(field_name) not in plan.review_fields:
-        plan.review_fields.append(to_camel(field_name))
-
-
-def is_schedule_flagged(plan: ParsedPlan) -> bool:
-    return not {"type", "date", "startTime"}.isdisjoint(plan.review_fields)

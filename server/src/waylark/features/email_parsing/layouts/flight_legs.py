@@ -22,18 +22,16 @@ from waylark.features.email_parsing.layouts.leg_dates import (
     find_arrival_date,
     find_departure_date,
 )
-from waylark.features.email_parsing.layouts.legs import (
-    LegTimes,
-    assign_places,
-)
+from waylark.features.email_parsing.layouts.leg_routes import assign_places
+from waylark.features.email_parsing.layouts.legs import LegTimes
 from waylark.features.email_parsing.text.grid import TextGrid
-from waylark.features.email_parsing.text.spans import Span
+from waylark.features.email_parsing.text.spans import Span, join_spans
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
 SCORE_PER_TIME = 5
 PLAUSIBILITY_SCORES = {True: 5, None: 0, False: -4}
-RIGHT_LABEL_SCORE = 2
-WRONG_LABEL_SCORE = -8
+MATCHING_LABEL_SCORE = 2
+CONFLICTING_LABEL_SCORE = -8
 NUMBER_DISTANCE_PER_POINT = 90
 TIME_DISTANCE_PER_POINT = 200
 # Costs are in the unit of TextGrid.measure_distance.
@@ -70,8 +68,7 @@ class FlightLeg(TimedFlight):
 
     @property
     def span(self) -> Span:
-        spans = [self.times.span, self.flight or self.times.span]
-        return Span(min(span.start for span in spans), max(span.end for span in spans))
+        return join_spans(self.times.span, self.flight) if self.flight else self.times.span
 
 
 def complete_legs(
@@ -141,11 +138,11 @@ def score_leg(grid: TextGrid, leg: FlightLeg) -> float:
         )
         score += _score_labels(arrival, expected=Concept.ARRIVAL, opposite=Concept.DEPARTURE)
     # In `18:10 - 19:55`, the second time cannot start a leg.
-    return score + WRONG_LABEL_SCORE * departure.is_range_end
+    return score + CONFLICTING_LABEL_SCORE * departure.is_range_end
 
 
 def _score_labels(time: TimeToken, expected: Concept, opposite: Concept) -> int:
-    return RIGHT_LABEL_SCORE * (expected in time.labels) + WRONG_LABEL_SCORE * (
+    return MATCHING_LABEL_SCORE * (expected in time.labels) + CONFLICTING_LABEL_SCORE * (
         opposite in time.labels
     )
 
@@ -155,7 +152,7 @@ def _is_same_city(first: AirportMention, second: AirportMention) -> bool:
 
 
 def _calculate_mention_cost(grid: TextGrid, mention: AirportMention) -> int:
-    is_prose = len(grid.get_segment(mention.start).text) >= MIN_PROSE_LENGTH
+    is_prose = grid.get_line_length(mention) >= MIN_PROSE_LENGTH
     return 0 if mention.has_code else NAME_ONLY_COST + PROSE_COST * is_prose
 
 

@@ -5,9 +5,7 @@ from itertools import pairwise
 from operator import itemgetter
 
 from waylark.features.email_parsing.document import Document
-from waylark.features.email_parsing.entities.flight_numbers import (
-    FlightMention,
-)
+from waylark.features.email_parsing.entities.flight_numbers import FlightMention
 from waylark.features.email_parsing.entities.times import TimeToken
 from waylark.features.email_parsing.layouts.flight_legs import FlightLeg, complete_legs, score_leg
 from waylark.features.email_parsing.layouts.flight_times import (
@@ -15,9 +13,7 @@ from waylark.features.email_parsing.layouts.flight_times import (
     TimedFlight,
     list_timed_flights,
 )
-from waylark.features.email_parsing.layouts.legs import (
-    pair_times,
-)
+from waylark.features.email_parsing.layouts.legs import pair_times
 from waylark.features.email_parsing.limits import MAX_PLANS, enforce_size_limit
 from waylark.features.email_parsing.text.grid import TextGrid
 from waylark.features.email_parsing.vocabulary.concepts import Concept
@@ -137,8 +133,11 @@ def _is_journey_summary(leg: FlightLeg, legs: list[FlightLeg]) -> bool:
     """Return True when `leg` spans a connection, so that a later leg has the same arrival."""
     if leg.arrival is None or leg.is_plausible:
         return False
-    peers = (other for other in legs if other.is_superseded == leg.is_superseded)
-    return any(other.arrival == leg.arrival and other.departure > leg.departure for other in peers)
+    same_version_legs = (other for other in legs if other.is_superseded == leg.is_superseded)
+    return any(
+        other.arrival == leg.arrival and other.departure > leg.departure
+        for other in same_version_legs
+    )
 
 
 def _add_missing_legs(legs: list[FlightLeg], candidates: list[FlightLeg]) -> list[FlightLeg]:

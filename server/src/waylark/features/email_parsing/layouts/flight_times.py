@@ -49,9 +49,9 @@ def list_timed_flights(
         later = flights[index + 1 : index + MAX_SAME_FLIGHT_RUN]
         start = next((other.end for other in earlier if other.key != flight.key), 0)
         end = next((other.start for other in later if other.key != flight.key), len(grid.text))
-        reach = MAX_NUMBER_DISTANCE + MAX_TIME_GAP
-        before = list_between(times, max(start, flight.start - reach), flight.start)
-        after = list_between(times, flight.end, min(end, flight.end + reach))
+        search_radius = MAX_NUMBER_DISTANCE + MAX_TIME_GAP
+        before = list_between(times, max(start, flight.start - search_radius), flight.start)
+        after = list_between(times, flight.end, min(end, flight.end + search_radius))
         leg_times = _choose_times(
             grid, before[-MAX_TIMES_PER_SIDE:], after[:MAX_TIMES_PER_SIDE], layout
         )
@@ -63,8 +63,8 @@ def list_timed_flights(
         if distance <= MAX_NUMBER_DISTANCE:
             # The itinerary comes first; later mentions are under seats, baggage or fares.
             timed = TimedFlight(flight, leg_times, distance + REPEAT_COST * is_repeat)
-            rivals = [flights_by_times.get(leg_times, timed), timed]
-            flights_by_times[leg_times] = min(rivals, key=lambda rival: rival.cost)
+            candidates = [flights_by_times.get(leg_times, timed), timed]
+            flights_by_times[leg_times] = min(candidates, key=lambda candidate: candidate.cost)
     return list(flights_by_times.values())
 
 

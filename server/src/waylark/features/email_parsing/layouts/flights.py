@@ -4,25 +4,17 @@ from collections.abc import Sequence
 from itertools import pairwise
 
 from waylark.features.email_parsing.document import Document
-from waylark.features.email_parsing.entities.flight_numbers import (
-    FlightMention,
-)
+from waylark.features.email_parsing.entities.flight_numbers import FlightMention
 from waylark.features.email_parsing.entities.times import TimeToken
-from waylark.features.email_parsing.layouts.drafts import Draft, flag_field
+from waylark.features.email_parsing.layouts.drafts import Draft
 from waylark.features.email_parsing.layouts.flight_legs import FlightLeg
-from waylark.features.email_parsing.layouts.flight_readings import (
-    read_flight_legs,
-)
-from waylark.features.email_parsing.layouts.leg_dates import (
-    advance_connections,
-)
+from waylark.features.email_parsing.layouts.flight_readings import read_flight_legs
+from waylark.features.email_parsing.layouts.leg_dates import advance_connections
+from waylark.features.email_parsing.layouts.legs import PERIOD_LABELS
 from waylark.features.email_parsing.limits import MAX_PLANS, enforce_size_limit
 from waylark.features.email_parsing.result import ParsedPlan
-from waylark.features.email_parsing.text.spans import (
-    find_next,
-    list_between,
-    overlaps_any,
-)
+from waylark.features.email_parsing.review_fields import flag_field
+from waylark.features.email_parsing.text.spans import find_next, list_between, overlaps_any
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
 # A group booking repeats each leg for each passenger.
@@ -74,8 +66,7 @@ def _extract_untimed_flights(document: Document, flights: list[FlightMention]) -
 
 
 def _is_flight_time(time: TimeToken, flights: Sequence[FlightMention]) -> bool:
-    other_labels = {Concept.CHECK_IN, Concept.CHECK_OUT, Concept.PICKUP}
-    return not time.labels & other_labels and not overlaps_any(flights, time.start, time.end)
+    return not time.labels & PERIOD_LABELS and not overlaps_any(flights, time.start, time.end)
 
 
 def _create_draft(leg: FlightLeg, is_cancelled: bool) -> Draft:

@@ -8,20 +8,12 @@ from itertools import pairwise
 
 from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.entities.dates import DateToken
-from waylark.features.email_parsing.layouts.drafts import flag_field
-from waylark.features.email_parsing.layouts.legs import (
-    MAX_TIME_GAP,
-    LegTimes,
-    Option,
-    choose_consistent_options,
-)
+from waylark.features.email_parsing.layouts.legs import MAX_TIME_GAP, LegTimes
+from waylark.features.email_parsing.layouts.options import Option, choose_consistent_options
 from waylark.features.email_parsing.result import ParsedPlan
+from waylark.features.email_parsing.review_fields import flag_field
 from waylark.features.email_parsing.text.grid import TextGrid
-from waylark.features.email_parsing.text.spans import (
-    find_next,
-    find_previous,
-    list_between,
-)
+from waylark.features.email_parsing.text.spans import find_next, find_previous, list_between
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 
 MAX_OWN_DATE_DISTANCE = 15
@@ -100,7 +92,7 @@ def _list_date_options(
 ) -> list[Option[LegDates]]:
     options = []
     for departure, arrival, style in _iterate_candidates(grid, dates, leg):
-        if departure and (arrival is None or _is_possible(grid, leg, departure, arrival)):
+        if departure and (arrival is None or _is_possible_duration(grid, leg, departure, arrival)):
             leg_dates = LegDates(departure, arrival)
             options.append(Option(leg_dates, style, _calculate_cost(grid, leg, leg_dates, style)))
     return options
@@ -154,7 +146,9 @@ def _is_date_pair(grid: TextGrid, first: DateToken, second: DateToken) -> bool:
     return is_near and ":" not in grid.text[first.end : second.start - 2]
 
 
-def _is_possible(grid: TextGrid, leg: LegTimes, departure: DateToken, arrival: DateToken) -> bool:
+def _is_possible_duration(
+    grid: TextGrid, leg: LegTimes, departure: DateToken, arrival: DateToken
+) -> bool:
     difference = _calculate_clock_difference(leg, departure.value, arrival.value)
     is_near = grid.measure_distance(arrival, leg.arrival or leg.departure) <= MAX_TIME_GAP
     return is_near and MIN_CLOCK_DIFFERENCE <= difference <= MAX_CLOCK_DIFFERENCE

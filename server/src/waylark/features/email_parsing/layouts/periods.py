@@ -15,6 +15,7 @@ from waylark.features.email_parsing.text.spans import (
     Span,
     find_next,
     group_nearby_spans,
+    join_spans,
     list_between,
 )
 from waylark.features.email_parsing.vocabulary.concepts import Concept
@@ -54,9 +55,7 @@ class PeriodLabels:
 
 
 def create_period(start_date: DateToken, end_date: DateToken, *labels: Span) -> Period:
-    spans = [start_date, end_date, *labels]
-    span = Span(min(span.start for span in spans), max(span.end for span in spans))
-    return Period(start_date, end_date, span)
+    return Period(start_date, end_date, join_spans(start_date, end_date, *labels))
 
 
 def find_labelled_periods(document: Document, concepts: PeriodLabels) -> list[Period]:

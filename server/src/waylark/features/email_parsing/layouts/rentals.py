@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from itertools import islice, pairwise
 
 from waylark.features.email_parsing.document import Document
-from waylark.features.email_parsing.layouts.drafts import Draft, flag_field
+from waylark.features.email_parsing.layouts.drafts import Draft
 from waylark.features.email_parsing.layouts.periods import (
     Period,
     PeriodLabels,
@@ -13,6 +13,7 @@ from waylark.features.email_parsing.layouts.periods import (
     find_period_times,
 )
 from waylark.features.email_parsing.result import ParsedPlan
+from waylark.features.email_parsing.review_fields import flag_field
 from waylark.features.email_parsing.text.grid import Segment, TextGrid
 from waylark.features.email_parsing.text.labels import is_heading, is_label, iterate_values
 from waylark.features.email_parsing.text.spans import Span, list_between, mask_spans
@@ -77,13 +78,13 @@ def _read_location(document: Document, concept: Concept) -> str | None:
 
 def _iterate_value_lines(grid: TextGrid, label: Span, concept: Concept) -> Iterator[Segment]:
     opposite_labels = grid.list_terms(*({Concept.PICKUP, Concept.DROPOFF} - {concept}))
-    place_words = grid.list_terms(Concept.AIR_TRAVEL)
+    airport_terms = grid.list_terms(Concept.AIR_TRAVEL)
     label_line = grid.get_segment(label.start)
     lines = [grid.get_segment(value.start) for value in islice(iterate_values(grid, label), 1)]
     lines += grid.segments[label_line.index : label_line.index + MAX_LOCATION_LINES]
     for line in lines:
         if line is not label_line and list_between(opposite_labels, line.start, line.end):
             return
-        is_value = not is_label(grid, line) or list_between(place_words, line.start, line.end)
+        is_value = not is_label(grid, line) or list_between(airport_terms, line.start, line.end)
         if is_value and len(line.text) <= MAX_LOCATION_LENGTH:
             yield line

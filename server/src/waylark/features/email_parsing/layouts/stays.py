@@ -7,7 +7,7 @@ from itertools import pairwise
 
 from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.layouts.changes import list_superseded
-from waylark.features.email_parsing.layouts.drafts import Draft, flag_field
+from waylark.features.email_parsing.layouts.drafts import Draft
 from waylark.features.email_parsing.layouts.periods import (
     Period,
     PeriodLabels,
@@ -16,6 +16,7 @@ from waylark.features.email_parsing.layouts.periods import (
     find_period_times,
 )
 from waylark.features.email_parsing.result import ParsedPlan
+from waylark.features.email_parsing.review_fields import flag_field
 from waylark.features.email_parsing.text.grid import TextGrid
 from waylark.features.email_parsing.vocabulary.concepts import Concept
 

@@ -10,29 +10,24 @@ from waylark.features.email_parsing.document import Document
 from waylark.features.email_parsing.entities.stations import (
     ROUTE_SEPARATOR_PATTERN,
     StationMention,
-    TrainMention,
     find_station_mentions,
-    find_train_mentions,
 )
 from waylark.features.email_parsing.entities.times import TimeToken
+from waylark.features.email_parsing.entities.train_numbers import TrainMention, find_train_mentions
 from waylark.features.email_parsing.layouts.changes import list_superseded
-from waylark.features.email_parsing.layouts.drafts import Draft, flag_field
+from waylark.features.email_parsing.layouts.drafts import Draft
 from waylark.features.email_parsing.layouts.leg_dates import (
     LegDates,
     advance_connections,
     assign_dates,
     find_arrival_date,
 )
-from waylark.features.email_parsing.layouts.legs import (
-    MAX_PLACE_DISTANCE,
-    LegTimes,
-    Option,
-    assign_places,
-    choose_consistent_options,
-    pair_times,
-)
+from waylark.features.email_parsing.layouts.leg_routes import MAX_PLACE_DISTANCE, assign_places
+from waylark.features.email_parsing.layouts.legs import PERIOD_LABELS, LegTimes, pair_times
+from waylark.features.email_parsing.layouts.options import Option, choose_consistent_options
 from waylark.features.email_parsing.limits import MAX_PLANS, enforce_size_limit
 from waylark.features.email_parsing.result import ParsedPlan
+from waylark.features.email_parsing.review_fields import flag_field
 from waylark.features.email_parsing.text.grid import TextGrid
 from waylark.features.email_parsing.text.spans import Span, find_next, find_previous
 from waylark.features.email_parsing.vocabulary.concepts import Concept
@@ -43,7 +38,6 @@ MAX_LINE_LENGTH = 170
 MAX_TIME_COUNT = 20 * MAX_PLANS
 UNCERTAIN_STATION_COST = 330
 SAME_CITY_COST = 150
-STAY_LABELS = frozenset({Concept.CHECK_IN, Concept.CHECK_OUT, Concept.PICKUP})
 
 
 @dataclass(frozen=True)
@@ -67,8 +61,8 @@ def extract_trains(document: Document) -> list[Draft]:
 
 
 def _is_train_time(grid: TextGrid, time: TimeToken) -> bool:
-    is_prose = len(grid.get_segment(time.start).text) > MAX_LINE_LENGTH
-    return not time.labels & STAY_LABELS and (Concept.DEPARTURE in time.labels or not is_prose)
+    is_prose = grid.get_line_length(time) > MAX_LINE_LENGTH
+    return not time.labels & PERIOD_LABELS and (Concept.DEPARTURE in time.labels or not is_prose)
 
 
 def _iterate_legs(document: Document, legs: list[LegTimes]) -> Iterator[_TrainLeg]:

@@ -6,7 +6,8 @@ from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta, timezone
 
 from waylark.features.email_parsing.entities.date_syntax import match_dates
-from waylark.features.email_parsing.entities.times import parse_first_time, parse_utc_offset
+from waylark.features.email_parsing.entities.times import parse_first_time
+from waylark.features.email_parsing.entities.utc_offsets import parse_utc_offset
 from waylark.features.email_parsing.text.folding import fold_text
 from waylark.features.email_parsing.text.words import Words
 

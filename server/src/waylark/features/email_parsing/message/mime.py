@@ -66,14 +66,14 @@ class _MessageReader:
         # on every access.
         counting_policy = compat32.clone(message_factory=self._create_part)
         content = raw_message.removeprefix(b"\xef\xbb\xbf").lstrip()
-        return self._read(message_from_bytes(content, policy=counting_policy), depth)
+        return self._read_message(message_from_bytes(content, policy=counting_policy), depth)
 
     def _create_part(self, policy: "Policy[Message]") -> Message:
         if next(self._part_counter) >= MAX_MIME_PARTS:
             raise LimitExceededError(FailureReason.TOO_MANY_PARTS)
         return _BoundedHeaderMessage(policy)
 
-    def _read(self, source: Message, depth: int) -> MailMessage:
+    def _read_message(self, source: Message, depth: int) -> MailMessage:
         if depth > MAX_NESTED_MESSAGES:
             raise LimitExceededError(FailureReason.NESTED_TOO_DEEP)
         message = MailMessage(
@@ -90,7 +90,7 @@ class _MessageReader:
             for child in payload:
                 assert isinstance(child, Message)
                 if part.get_content_type() == MESSAGE_TYPE:
-                    message.attached_messages.append(self._read(child, depth + 1))
+                    message.attached_messages.append(self._read_message(child, depth + 1))
                 else:
                     self._add_part(message, child, depth)
             return

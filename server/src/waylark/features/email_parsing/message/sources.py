@@ -19,10 +19,10 @@ from waylark.features.email_parsing.message.normalization import (
 )
 from waylark.features.email_parsing.message.pdf_text import extract_pdf_text
 from waylark.features.email_parsing.structured.calendars import render_calendar
-from waylark.features.email_parsing.structured.microdata import JsonObject, read_markup_items
+from waylark.features.email_parsing.structured.markup import JsonObject, read_markup_items
 from waylark.features.email_parsing.structured.wallet_passes import render_wallet_pass
 
-MAX_SECTIONS = 6
+MAX_INLINE_FORWARDS = 6
 MAX_READ_ATTACHMENTS = 12
 
 
@@ -65,15 +65,16 @@ def _split_sources(
     sections = split_forwarded_sections(text)
     # Without a header in the body, a forward's own sender and date are the traveler's.
     is_original = subject == message.subject and len(sections) == 1
-    for section in sections[:MAX_SECTIONS]:
+    for section in sections[:MAX_INLINE_FORWARDS]:
         if section is not sections[0] and not section.text:
             continue
+        sent_at = (
+            message.sent_at if is_original else parse_header_date(section.date_text, forwarded_at)
+        )
         yield Source(
             sender=normalize_line(message.sender if is_original else section.sender),
             subject=normalize_line(strip_subject_prefix(section.subject) or subject),
-            sent_at=message.sent_at
-            if is_original
-            else parse_header_date(section.date_text, forwarded_at),
+            sent_at=sent_at,
             forwarded_at=forwarded_at,
             body=section.text,
             attachment_texts=attachment_texts,

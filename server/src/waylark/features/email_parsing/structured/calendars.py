@@ -47,8 +47,8 @@ def _render_event(event: Component) -> str:
         labels = ("Check-in", "Check-out")
     lines = [
         summary if is_leg else f"Event: {summary}",
-        f"{labels[0]}: {_format_moment(start, start_zone)}",
-        f"{labels[1]}: {_format_moment(end, end_zone)}" if end else "",
+        f"{labels[0]}: {_format_local_time(start, start_zone)}",
+        f"{labels[1]}: {_format_local_time(end, end_zone)}" if end else "",
         f"Location: {location}" if location else "",
         description,
     ]
@@ -63,14 +63,14 @@ def _find_timezones(grid: TextGrid, location: str, is_leg: bool) -> tuple[str | 
     return (place.timezone, place.timezone) if place else (None, None)
 
 
-def _format_date(moment: object) -> str:
-    return moment.strftime("%Y-%m-%d") if isinstance(moment, date) else ""
+def _format_date(value: object) -> str:
+    return value.strftime("%Y-%m-%d") if isinstance(value, date) else ""
 
 
-def _format_moment(moment: object, timezone: str | None) -> str:
+def _format_local_time(value: object, timezone: str | None) -> str:
     """Format a local time. A UTC time in an unknown zone is left out, as it would be wrong."""
-    if not isinstance(moment, datetime) or (moment.tzname() == "UTC" and timezone is None):
-        return _format_date(moment)
-    if timezone and moment.tzname() == "UTC":
-        moment = moment.astimezone(ZoneInfo(timezone))
-    return moment.strftime("%Y-%m-%d %H:%M")
+    if not isinstance(value, datetime) or (value.tzname() == "UTC" and timezone is None):
+        return _format_date(value)
+    if timezone and value.tzname() == "UTC":
+        value = value.astimezone(ZoneInfo(timezone))
+    return value.strftime("%Y-%m-%d %H:%M")

@@ -1,7 +1,7 @@
 """Combines the plans from markup with those read from the printed text."""
 
-from waylark.features.email_parsing.layouts.drafts import is_schedule_flagged
 from waylark.features.email_parsing.result import ParsedPlan
+from waylark.features.email_parsing.review_fields import is_schedule_flagged
 
 SCHEDULE_FIELDS = ("date", "start_time", "end_date", "end_time")
 
@@ -46,12 +46,6 @@ def _is_further_plan(
     return not is_only_printed and plan.confirmation_code not in known_codes
 
 
-def fill_missing_fields(plan: ParsedPlan, source: ParsedPlan) -> None:
-    for field_name, value in source:
-        if getattr(plan, field_name) is None:
-            setattr(plan, field_name, value)
-
-
 def _is_same_plan(plan: ParsedPlan, printed: ParsedPlan, is_only_plan: bool) -> bool:
     if plan.type != printed.type:
         return False
@@ -80,4 +74,6 @@ def _merge_printed_plan(plan: ParsedPlan, printed: ParsedPlan) -> None:
         plan.end_time = printed.end_time or plan.end_time
     if printed.carrier_code and plan.start_time == printed.start_time:
         plan.carrier_code, plan.flight_number = printed.carrier_code, printed.flight_number
-    fill_missing_fields(plan, printed)
+    for field_name, value in printed:
+        if getattr(plan, field_name) is None:
+            setattr(plan, field_name, value)

@@ -7,10 +7,10 @@ from datetime import UTC, date, datetime, time
 from waylark.core.airports import find_airport
 from waylark.features.email_parsing.entities.flight_numbers import IATA_CODES_BY_ICAO
 from waylark.features.email_parsing.entities.prices import AMOUNT, parse_amount
-from waylark.features.email_parsing.layouts.drafts import flag_field
 from waylark.features.email_parsing.message.normalization import normalize_line
 from waylark.features.email_parsing.result import ParsedPlan, PlanTypeName
-from waylark.features.email_parsing.structured.microdata import JsonObject
+from waylark.features.email_parsing.review_fields import flag_field
+from waylark.features.email_parsing.structured.markup import JsonObject
 
 PLAN_TYPES: dict[str, PlanTypeName] = {
     "FlightReservation": "flight",
@@ -147,14 +147,12 @@ def _add_flight(item: JsonObject, plan: ParsedPlan) -> None:
 
 def _parse_local_time(value: str, plan_type: PlanTypeName) -> tuple[date | None, time | None]:
     """Return the clock time as written. The offset is ignored, because it is often wrong."""
-    with suppress(ValueError):
-        if match := LOCAL_TIME_PATTERN.match(value):
-            is_date_only = match[2] is None or (
-                match[2] == "00:00" and plan_type in ("hotel", "activity")
-            )
-            return date.fromisoformat(match[1]), None if is_date_only else time.fromisoformat(
-                match[2]
-            )
+    if match := LOCAL_TIME_PATTERN.match(value):
+        day, clock_time = match.groups()
+        if clock_time == "00:00" and plan_type in ("hotel", "activity"):
+            clock_time = None
+        with suppress(ValueError):
+            return date.fromisoformat(day), time.fromisoformat(clock_time) if clock_time else None
     return None, None
 
 

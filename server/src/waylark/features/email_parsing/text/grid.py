@@ -64,6 +64,10 @@ class TextGrid:
     def get_segment(self, position: int) -> Segment:
         return self.segments[bisect_right(self._segment_starts, position, lo=1) - 1]
 
+    def get_line_length(self, span: Span) -> int:
+        """Return the length of the line that `span` starts on."""
+        return len(self.get_segment(span.start).text)
+
     def get_cell(self, segment: Segment) -> Cell:
         return self.rows[segment.row][segment.column]
 

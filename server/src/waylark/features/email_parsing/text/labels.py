@@ -44,7 +44,7 @@ def find_label(grid: TextGrid, value: Span, concepts: Set[Concept]) -> Term | No
 
 
 def iterate_values(grid: TextGrid, label: Span) -> Iterator[Span]:
-    """Yield the places where the value of `label` may be, the most likely first."""
+    """Yield the spans that may hold the value of `label`, the most likely first."""
     segment = grid.get_segment(label.start)
     suffix = LABEL_SUFFIX_PATTERN.match(grid.text, label.end, segment.end)
     value_start = suffix.end() if suffix else label.end

@@ -19,6 +19,11 @@ SpanT = TypeVar("SpanT", bound=Span)
 get_start = attrgetter("start")
 
 
+def join_spans(*spans: Span) -> Span:
+    """Return the shortest span that covers all of `spans`."""
+    return Span(min(span.start for span in spans), max(span.end for span in spans))
+
+
 def list_between(spans: Sequence[SpanT], start: int, end: int) -> Sequence[SpanT]:
     """Return the spans that start at or after `start` and before `end`."""
     first_index = bisect_left(spans, start, key=get_start)
