@@ -24,7 +24,3 @@ class Attachment(EditableRecord, table=True):
     file_name: str
     mime_type: str
     size_bytes: int
-
-    def is_visible_to(self, user_id: UUID) -> bool:
-        """Whether `user_id`, a member of the trip, may see this attachment."""
-        return self.deleted_at is None and (not self.is_private or self.owner_id == user_id)

@@ -105,3 +105,27 @@ def test_files_return_when_a_plans_deletion_is_undone(traveler, plan_id):
     assert pull_after_deletion["attachments"] == []
     attachments = traveler.pull_changes(since=pull_after_deletion)["attachments"]
     assert [attachment["id"] for attachment in attachments] == [attachment_id]
+
+
+def test_file_of_a_deleted_plan_cannot_be_downloaded(traveler, plan_id):
+    attachment_id = traveler.upload_attachment(plan_id)
+
+    traveler.delete_record("plans", plan_id)
+
+    assert send_download(traveler, attachment_id).status_code == 404
+
+
+def test_file_of_a_deleted_trip_cannot_be_downloaded(traveler, trip_id, plan_id):
+    attachment_id = traveler.upload_attachment(plan_id)
+
+    traveler.delete_record("trips", trip_id)
+
+    assert send_download(traveler, attachment_id).status_code == 404
+
+
+def test_first_pull_does_not_reveal_the_id_of_a_private_file(
+    traveler, trip_id, plan_id, add_companion
+):
+    traveler.upload_attachment(plan_id, kind="visa")
+
+    assert add_companion(trip_id).pull_changes()["removedRecords"] == []

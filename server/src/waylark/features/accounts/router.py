@@ -29,8 +29,7 @@ def export_account(
     """Returns the account and every record that it can see, without credentials."""
     runtime.rate_limiter.record_attempt(EXPORT_LIMIT_PER_USER, "export", str(user_id))
     response.headers["Cache-Control"] = "no-store"
-    with runtime.begin_transaction() as transaction:
-        return build_export(transaction, user_id)
+    return build_export(runtime, user_id)
 
 
 @router.post("/delete", status_code=204)

@@ -6,12 +6,15 @@ from pathlib import PureWindowsPath
 from typing import BinaryIO
 from uuid import UUID
 
+from sqlmodel import col, select
+
 from waylark.core.errors import (
     ConflictError,
     NotFoundError,
     PayloadTooLargeError,
     PermissionDeniedError,
 )
+from waylark.features.attachments.access import match_visible_attachments
 from waylark.features.attachments.schemas import AttachmentChanges
 from waylark.features.attachments.storage import write_content
 from waylark.features.common.runtime import Transaction
@@ -21,10 +24,11 @@ from waylark.features.common.validation import (
     refuse_cleared_fields,
 )
 from waylark.features.plans.locking import lock_plan
-from waylark.features.plans.queries import select_visible_plans
 from waylark.features.sync.conflicts import Edit, apply_winning_fields
+from waylark.features.trips.access import select_visible_trips
 from waylark.models.attachments import Attachment, AttachmentKind
 from waylark.models.plans import Plan
+from waylark.models.trips import Trip
 
 MAX_ATTACHMENT_BYTES = 10 * 1024 * 1024
 MIME_TYPE_PATTERN = re.compile(r"[\w.+-]{1,60}/[\w.+-]{1,100}", re.ASCII)
@@ -98,12 +102,19 @@ def update_attachment(
 def get_visible_attachment(
     transaction: Transaction, attachment_id: UUID, user_id: UUID
 ) -> Attachment:
-    attachment = transaction.session.get(Attachment, attachment_id)
-    if attachment and attachment.is_visible_to(user_id):
-        plan_query = select_visible_plans(user_id).where(Plan.id == attachment.plan_id)
-        if transaction.session.exec(plan_query).first():
-            return attachment
-    raise create_attachment_not_found_error(attachment_id)
+    query = (
+        select(Attachment)
+        .join(Plan)
+        .where(
+            Attachment.id == attachment_id,
+            col(Plan.trip_id).in_(select_visible_trips(user_id).with_only_columns(col(Trip.id))),
+            match_visible_attachments(user_id),
+        )
+    )
+    attachment = transaction.session.exec(query).one_or_none()
+    if attachment is None:
+        raise create_attachment_not_found_error(attachment_id)
+    return attachment
 
 
 def sanitize_file_name(file_name: str) -> str:

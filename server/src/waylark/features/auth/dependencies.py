@@ -5,22 +5,23 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from waylark.core.errors import AuthenticationError
-from waylark.features.auth.sessions import authenticate_session
+from waylark.features.auth.sessions import AuthenticatedSession, authenticate_session
 from waylark.features.common.dependencies import RuntimeDependency
-from waylark.models.users import UserSession
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
 ]
 
 
-def get_current_session(runtime: RuntimeDependency, credentials: BearerCredentials) -> UserSession:
+def get_current_session(
+    runtime: RuntimeDependency, credentials: BearerCredentials
+) -> AuthenticatedSession:
     if credentials is None:
         raise AuthenticationError("Authorization header has no bearer token")
     return authenticate_session(runtime, credentials.credentials)
 
 
-CurrentSession = Annotated[UserSession, Depends(get_current_session)]
+CurrentSession = Annotated[AuthenticatedSession, Depends(get_current_session)]
 
 
 async def get_current_user_id(user_session: CurrentSession) -> UUID:

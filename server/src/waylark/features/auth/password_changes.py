@@ -17,13 +17,13 @@ from waylark.features.auth.schemas import (
     SessionResponse,
 )
 from waylark.features.auth.service import start_session
-from waylark.features.auth.sessions import revoke_user_sessions
+from waylark.features.auth.sessions import AuthenticatedSession, revoke_user_sessions
 from waylark.features.auth.verification import mark_email_verified
 from waylark.features.common.runtime import Runtime, Transaction
 from waylark.features.outbound_mail.service import EmailContent, queue_email
 from waylark.models.assistants import AssistantToken
 from waylark.models.credentials import CodePurpose, EmailCode
-from waylark.models.users import User, UserSession
+from waylark.models.users import User
 
 RESET_LIMIT_PER_ADDRESS = "100/hour"
 CONFIRMATION_LIMIT_PER_USER = "10/15minutes"
@@ -71,7 +71,7 @@ def claim_unverified_account(transaction: Transaction, user: User) -> None:
 
 
 def change_password(
-    runtime: Runtime, user_session: UserSession, request: PasswordChangeRequest
+    runtime: Runtime, user_session: AuthenticatedSession, request: PasswordChangeRequest
 ) -> None:
     confirm_password(runtime, user_session.user_id, request.current_password)
     password_hash = hash_password(request.new_password)

@@ -1,5 +1,6 @@
 from datetime import timedelta
 from functools import cache
+from typing import NamedTuple
 from uuid import UUID
 
 import jwt
@@ -16,7 +17,14 @@ ALGORITHM = "HS256"
 SESSION_IDLE_TIMEOUT = timedelta(days=365)
 LAST_USE_RESOLUTION = timedelta(days=1)
 
-SESSION_QUERY = select(UserSession).where(UserSession.id == bindparam("session_id"))
+SESSION_QUERY = select(UserSession.user_id, UserSession.last_used_at).where(
+    UserSession.id == bindparam("session_id")
+)
+
+
+class AuthenticatedSession(NamedTuple):
+    id: UUID
+    user_id: UUID
 
 
 @cache
@@ -32,7 +40,7 @@ def create_session_token(transaction: Transaction, user_id: UUID) -> str:
     return jwt.encode(claims, load_signing_key(transaction.runtime.settings.secret_key), ALGORITHM)
 
 
-def authenticate_session(runtime: Runtime, token: str) -> UserSession:
+def authenticate_session(runtime: Runtime, token: str) -> AuthenticatedSession:
     try:
         claims = jwt.decode(
             token,
@@ -43,10 +51,9 @@ def authenticate_session(runtime: Runtime, token: str) -> UserSession:
     except jwt.InvalidTokenError as error:
         raise AuthenticationError("session token is invalid") from error
 
-    # Every request runs this, so it uses a plain row and no transaction.
     session_id = UUID(claims["sid"])
     now = runtime.clock.get_current_time()
-    with runtime.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+    with runtime.connect_without_transaction() as connection:
         row = connection.execute(SESSION_QUERY, {"session_id": session_id}).first()
         if row is None:
             raise AuthenticationError("session was revoked")
@@ -58,7 +65,7 @@ def authenticate_session(runtime: Runtime, token: str) -> UserSession:
                 .where(col(UserSession.id) == session_id)
                 .values(last_used_at=now)
             )
-    return UserSession(**row._asdict())
+    return AuthenticatedSession(session_id, row.user_id)
 
 
 def revoke_session(transaction: Transaction, session_id: UUID) -> None:

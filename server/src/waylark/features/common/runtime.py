@@ -9,7 +9,7 @@ from uuid import UUID
 
 import structlog
 from kombu.exceptions import OperationalError
-from sqlalchemy import Engine
+from sqlalchemy import Connection, Engine
 from sqlmodel import Session, col, insert, select, update
 
 from waylark.core.clock import Clock
@@ -47,6 +47,10 @@ class Runtime:
             yield transaction
             transaction.commit()
         transaction.publish_effects()
+
+    def connect_without_transaction(self) -> Connection:
+        """For a frequent single statement, where BEGIN and COMMIT would triple the round trips."""
+        return self.engine.connect().execution_options(isolation_level="AUTOCOMMIT")
 
 
 class Transaction:

@@ -10,12 +10,12 @@ from sqlalchemy import ColumnElement
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 
+from waylark.features.auth.sessions import AuthenticatedSession
 from waylark.features.common.runtime import Transaction
 from waylark.features.flights.live_activity_content import convert_to_milliseconds
 from waylark.features.flights.schemas import LiveActivityContent
 from waylark.features.push.service import PushMessage, PushTarget, queue_device_pushes
 from waylark.models.flights import FlightStatus, LiveActivityDevice
-from waylark.models.users import UserSession
 
 # The name that the app passes to `createLiveActivity`.
 ACTIVITY_NAME = "FlightActivity"
@@ -29,7 +29,9 @@ ActivityEvent = Literal["start", "update", "end"]
 DevicePush = tuple[PushTarget, PushMessage]
 
 
-def register_start_token(transaction: Transaction, user_session: UserSession, token: str) -> None:
+def register_start_token(
+    transaction: Transaction, user_session: AuthenticatedSession, token: str
+) -> None:
     """A device that changed hands stops receiving its previous user's flights."""
     transaction.session.exec(
         delete(LiveActivityDevice).where(
@@ -43,7 +45,7 @@ def register_start_token(transaction: Transaction, user_session: UserSession, to
 
 
 def register_activity_token(
-    transaction: Transaction, user_session: UserSession, token: str
+    transaction: Transaction, user_session: AuthenticatedSession, token: str
 ) -> None:
     """Record a running activity, which is then sent the current content or ended."""
     device = lock_session_device(transaction, user_session)
@@ -70,7 +72,9 @@ def sync_due_devices(transaction: Transaction) -> None:
     sync_devices(transaction, transaction.session.exec(query).all())
 
 
-def lock_session_device(transaction: Transaction, user_session: UserSession) -> LiveActivityDevice:
+def lock_session_device(
+    transaction: Transaction, user_session: AuthenticatedSession
+) -> LiveActivityDevice:
     device = LiveActivityDevice(session_id=user_session.id, user_id=user_session.user_id)
     transaction.session.exec(
         insert(LiveActivityDevice).values(device.model_dump()).on_conflict_do_nothing()

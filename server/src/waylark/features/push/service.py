@@ -7,9 +7,10 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 
 from waylark.features.accounts.service import get_user
+from waylark.features.auth.sessions import AuthenticatedSession
 from waylark.features.common.runtime import Transaction
 from waylark.models.push import PendingPush, PushCategory, PushRegistration
-from waylark.models.users import User, UserSession
+from waylark.models.users import User
 
 DELIVER_TASK = "push.deliver"
 
@@ -28,7 +29,9 @@ class PushTarget:
     push_id: str
 
 
-def register_device(transaction: Transaction, user_session: UserSession, push_id: str) -> None:
+def register_device(
+    transaction: Transaction, user_session: AuthenticatedSession, push_id: str
+) -> None:
     """A device that changed hands stops receiving its previous user's messages."""
     transaction.session.exec(
         delete(PushRegistration).where(col(PushRegistration.push_id) == push_id)

@@ -4,6 +4,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 
 from waylark.features.attachments.service import update_attachment
+from waylark.features.auth.sessions import AuthenticatedSession
 from waylark.features.common.runtime import Transaction
 from waylark.features.flights.service import update_flight_event
 from waylark.features.notices.service import update_notice
@@ -15,7 +16,6 @@ from waylark.features.travel_credits.service import create_travel_credit, update
 from waylark.features.trips.service import create_trip, update_trip
 from waylark.models.sync import AppliedMutation
 from waylark.models.trips import Source
-from waylark.models.users import UserSession
 
 INSERT_MUTATION_ID = (
     insert(AppliedMutation).on_conflict_do_nothing().returning(col(AppliedMutation.id))
@@ -23,7 +23,7 @@ INSERT_MUTATION_ID = (
 
 
 def apply_mutation(
-    transaction: Transaction, user_session: UserSession, mutation: schemas.Mutation
+    transaction: Transaction, user_session: AuthenticatedSession, mutation: schemas.Mutation
 ) -> None:
     if not record_mutation_id(transaction, user_session.user_id, mutation.id):
         return

@@ -15,9 +15,7 @@ def pull_changes(
     request: PullRequest, credentials: BearerCredentials, runtime: RuntimeDependency
 ) -> Response:
     user_id = get_current_session(runtime, credentials).user_id
-    with runtime.begin_transaction() as transaction:
-        changes_json = pull.pull_changes(transaction, user_id, request)
-    return Response(changes_json, media_type="application/json")
+    return Response(pull.pull_changes(runtime, user_id, request), media_type="application/json")
 
 
 @router.post("/mutations", status_code=204)

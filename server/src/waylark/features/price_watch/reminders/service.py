@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 
+from waylark.features.auth.sessions import AuthenticatedSession
 from waylark.features.common.runtime import Runtime, Transaction
 from waylark.features.notices.service import create_notice, delete_notices
 from waylark.features.price_watch.booking import Booking, BookingKey
@@ -16,7 +17,7 @@ from waylark.models.notices import NoticeKind
 from waylark.models.plans import Plan
 from waylark.models.price_watch import CancellationReminder, LocalReminder
 from waylark.models.push import PushCategory, PushRegistration
-from waylark.models.users import User, UserSession
+from waylark.models.users import User
 
 # Not named price_watch.*, so that a backlog of price checks cannot delay a reminder.
 SEND_TASK = "reminders.send_due"
@@ -113,7 +114,7 @@ def send_reminder(
 
 
 def set_local_reminders(
-    transaction: Transaction, user_session: UserSession, request: LocalReminderList
+    transaction: Transaction, user_session: AuthenticatedSession, request: LocalReminderList
 ) -> None:
     """Replace the device's list. A reminder that it has already shown stays until its deadline."""
     deadline = col(LocalReminder.free_cancel_until)

@@ -1,49 +1,37 @@
-"""The queries of a pull, built once: building them costs more than running them."""
+"""The changes to a user's trips as one query, so that a plan that moves is in exactly one trip."""
 
 from typing import Any
 
-import sqlmodel
 from sqlalchemy import (
     ColumnElement,
-    Integer,
     Select,
+    SelectBase,
     Text,
     bindparam,
-    case,
     cast,
-    exists,
     func,
+    literal,
     select,
+    union_all,
 )
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import col
 
+from waylark.features.attachments.access import match_visible_attachments
+from waylark.features.attachments.schemas import AttachmentRecord
 from waylark.features.plans.record_json import PLANS_JSON
-from waylark.features.sync.user_collections import USER_COLLECTION_TABLES
+from waylark.features.sync.versions import SNAPSHOT, choose_base_version
 from waylark.features.trips.access import select_visible_trips
 from waylark.features.trips.schemas import TripRecord
 from waylark.models.attachments import Attachment
 from waylark.models.invites import Invite, InviteStatus
 from waylark.models.plans import Plan
-from waylark.models.sync import Tombstone, UserVersion
+from waylark.models.sync import Collection, Tombstone, UserVersion
 from waylark.models.trips import Trip, TripMember
 from waylark.models.users import User
 
-# The version that stands for "send everything".
-SNAPSHOT = 0
 
-AnySelect = Select[*tuple[Any, ...]]
-
-
-def _choose_base_version(
-    known_version: ColumnElement[int], table: type[Trip | UserVersion]
-) -> ColumnElement[int]:
-    """The version to send changes from. One ahead of the server's follows a restored backup."""
-    is_usable = known_version.between(table.purged_version, table.version)
-    return case((is_usable, known_version), else_=SNAPSHOT)
-
-
-def _aggregate_json(query: AnySelect) -> ColumnElement[Any]:
+def _aggregate_json(query: SelectBase) -> ColumnElement[Any]:
     """The rows of `query` as a JSON array of objects, which is empty when there is no row."""
     rows = query.subquery().table_valued()
     return select(func.coalesce(func.json_agg(rows), func.json_build_array())).scalar_subquery()
@@ -53,7 +41,7 @@ def _aggregate_json(query: AnySelect) -> ColumnElement[Any]:
 _known_trip_version = bindparam("trip_versions", type_=JSONB)[cast(Trip.id, Text)].as_integer()
 _visible_trips = (
     select_visible_trips(bindparam("user_id"))
-    .add_columns(_choose_base_version(_known_trip_version, Trip).label("base_version"))
+    .add_columns(choose_base_version(_known_trip_version, Trip).label("base_version"))
     .cte("visible_trips")
 )
 _changed_trips = (
@@ -90,38 +78,31 @@ _trips = select(
     _is_snapshot.label("is_snapshot"),
 )
 _plans_json = select(PLANS_JSON).where(_match_changed_rows(Plan), col(Plan.deleted_at).is_(None))
-_deleted_plan_ids = select(func.array_agg(Plan.id)).where(
-    _match_changed_rows(Plan), col(Plan.deleted_at).is_not(None), ~_is_snapshot
+_is_attachment_visible = match_visible_attachments(bindparam("user_id"))
+_attachments = (
+    select(*(getattr(Attachment, name) for name in AttachmentRecord.model_fields))
+    .join(Plan)
+    .where(_match_changed_rows(Attachment), _is_attachment_visible)
 )
-_tombstones: AnySelect = select(
-    col(Tombstone.collection), col(Tombstone.record_id).label("id")
-).where(_match_changed_rows(Tombstone), ~_is_snapshot)
-
-# One row, which answers most pulls on its own. No row when the user does not exist.
-CHANGES: AnySelect = select(
-    col(UserVersion.version).label("user_version"),
-    _choose_base_version(bindparam("user_version", type_=Integer), UserVersion).label(
-        "user_base_version"
+# A snapshot replaces the device's copy, so it needs no removals.
+_removals: SelectBase = union_all(
+    select(literal(Collection.PLANS.value).label("collection"), col(Plan.id)).where(
+        _match_changed_rows(Plan), col(Plan.deleted_at).is_not(None), ~_is_snapshot
     ),
+    select(literal(Collection.ATTACHMENTS.value), col(Attachment.id))
+    .join(Plan)
+    .where(_match_changed_rows(Attachment), ~_is_attachment_visible, ~_is_snapshot),
+    select(col(Tombstone.collection), col(Tombstone.record_id)).where(
+        _match_changed_rows(Tombstone), ~_is_snapshot
+    ),
+)
+
+# One row, or none when the user does not exist.
+TRIP_CHANGES_QUERY: Select[*tuple[Any, ...]] = select(
+    col(UserVersion.version).label("user_version"),
     select(func.array_agg(_visible_trips.c.id)).label("visible_trip_ids"),
     _aggregate_json(_trips).label("trips"),
     _plans_json.label("plans_json"),
-    _deleted_plan_ids.label("deleted_plan_ids"),
-    _aggregate_json(_tombstones).label("tombstones"),
-    exists().where(_match_changed_rows(Attachment)).label("has_changed_attachments"),
+    _aggregate_json(_attachments).label("attachments"),
+    _aggregate_json(_removals).label("removed_records"),
 ).where(col(UserVersion.user_id) == bindparam("user_id"))
-
-CHANGED_ATTACHMENTS = (
-    sqlmodel.select(Attachment, col(Plan.deleted_at), _is_snapshot)
-    .join(_changed_trips, _match_changed_rows(Attachment))
-    .join(Plan, col(Plan.id) == Attachment.plan_id)
-)
-
-CHANGED_USER_RECORDS = {
-    collection: select(table).where(
-        col(table.user_id) == bindparam("user_id"), col(table.version) > bindparam("base_version")
-    )
-    for collection, table in USER_COLLECTION_TABLES.items()
-}
-# One flag for each of those queries, since most of them would return no row.
-USER_COLLECTION_FLAGS = select(*(query.exists() for query in CHANGED_USER_RECORDS.values()))
