@@ -14,11 +14,11 @@ from waylark.features.common.runtime import Runtime
 from waylark.features.email_import.delivery import MAX_ADDRESS_LENGTH, Delivery
 from waylark.features.email_import.intake import check_recipient, receive_delivery
 from waylark.features.email_import.text import sanitize_line
+from waylark.features.email_parsing.limits import MAX_MESSAGE_BYTES
 from waylark.integrations.dns_resolver import TemporaryDnsError
 
 logger = structlog.get_logger()
 
-MAX_MESSAGE_BYTES = 25 * 1024 * 1024
 MAX_RECIPIENT_COUNT = 10
 # Each transfer holds its message in memory.
 MAX_TRANSFER_COUNT = 40

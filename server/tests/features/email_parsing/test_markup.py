@@ -128,3 +128,9 @@ def test_adjacent_inline_elements_are_separate_values():
     html = render_blocks(FLIGHT_TEXT).replace("Lisbon (LIS) 06:00", "<b>Lisbon</b><b>06:00</b>")
 
     assert summarize_plans(parse_body(html, subtype="html")) == [FLIGHT_SUMMARY]
+
+
+def test_hidden_style_is_recognized_in_any_case():
+    html = '<p style="DISPLAY : None">Total: USD 9,000</p>' + FLIGHT_TEXT.replace("\n", "<br>")
+
+    assert summarize_plans(parse_body(html, subtype="html")) == [FLIGHT_SUMMARY]

@@ -78,11 +78,16 @@ def find_rate_name(grid: TextGrid, start: int) -> str | None:
     return None
 
 
+def match_count_before(grid: TextGrid, term: Span) -> re.Match[str] | None:
+    """Match the 2 of `2 adults`."""
+    return COUNT_BEFORE_PATTERN.search(grid.folded, max(term.start - 5, 0), term.start)
+
+
 def count_travelers(document: Document) -> int | None:
     grid = document.grid
     total, previous_end = 0, 0
     for term in grid.list_terms(Concept.TRAVELERS):
-        match = COUNT_BEFORE_PATTERN.search(grid.folded, max(term.start - 5, 0), term.start)
+        match = match_count_before(grid, term)
         if total and (match is None or match.start() - previous_end > MAX_BREAKDOWN_GAP):
             break
         if match:

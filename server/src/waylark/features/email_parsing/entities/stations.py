@@ -24,6 +24,7 @@ LABEL_CONCEPTS = SCHEDULE_LABELS | (
     {Concept.ORIGIN, Concept.DESTINATION, Concept.OUTBOUND, Concept.INBOUND, Concept.OTHER_TIME}
     | {Concept.TRAIN, Concept.RAIL_TRAVEL, Concept.RAIL_BRAND, Concept.SEAT, Concept.COACH}
     | {Concept.CABIN, Concept.TRAVELERS, Concept.BOOKING, Concept.CONFIRMATION_CODE, Concept.TOTAL}
+    | {Concept.ORDER_CODE}
 )
 TRAILING_WORD_PATTERN = re.compile(r" (?:at|on|am|um|le|à|el|a las|alle|om|op|kl)$")
 # A postal code and a city, in the address below a stop.

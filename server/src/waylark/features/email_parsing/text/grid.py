@@ -48,15 +48,19 @@ class TextGrid:
         self._segment_starts = [segment.start for segment in self.segments]
         self.terms = _find_terms(self.words)
         self._terms_by_concept: defaultdict[Concept, list[Term]] = defaultdict(list)
+        self._merged_terms: dict[tuple[Concept, ...], list[Term]] = {}
         for term in self.terms:
             for concept in term.concepts:
                 self._terms_by_concept[concept].append(term)
 
     def list_terms(self, *concepts: Concept) -> list[Term]:
+        """Return the terms that have any of `concepts`, in order. The list is shared."""
         if len(concepts) == 1:
             return self._terms_by_concept[concepts[0]]
-        terms = {term for concept in concepts for term in self._terms_by_concept[concept]}
-        return sorted(terms, key=get_start)
+        if concepts not in self._merged_terms:
+            terms = {term for concept in concepts for term in self._terms_by_concept[concept]}
+            self._merged_terms[concepts] = sorted(terms, key=get_start)
+        return self._merged_terms[concepts]
 
     def get_text(self, span: Span) -> str:
         return self.text[span.start : span.end]

@@ -60,6 +60,8 @@ class Concept(StrEnum):
     BOOKING = auto()
     RESERVATION = auto()
     NOT_A_BOOKING = auto()
+    # Marks an advertisement inside a real confirmation.
+    OFFER = auto()
     CANCELLED = auto()
     CANCELLATION_TITLE = auto()
     CHANGED = auto()
