@@ -21,4 +21,8 @@ registerApp({
       android: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,
     }),
   }),
+  legalUrls: {
+    terms: process.env.EXPO_PUBLIC_TERMS_URL,
+    privacy: process.env.EXPO_PUBLIC_PRIVACY_URL,
+  },
 });

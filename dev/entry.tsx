@@ -28,5 +28,9 @@ registerApp(
     billing: fakeBilling,
     crashReporter: { reportError: console.error },
     identity: createFakeIdentity(apiUrl),
+    legalUrls: {
+      terms: "https://waylark.example/terms",
+      privacy: "https://waylark.example/privacy",
+    },
   }),
 );

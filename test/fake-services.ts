@@ -76,6 +76,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     filePicker: { pickFile: jest.fn(async () => ({ status: "cancelled" })) },
     fileStore: createFileStore(),
     identity: { providers: [], requestCredential: jest.fn(async () => null) },
+    legalUrls: {},
     liveActivity: {
       showActivity: jest.fn(async () => {}),
       endActivity: jest.fn(async () => {}),

@@ -6,21 +6,35 @@ import { DetailScreen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { SPACING } from "@/libs/theme";
 
-interface AuthScreenProps {
+interface AuthHeadingProps {
   title: string;
   message: string;
-  children: ReactNode;
+  /** Shown on a line of its own, where a long address cannot break mid-word. */
+  email?: string;
 }
 
-export function AuthScreen({ title, message, children }: AuthScreenProps) {
+export function AuthHeading({ title, message, email }: AuthHeadingProps) {
+  return (
+    <View style={styles.heading}>
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      <View>
+        <Text color="secondary">{message}</Text>
+        {email ? (
+          <Text weight="semibold" isSingleLine>
+            {email}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+export function AuthScreen({ children, ...heading }: AuthHeadingProps & { children: ReactNode }) {
   return (
     <DetailScreen>
-      <View style={styles.heading}>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        <Text color="secondary">{message}</Text>
-      </View>
+      <AuthHeading {...heading} />
       {children}
     </DetailScreen>
   );

@@ -1,4 +1,5 @@
-import { useState, type ComponentProps } from "react";
+import { useState, type ComponentProps, type RefObject } from "react";
+import type { TextInput } from "react-native";
 
 import { Banner } from "@/components/ui/banner";
 import { IconButton } from "@/components/ui/icon-button";
@@ -17,6 +18,15 @@ function FormField({ error, apiError, ...props }: FormFieldProps & { label: stri
   return (
     <TextField autoCapitalize="none" autoCorrect={false} error={error ?? apiError} {...props} />
   );
+}
+
+/** Makes the keyboard's return key move to the input in `nextRef`. */
+export function getNextKeyProps(nextRef: RefObject<TextInput | null>) {
+  return {
+    returnKeyType: "next",
+    submitBehavior: "submit",
+    onSubmitEditing: () => nextRef.current?.focus(),
+  } as const;
 }
 
 export function NameField(props: FormFieldProps) {

@@ -27,7 +27,8 @@ export function ResetPasswordScreen({ email }: { email: string }) {
   return (
     <AuthScreen
       title="Check your email"
-      message={`If ${email} has an account, a code is on its way. A new password signs out your other devices.`}
+      message="If you have an account, we sent a code to"
+      email={email}
     >
       <form.Field name="code">
         {(field) => <CodeField {...bindField(field)} apiError={getApiError("code")} />}
@@ -37,6 +38,7 @@ export function ResetPasswordScreen({ email }: { email: string }) {
           <PasswordField
             {...bindField(field)}
             label="New password"
+            hint="At least 8 characters. Signs out your other devices."
             isNew
             returnKeyType="go"
             onSubmitEditing={submitForm}

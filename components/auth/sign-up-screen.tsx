@@ -11,7 +11,9 @@ import { signUp } from "@/libs/api/generated";
 import { displayNameSchema, emailSchema, newPasswordSchema } from "@/libs/auth/schemas";
 
 import { AuthScreen, PromptLink } from "./auth-screen";
-import { EmailField, FormError, NameField, PasswordField } from "./form-fields";
+import { CredentialFields } from "./credential-fields";
+import { FormError, getNextKeyProps, NameField } from "./form-fields";
+import { LegalLinks } from "./legal-links";
 
 const schema = z.object({
   displayName: displayNameSchema,
@@ -22,7 +24,6 @@ const schema = z.object({
 export function SignUpScreen() {
   const { startSession } = useSession();
   const emailRef = useRef<TextInput>(null);
-  const passwordRef = useRef<TextInput>(null);
   const { form, submitForm, isSubmitting, formError, getApiError } = useApiForm({
     defaultValues: { displayName: "", email: "", password: "" },
     schema,
@@ -39,42 +40,19 @@ export function SignUpScreen() {
       message="You’ll get a personal address to forward your bookings to."
     >
       <form.Field name="displayName">
-        {(field) => (
-          <NameField
-            {...bindField(field)}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => emailRef.current?.focus()}
-          />
-        )}
+        {(field) => <NameField {...bindField(field)} {...getNextKeyProps(emailRef)} />}
       </form.Field>
-      <form.Field name="email">
-        {(field) => (
-          <EmailField
-            {...bindField(field)}
-            ref={emailRef}
-            hint="Use the one that your confirmations go to."
-            apiError={getApiError("email")}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => passwordRef.current?.focus()}
-          />
-        )}
-      </form.Field>
-      <form.Field name="password">
-        {(field) => (
-          <PasswordField
-            {...bindField(field)}
-            ref={passwordRef}
-            isNew
-            returnKeyType="go"
-            onSubmitEditing={submitForm}
-          />
-        )}
-      </form.Field>
+      <CredentialFields
+        form={form}
+        getApiError={getApiError}
+        onSubmit={submitForm}
+        isNewAccount
+        emailRef={emailRef}
+      />
       <FormError message={formError} />
       <Button label="Create account" isLoading={isSubmitting} onPress={submitForm} />
       <PromptLink prompt="Have an account?" label="Sign in" onPress={openSignIn} />
+      <LegalLinks />
     </AuthScreen>
   );
 }

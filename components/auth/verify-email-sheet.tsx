@@ -1,7 +1,6 @@
 import { z } from "zod";
 
 import { Button } from "@/components/ui/button";
-import { EmptyState } from "@/components/ui/empty-state";
 import { bindField } from "@/components/ui/form-binding";
 import { Sheet } from "@/components/ui/sheet";
 import { useAccount } from "@/hooks/use-account";
@@ -11,6 +10,7 @@ import { codeSchema } from "@/libs/auth/schemas";
 import { goBack } from "@/libs/navigation";
 import { showToast } from "@/libs/toast";
 
+import { AuthHeading } from "./auth-screen";
 import { CodeField, FormError } from "./form-fields";
 import { ResendCodeLink } from "./resend-code-link";
 
@@ -35,25 +35,24 @@ export function VerifyEmailSheet() {
 
   return (
     <Sheet title="Verify email">
-      <EmptyState
-        icon="mail"
+      <AuthHeading
         title="Check your email"
-        message={`Enter the code we sent to ${account?.email ?? "you"}.`}
-      >
-        <form.Field name="code" listeners={{ onChange: submitCompleteCode }}>
-          {(field) => (
-            <CodeField
-              {...bindField(field)}
-              autoFocus
-              apiError={getApiError("code")}
-              onSubmitEditing={submitForm}
-            />
-          )}
-        </form.Field>
-        <FormError message={formError} />
-        <Button label="Verify" isLoading={isSubmitting} onPress={submitForm} />
-        <ResendCodeLink sendCode={() => sendVerificationCode({ throwOnError: true })} />
-      </EmptyState>
+        message="Enter the code we sent to"
+        email={account?.email}
+      />
+      <form.Field name="code" listeners={{ onChange: submitCompleteCode }}>
+        {(field) => (
+          <CodeField
+            {...bindField(field)}
+            autoFocus
+            apiError={getApiError("code")}
+            onSubmitEditing={submitForm}
+          />
+        )}
+      </form.Field>
+      <FormError message={formError} />
+      <Button label="Verify" isLoading={isSubmitting} onPress={submitForm} />
+      <ResendCodeLink sendCode={() => sendVerificationCode({ throwOnError: true })} />
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import { GradientCard } from "@/components/ui/gradient-card";
 import { PlanTypeIcon } from "@/components/ui/icon-circle";
 import { Tag } from "@/components/ui/tag";
 import { Text } from "@/components/ui/text";
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import { createStylesHook } from "@/hooks/use-theme";
 import { formatTime } from "@/libs/format/dates";
 import { RADII, SPACING } from "@/libs/theme";
@@ -43,6 +44,8 @@ function ExampleRow({ type, title, detail, trailing, style }: ExampleRowProps) {
 export function WelcomeIllustration() {
   const styles = useStyles();
   const isCompact = useWindowDimensions().height < FULL_LAYOUT_HEIGHT;
+  // Large text needs the examples' space for the buttons.
+  const hasExamples = !useIsTextLarge();
   const topPadding = { paddingTop: useSafeAreaInsets().top + SPACING.md };
   return (
     <GradientCard style={[styles.hero, topPadding, isCompact && styles.compactHero]}>
@@ -52,35 +55,37 @@ export function WelcomeIllustration() {
           Waylark
         </Text>
       </View>
-      <View
-        accessible
-        role="img"
-        aria-label="An example trip with a flight and a hotel that got cheaper"
-        style={styles.rows}
-      >
-        <ExampleRow
-          type="flight"
-          title="Boston to Lisbon"
-          detail={`On time · ${formatTime("18:30")}`}
-          trailing={<GateChip gate="E8" />}
-          style={styles.leftRow}
-        />
-        <ExampleRow
-          type="hotel"
-          title="Hotel Mirante"
-          detail="Price dropped"
-          trailing={<Tag label="€48 back" tone="success" />}
-          style={styles.rightRow}
-        />
-        {!isCompact && (
+      {hasExamples && (
+        <View
+          accessible
+          role="img"
+          aria-label="An example trip with a flight and a hotel that got cheaper"
+          style={styles.rows}
+        >
           <ExampleRow
-            type="restaurant"
-            title="Dinner in Alfama"
-            detail={`Friday · ${formatTime("20:00")}`}
-            style={styles.centerRow}
+            type="flight"
+            title="Boston to Lisbon"
+            detail={`On time · ${formatTime("18:30")}`}
+            trailing={<GateChip gate="E8" allowFontScaling={false} />}
+            style={styles.leftRow}
           />
-        )}
-      </View>
+          <ExampleRow
+            type="hotel"
+            title="Hotel Mirante"
+            detail="Price dropped"
+            trailing={<Tag label="€48 back" tone="success" allowFontScaling={false} />}
+            style={styles.rightRow}
+          />
+          {!isCompact && (
+            <ExampleRow
+              type="restaurant"
+              title="Dinner in Alfama"
+              detail={`Friday · ${formatTime("20:00")}`}
+              style={styles.centerRow}
+            />
+          )}
+        </View>
+      )}
     </GradientCard>
   );
 }

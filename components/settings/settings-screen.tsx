@@ -1,10 +1,11 @@
 import { router } from "expo-router";
+import { View } from "react-native";
 
+import { LegalLinks } from "@/components/auth/legal-links";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { TabScreen } from "@/components/ui/screen";
-import { Text } from "@/components/ui/text";
 import { useAccount } from "@/hooks/use-account";
 import { useAppearance } from "@/hooks/use-appearance";
 import { useAssistantTokens } from "@/hooks/use-assistant-tokens";
@@ -31,11 +32,8 @@ function ConnectionsSection({ account }: { account: Account }) {
       <ListRow
         icon="mailForward"
         title="Forwarding address"
-        subtitle={
-          <Text variant="detail" color="secondary" numberOfLines={1} ellipsizeMode="middle">
-            {account.forwardingAddress}
-          </Text>
-        }
+        subtitle={account.forwardingAddress}
+        isSubtitleSingleLine
         accessibilityLabel={`Copy forwarding address, ${account.forwardingAddress}`}
         trailing={<Icon name="copy" color="action" />}
         onPress={() => copyToClipboard(account.forwardingAddress, "Address copied")}
@@ -147,7 +145,10 @@ export function SettingsScreen() {
           <ProfileCard account={account} />
           <ConnectionsSection account={account} />
           <PreferencesSection account={account} />
-          <SessionSection />
+          <View>
+            <SessionSection />
+            <LegalLinks />
+          </View>
         </>
       )}
     </TabScreen>

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/ui/button";
 import { ButtonPill, IconButton } from "@/components/ui/icon-button";
-import { ScreenBody } from "@/components/ui/screen";
+import { ScreenBody } from "@/components/ui/screen-body";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/hooks/use-account";
 import { useCapabilities } from "@/hooks/use-capabilities";
@@ -32,15 +32,15 @@ export function PaywallScreen() {
   return (
     <View style={[styles.screen, topPadding]}>
       <View style={styles.header}>
+        <Text variant="label" color="action" style={styles.label}>
+          Waylark Pro
+        </Text>
         <ButtonPill>
           <IconButton icon="close" label="Close" onPress={goBack} />
         </ButtonPill>
       </View>
       <ScreenBody>
         <View style={styles.summary}>
-          <Text variant="label" color="action">
-            Waylark Pro
-          </Text>
           <Text role="heading" variant="title" style={styles.headline}>
             {getHeadline(isPro, hasPriceWatch)}
           </Text>
@@ -63,8 +63,14 @@ export function PaywallScreen() {
 
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  header: { alignItems: "flex-end", paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  header: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+  },
+  label: { flex: 1, paddingLeft: SPACING.sm },
   summary: { flexGrow: 1, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.md },
-  headline: { marginTop: SPACING.sm, marginBottom: 20 },
+  headline: { marginBottom: 20 },
   confirmation: { gap: SPACING.md },
 }));

@@ -2,17 +2,19 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { FormError } from "@/components/auth/form-fields";
+import { LegalLinks } from "@/components/auth/legal-links";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
 import { useCapabilities } from "@/hooks/use-capabilities";
 import { type Purchase, useBillingProducts, usePurchase } from "@/hooks/use-purchase";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 import { formatMoney } from "@/libs/format/money";
 import type { BillingProduct } from "@/libs/services/billing";
 import { getSavingPercent } from "@/libs/subscription/products";
-import { SPACING } from "@/libs/theme";
+import { MIN_TOUCH_SIZE, SPACING } from "@/libs/theme";
 
 import { PendingPurchaseBanner } from "./pending-purchase-banner";
 import { ProductOption } from "./product-option";
@@ -54,14 +56,17 @@ function ProductChoice({ products, defaultProduct, purchase }: ProductChoiceProp
         <Text variant="detail" color="secondary">
           Renews until you cancel
         </Text>
-        <Button
-          variant="plain"
-          label="Restore purchase"
-          isLoading={runningAction === "restore"}
-          isDisabled={runningAction === "subscribe"}
+        <Touchable
+          disabled={runningAction !== undefined}
+          style={styles.restore}
           onPress={purchase.restorePurchase}
-        />
+        >
+          <Text variant="detail" weight="semibold" color="action">
+            {runningAction === "restore" ? "Restoring…" : "Restore purchase"}
+          </Text>
+        </Touchable>
       </View>
+      <LegalLinks />
     </View>
   );
 }
@@ -78,8 +83,8 @@ export function PurchaseOptions() {
   if (isServerBillingOff || products?.length === 0) {
     return (
       <Banner
-        title="Pro isn’t on sale right now"
-        message="Trips, sharing and documents stay free. Check back later."
+        title="Pro isn’t available right now"
+        message="Trips, sharing and documents stay free."
       />
     );
   }
@@ -89,7 +94,7 @@ export function PurchaseOptions() {
         tone="warning"
         icon="offline"
         title="You’re offline"
-        message="Connect to the internet to subscribe or restore a purchase."
+        message="Connect to subscribe or restore a purchase."
       />
     );
   }
@@ -118,6 +123,8 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "center",
-    columnGap: SPACING.sm,
+    columnGap: SPACING.md,
+    marginTop: SPACING.xs,
   },
+  restore: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
 });

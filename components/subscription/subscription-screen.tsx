@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useEffect } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { FormError } from "@/components/auth/form-fields";
 import { Button } from "@/components/ui/button";
@@ -16,19 +16,14 @@ import { useAccount } from "@/hooks/use-account";
 import { useBillingProducts, usePurchase } from "@/hooks/use-purchase";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 import type { Account } from "@/libs/api/generated";
-import { openLink } from "@/libs/open-link";
 import type { BillingProduct } from "@/libs/services/billing";
 import { describeRenewal, PERIOD_LABELS } from "@/libs/subscription/products";
+import { openStoreSubscriptions } from "@/libs/subscription/store";
 import { SPACING } from "@/libs/theme";
 import { showToast } from "@/libs/toast";
 
 import { PendingPurchaseBanner } from "./pending-purchase-banner";
 import { ProFeatures } from "./pro-features";
-
-const STORE_SUBSCRIPTIONS_URL = Platform.select({
-  android: "https://play.google.com/store/account/subscriptions",
-  default: "https://apps.apple.com/account/subscriptions",
-});
 
 function ProCard({ account, product }: { account: Account; product?: BillingProduct }) {
   return (
@@ -108,7 +103,7 @@ export function SubscriptionScreen() {
             icon="creditCard"
             title="Manage subscription"
             trailing={<Icon name="arrowUpRight" color="secondary" />}
-            onPress={() => openLink(STORE_SUBSCRIPTIONS_URL)}
+            onPress={openStoreSubscriptions}
           />
         )}
         {products.length > 0 && (

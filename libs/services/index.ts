@@ -23,6 +23,7 @@ export interface Services {
   filePicker: FilePicker;
   fileStore: FileStore;
   identity: Identity;
+  legalUrls: { terms?: string; privacy?: string };
   liveActivity: LiveActivity;
   notifications: Notifications;
   openDatabase: OpenDatabase;

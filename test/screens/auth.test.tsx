@@ -1,4 +1,5 @@
 import { screen } from "expo-router/testing-library";
+import { Dimensions } from "react-native";
 
 import { buildAccount } from "@/test/factories";
 import { fillFields } from "@/test/fill-fields";
@@ -33,6 +34,19 @@ describe("Welcome", () => {
     await renderApp({ account: null, capabilities: { identityProviders: ["apple", "google"] } });
 
     expect(screen.queryByText(/Continue with (Apple|Google)/)).toBeNull();
+  });
+
+  it.each([
+    [1, true],
+    [2, false],
+  ])("at font scale %p, whether the example trip shows is %p", async (fontScale, isShown) => {
+    const dimensions = { width: 390, height: 844, scale: 3, fontScale };
+    const getDimensions = jest.spyOn(Dimensions, "get").mockReturnValue(dimensions);
+
+    await renderWelcome(null);
+    getDimensions.mockRestore();
+
+    expect(screen.queryByLabelText(/An example trip/) !== null).toBe(isShown);
   });
 
   it("gives the provider the nonce and the API its verifier", async () => {

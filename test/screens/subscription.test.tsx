@@ -110,13 +110,13 @@ describe("paywall", () => {
   ])("sells nothing when %s", async (_description, options) => {
     await renderPaywall(options);
 
-    expect(screen.getByText("Pro isn’t on sale right now")).toBeTruthy();
+    expect(screen.getByText("Pro isn’t available right now")).toBeTruthy();
   });
 
   it("asks for a connection when offline", async () => {
     await renderPaywall({ isOnline: false });
 
-    expect(screen.getByText(/Connect to the internet to subscribe/)).toBeTruthy();
+    expect(screen.getByText(/Connect to subscribe/)).toBeTruthy();
   });
 
   it("loads the prices again after a store failure", async () => {
