@@ -68,6 +68,7 @@ function SetupSteps() {
         iconColor="teal"
         title="Add this server with the token"
         subtitle={serverUrl}
+        isSubtitleSingleLine
         accessibilityLabel={`Copy server address, ${serverUrl}`}
         trailing={<Icon name="copy" color="action" />}
         onPress={() => copyToClipboard(serverUrl, "Address copied")}

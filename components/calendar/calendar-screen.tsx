@@ -78,11 +78,8 @@ function FeedLink({ feedUrl }: { feedUrl: string }) {
         icon="link"
         iconColor="teal"
         title="Copy link"
-        subtitle={
-          <Text variant="detail" color="secondary" numberOfLines={1} ellipsizeMode="middle">
-            {feedUrl}
-          </Text>
-        }
+        subtitle={feedUrl}
+        isSubtitleSingleLine
         accessibilityLabel="Copy link"
         trailing={<Icon name="copy" color="action" />}
         onPress={() => copyToClipboard(feedUrl, "Link copied")}

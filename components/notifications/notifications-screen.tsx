@@ -103,7 +103,7 @@ export function NotificationsScreen() {
         title={account?.tier === "pro" ? "Your money" : "With Waylark Pro"}
         footer={
           isOnline
-            ? "These apply to all your phones. Whatever you turn off, you’ll still see it in the app."
+            ? "These apply to all your devices. Whatever you turn off, you’ll still see it in the app."
             : "Connect to the internet to change these."
         }
       >

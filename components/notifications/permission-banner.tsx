@@ -16,7 +16,7 @@ export function NotificationPermissionBanner() {
       tone="warning"
       icon="bellOff"
       title="Notifications are off"
-      message="You could miss a delay or a gate change."
+      message="You could miss a gate change."
       action={{ label: "Turn on", onPress: turnOn }}
     />
   );

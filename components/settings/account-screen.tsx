@@ -25,7 +25,7 @@ export function AccountScreen() {
         <Text variant="subtitle" align="center" style={styles.name}>
           {account.displayName}
         </Text>
-        <Text variant="callout" color="secondary" align="center">
+        <Text variant="callout" color="secondary" isSingleLine style={styles.email}>
           {account.email}
         </Text>
         {account.isEmailVerified ? (
@@ -40,7 +40,7 @@ export function AccountScreen() {
             icon="mail"
             iconColor="orange"
             title="Verify email"
-            subtitle="Needed to join trips shared with you"
+            subtitle="Needed to join shared trips"
             isDisabled={isSendingCode}
             onPress={startVerification}
           />
@@ -62,5 +62,6 @@ export function AccountScreen() {
 
 const styles = StyleSheet.create({
   profile: { alignItems: "center", gap: 6, paddingVertical: SPACING.md },
+  email: { maxWidth: "100%" },
   name: { marginTop: SPACING.xs },
 });

@@ -17,6 +17,7 @@ import { useSession } from "@/hooks/use-session";
 import { deleteAccount, type Account, type TripRecord } from "@/libs/api/generated";
 import { passwordSchema } from "@/libs/auth/schemas";
 import { formatCount } from "@/libs/format/text";
+import { openStoreSubscriptions } from "@/libs/subscription/store";
 import { showToast } from "@/libs/toast";
 
 import { ExportRow } from "./export-row";
@@ -106,12 +107,13 @@ export function DeleteAccountScreen() {
           />
         ))}
       </ListSection>
-      {account.tier === "pro" && (
+      {account.tier === "pro" && account.subscriptionWillRenew !== false && (
         <Banner
           tone="warning"
           icon="creditCard"
           title="Your subscription keeps renewing"
           message="Cancel it in your app store first."
+          action={{ label: "Manage", onPress: openStoreSubscriptions }}
         />
       )}
       <ListSection>

@@ -2,9 +2,9 @@ import { useState } from "react";
 import { z } from "zod";
 
 import { FormError, PasswordField } from "@/components/auth/form-fields";
+import { Banner } from "@/components/ui/banner";
 import { bindField } from "@/components/ui/form-binding";
 import { FormSheet } from "@/components/ui/form-sheet";
-import { Text } from "@/components/ui/text";
 import { useAccount } from "@/hooks/use-account";
 import { useApiForm } from "@/hooks/use-api-form";
 import { changePassword } from "@/libs/api/generated";
@@ -38,9 +38,6 @@ export function PasswordSheet() {
       onSave={submitForm}
       onSaved={closeSheet}
     >
-      <Text variant="callout" color="secondary">
-        You’ll stay signed in here, and your other devices will be signed out.
-      </Text>
       {hasPassword && (
         <form.Field name="password">
           {(field) => (
@@ -57,6 +54,11 @@ export function PasswordSheet() {
         {(field) => <PasswordField {...bindField(field)} label="New password" isNew />}
       </form.Field>
       <FormError message={formError} />
+      <Banner
+        icon="lock"
+        title="Your other devices will be signed out"
+        message="You’ll stay signed in here."
+      />
     </FormSheet>
   );
 }

@@ -49,7 +49,7 @@ export function InviteForm({ tripId }: { tripId: string }) {
           <EmailField
             {...bindField(field)}
             label="Invite by email"
-            hint="They don’t need an account yet."
+            hint={canSendMail ? "They don’t need an account yet." : undefined}
             autoComplete="off"
             apiError={getApiError("email")}
             returnKeyType="send"

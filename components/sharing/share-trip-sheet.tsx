@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
 
-import { Avatar } from "@/components/ui/avatar";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { EmptyState, ErrorState } from "@/components/ui/empty-state";
@@ -9,35 +8,22 @@ import { IconCircle } from "@/components/ui/icon-circle";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { Sheet } from "@/components/ui/sheet";
-import { Tag } from "@/components/ui/tag";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/hooks/use-account";
 import { useRecord } from "@/hooks/use-records";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 import { useTripSharing } from "@/hooks/use-trip-sharing";
-import type { TripMemberSummary, TripRecord } from "@/libs/api/generated";
+import type { TripRecord } from "@/libs/api/generated";
 import { formatDayRange } from "@/libs/format/dates";
 import { SPACING } from "@/libs/theme";
 
 import { InviteForm } from "./invite-form";
+import { MemberRow } from "./member-row";
 
 function TripSharing({ trip, userId }: { trip: TripRecord; userId: string }) {
   const { isOnline } = useSyncStatus();
   const sharing = useTripSharing(trip);
   const isOwner = trip.ownerId === userId;
-
-  function renderMemberAccessory(member: TripMemberSummary) {
-    if (member.userId === trip.ownerId) return <Tag label="Owner" tone="action" />;
-    if (!isOwner) return undefined;
-    const onPress = () => sharing.removeCompanion(member);
-    return (
-      <MenuButton
-        label={`Options for ${member.displayName}`}
-        color="secondary"
-        actions={[{ title: "Remove from trip", icon: "trash", isDestructive: true, onPress }]}
-      />
-    );
-  }
 
   return (
     <>
@@ -58,19 +44,19 @@ function TripSharing({ trip, userId }: { trip: TripRecord; userId: string }) {
       {isOwner && <InviteForm tripId={trip.id} />}
       <ListSection
         title="On this trip"
-        footer="Everyone here sees and edits the plans, with their codes and prices. Price alerts and private documents stay personal."
+        footer="Everyone here sees and edits plans, codes and prices. Price alerts and private documents stay personal."
       >
         {trip.members.map((member) => (
-          <ListRow
+          <MemberRow
             key={member.userId}
-            leading={<Avatar name={member.displayName} />}
-            title={member.userId === userId ? `${member.displayName} (you)` : member.displayName}
-            subtitle={
-              <Text variant="detail" color="secondary" numberOfLines={1} ellipsizeMode="middle">
-                {member.email}
-              </Text>
+            member={member}
+            isOwner={member.userId === trip.ownerId}
+            isCurrentUser={member.userId === userId}
+            onRemove={
+              isOwner && member.userId !== userId
+                ? () => sharing.removeCompanion(member)
+                : undefined
             }
-            trailing={renderMemberAccessory(member)}
           />
         ))}
       </ListSection>
@@ -80,6 +66,7 @@ function TripSharing({ trip, userId }: { trip: TripRecord; userId: string }) {
             key={invite.id}
             leading={<IconCircle icon="mail" tone="secondary" />}
             title={invite.email}
+            isTitleSingleLine
             subtitle="Hasn’t joined yet"
             trailing={
               isOwner && (

@@ -3,8 +3,10 @@ import {
   callApi,
   captureScreen,
   createAccount,
+  createEmailAddress,
   createTrip,
   expect,
+  fillField,
   getSeededAccount,
   goOffline,
   inviteToTrip,
@@ -13,8 +15,14 @@ import {
   test,
   verifyEmail,
 } from "../support";
+import { overrideCapabilities } from "../support/capabilities";
 
 const LONG_NAME = "Summer through Portugal, Spain and the south of France with the whole family";
+
+function createAccountWithLongValues() {
+  const email = `alexandria.montgomery.${createEmailAddress()}`;
+  return createAccount({ email, displayName: "Alexandria Montgomery-Fitzgerald" });
+}
 
 test("signed out", async ({ page, account, consoleGuard }) => {
   consoleGuard.allowStatus(403);
@@ -23,7 +31,7 @@ test("signed out", async ({ page, account, consoleGuard }) => {
   await captureScreen(page, "welcome", { narrow: true });
 
   await pressButton(page, "Continue with email");
-  await captureScreen(page, "sign-up");
+  await captureScreen(page, "sign-up", { narrow: true });
   await page.getByRole("textbox", { name: "Email" }).fill("sam@example");
   await pressButton(page, "Create account");
   await captureScreen(page, "sign-up-errors");
@@ -39,7 +47,17 @@ test("signed out", async ({ page, account, consoleGuard }) => {
   await captureScreen(page, "forgot-password");
   await pressButton(page, "Send code");
   await expect(page.getByText("Check your email")).toBeVisible();
-  await captureScreen(page, "reset-password");
+  await captureScreen(page, "reset-password", { narrow: true });
+});
+
+test("sign-in without a connection", async ({ page, account }) => {
+  await page.route("**/auth/sign-in", (route) => route.abort("internetdisconnected"));
+  await page.goto("/sign-in");
+  await fillField(page, "Email", account.email);
+  await fillField(page, "Password", account.password);
+  await pressButton(page, "Sign in");
+  await expect(page.getByText(/Check your connection/)).toBeVisible();
+  await captureScreen(page, "sign-in-offline");
 });
 
 test("expired session", async ({ page, account, consoleGuard }) => {
@@ -61,13 +79,23 @@ test("settings", async ({ page }) => {
   await pressButton(page, "Back");
   await pressButton(page, "Delete account");
   await expect(page.getByText("Shared with Mia Tanaka")).toBeVisible();
-  await captureScreen(page, "settings-delete-account");
+  await captureScreen(page, "settings-delete-account", { narrow: true });
 });
 
-test("account", async ({ page, account }) => {
+test("settings on the free tier, offline", async ({ page }) => {
+  await openApp(page, await createAccountWithLongValues(), "/settings");
+  await expect(page.getByText("None")).toBeVisible();
+  await goOffline(page);
+  await expect(page.getByText("Offline").last()).toBeVisible();
+  await captureScreen(page, "settings-free-offline", { narrow: true });
+});
+
+test("account", async ({ page, consoleGuard }) => {
+  consoleGuard.allowStatus(403);
+  const account = await createAccountWithLongValues();
   await openApp(page, account, "/settings/account");
   await expect(page.getByText("Verify email")).toBeVisible();
-  await captureScreen(page, "settings-account");
+  await captureScreen(page, "settings-account", { narrow: true });
 
   await pressButton(page, "Change password");
   await captureScreen(page, "settings-password");
@@ -77,7 +105,10 @@ test("account", async ({ page, account }) => {
   await pressButton(page, "Cancel");
   await pressButton(page, /^Verify email/);
   await expect(page.getByText("Check your email")).toBeVisible();
-  await captureScreen(page, "verify-email");
+  await captureScreen(page, "verify-email", { narrow: true });
+  await fillField(page, "Code", "00000000");
+  await expect(page.getByText(/That code is wrong/)).toBeVisible();
+  await captureScreen(page, "verify-email-refused");
 });
 
 test("share trip", async ({ page, secondPage, account }) => {
@@ -98,6 +129,17 @@ test("share trip", async ({ page, secondPage, account }) => {
   await callApi(`DELETE /trips/${trip.id}/members/${companion.id}`, { account });
   await expect(secondPage.getByText("This trip is no longer here").last()).toBeVisible();
   await captureScreen(secondPage, "share-trip-removed");
+});
+
+test("share trip with long values and no outbound mail", async ({ page }) => {
+  const account = await createAccountWithLongValues();
+  const trip = await createTrip(account, { name: LONG_NAME });
+  await inviteToTrip(account, trip, "maximilian.featherstonehaugh@example.com");
+  await overrideCapabilities(page, { outboundMail: false });
+
+  await openApp(page, account, `/sheets/share-trip?tripId=${trip.id}`);
+  await expect(page.getByText("Invite emails are unavailable")).toBeVisible();
+  await captureScreen(page, "share-trip-long", { narrow: true });
 });
 
 test("invites", async ({ page, account }) => {

@@ -12,6 +12,7 @@ import {
   upgradeToPro,
 } from "../support";
 import { callTool } from "../support/assistants";
+import { overrideCapabilities } from "../support/capabilities";
 
 test("paywall", async ({ page, account, consoleGuard }) => {
   consoleGuard.allowStatus(402);
@@ -45,12 +46,9 @@ test("paywall after a purchase", async ({ page, account }) => {
 });
 
 test("paywall without billing", async ({ page, account }) => {
-  await page.route("**/capabilities", async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), billing: false } });
-  });
+  await overrideCapabilities(page, { billing: false });
   await openApp(page, account, "/paywall");
-  await expect(page.getByText(/isn’t on sale/)).toBeVisible();
+  await expect(page.getByText(/isn’t available/)).toBeVisible();
   await captureScreen(page, "paywall-unavailable");
 });
 
@@ -76,6 +74,22 @@ test("notifications", async ({ page, account }) => {
   await captureScreen(page, "notifications-denied", { narrow: true });
 });
 
+test("notifications without push", async ({ page, account }) => {
+  await page.addInitScript(() => localStorage.setItem("notificationPermission", "granted"));
+  await overrideCapabilities(page, { push: false });
+  await openApp(page, await upgradeToPro(account), "/settings/notifications");
+  await expect(page.getByText(/Push alerts aren’t available/)).toBeVisible();
+  await captureScreen(page, "notifications-unavailable");
+});
+
+test("notifications offline", async ({ page, account }) => {
+  await page.addInitScript(() => localStorage.setItem("notificationPermission", "granted"));
+  await openApp(page, account, "/settings/notifications");
+  await goOffline(page);
+  await expect(page.getByText(/to change these/)).toBeVisible();
+  await captureScreen(page, "notifications-offline");
+});
+
 test("calendar", async ({ page, account }) => {
   await openApp(page, account, "/settings/calendar");
   await expect(page.getByRole("button", { name: "Upgrade to Pro" })).toBeVisible();
@@ -84,6 +98,10 @@ test("calendar", async ({ page, account }) => {
   await upgradeToPro(account);
   await expect(page.getByRole("button", { name: "Copy link" })).toBeVisible();
   await captureScreen(page, "calendar-pro", { narrow: true });
+
+  await expireSubscription(account);
+  await expect(page.getByText(/Your feed is empty/)).toBeVisible();
+  await captureScreen(page, "calendar-ended");
 });
 
 test("new AI connection", async ({ page, account }) => {
@@ -106,6 +124,21 @@ test("AI connections offline", async ({ page, account }) => {
   await page.reload();
   await expect(page.getByText("You’re offline")).toBeVisible();
   await captureScreen(page, "assistants-offline");
+});
+
+test("AI connections that fail to load", async ({ page, account }) => {
+  let failRequests = () => {};
+  const failure = new Promise<void>((resolve) => (failRequests = resolve));
+  await page.route("**/assistant-tokens", (route) =>
+    failure.then(() => route.abort("internetdisconnected")),
+  );
+  await openApp(page, account, "/settings/assistants");
+  await expect(page.getByRole("progressbar").last()).toBeVisible();
+  await captureScreen(page, "assistants-loading");
+
+  failRequests();
+  await expect(page.getByText("Couldn’t load this")).toBeVisible();
+  await captureScreen(page, "assistants-error");
 });
 
 test("AI connections", async ({ page, account }) => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "expo-router/testing-library";
+import { Linking } from "react-native";
 
 import { buildAccount, buildTrip } from "@/test/factories";
 import { pressControl } from "@/test/press-control";
@@ -130,6 +131,22 @@ describe("Delete account", () => {
     await renderApp({ url, records: { trips: [trip] } });
 
     expect(screen.getByText("Shared with Mia Tanaka")).toBeOnTheScreen();
+  });
+
+  it("links to the store while the subscription renews", async () => {
+    const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+    await renderApp({ url, account: buildAccount({ tier: "pro", subscriptionWillRenew: true }) });
+
+    await pressControl("Manage");
+
+    expect(openURL).toHaveBeenCalledWith(expect.stringContaining("/account/subscriptions"));
+  });
+
+  it("does not warn about a subscription that is already cancelled", async () => {
+    await renderApp({ url, account: buildAccount({ tier: "pro", subscriptionWillRenew: false }) });
+
+    expect(screen.getByText("This can’t be undone")).toBeOnTheScreen();
+    expect(screen.queryByText("Your subscription keeps renewing")).toBeNull();
   });
 
   it("deletes nothing when the confirmation is cancelled", async () => {

@@ -20,6 +20,13 @@ function renderShareSheet(trip = SHARED_TRIP, options = {}) {
 }
 
 describe("Share Trip", () => {
+  it("says that an account is needed when the server cannot send mail", async () => {
+    await renderShareSheet(SHARED_TRIP, { capabilities: { outboundMail: false } });
+
+    expect(screen.getByText(/Only people with a verified Waylark account/)).toBeOnTheScreen();
+    expect(screen.queryByText("They don’t need an account yet.")).toBeNull();
+  });
+
   it("sends an invite and clears the field", async () => {
     const app = await renderShareSheet(SHARED_TRIP, {
       api: { [INVITE_ROUTE]: respondWithNoContent },
