@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import { useTheme } from "@/hooks/use-theme";
 import { RADII, SPACING, type Tone } from "@/libs/theme";
 import type { IconName } from "@/libs/theme/icons";
@@ -27,6 +28,7 @@ export function Banner({
   onDismiss,
 }: BannerProps) {
   const backgroundStyle = { backgroundColor: useTheme().tints[tone] };
+  const isActionBelow = useIsTextLarge();
 
   return (
     <View role={tone === "danger" ? "alert" : "status"} style={[styles.banner, backgroundStyle]}>
@@ -36,8 +38,11 @@ export function Banner({
           {title}
         </Text>
         {message ? <Text variant="detail">{message}</Text> : null}
+        {action && isActionBelow && (
+          <Button variant="plain" style={styles.actionBelow} {...action} />
+        )}
       </View>
-      {action && <Button variant="plain" style={styles.action} {...action} />}
+      {action && !isActionBelow && <Button variant="plain" style={styles.action} {...action} />}
       {onDismiss && (
         <View style={styles.dismiss}>
           <IconButton icon="close" label="Dismiss" size={18} onPress={onDismiss} />
@@ -58,5 +63,6 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, paddingVertical: 10 },
   action: { maxWidth: "40%" },
+  actionBelow: { alignSelf: "flex-start", marginLeft: -SPACING.xs, marginBottom: -SPACING.sm },
   dismiss: { marginHorizontal: -10 },
 });

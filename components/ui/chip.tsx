@@ -72,7 +72,7 @@ export function ChipRow<Value extends string>({
 const useStyles = createStylesHook(({ colors }) => ({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   row: { flexDirection: "row", gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center", paddingVertical: SPACING.xs },
   chip: {
     paddingHorizontal: 14,
     paddingVertical: 6,

@@ -13,19 +13,11 @@ interface DetailRowProps {
   label: string;
   value: string;
   isCopyable?: boolean;
-  /** See `isSingleLine` of `Text`. */
-  isValueSingleLine?: boolean;
   /** Shows `value` as a link. */
   onPress?: () => void;
 }
 
-export function DetailRow({
-  label,
-  value,
-  isCopyable,
-  isValueSingleLine,
-  onPress,
-}: DetailRowProps) {
+export function DetailRow({ label, value, isCopyable, onPress }: DetailRowProps) {
   const isStacked = useIsTextLarge();
   const rowStyle = [styles.row, isStacked && styles.stackedRow];
   const content = (
@@ -41,7 +33,6 @@ export function DetailRow({
         variant="callout"
         color={onPress ? "action" : "text"}
         align={isStacked ? undefined : "right"}
-        isSingleLine={isValueSingleLine}
         style={styles.value}
       >
         {value}

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import { createStylesHook } from "@/hooks/use-theme";
-import { RADII, SPACING } from "@/libs/theme";
+import { LABEL_INSET, RADII, SPACING } from "@/libs/theme";
 
 import { Text } from "./text";
 
@@ -32,7 +32,7 @@ export function FieldFrame(props: FieldFrameProps) {
   const styles = useStyles();
   return (
     <View style={styles.field}>
-      <Text variant="label" color="secondary" numberOfLines={1}>
+      <Text variant="label" color="secondary" numberOfLines={1} style={styles.inset}>
         {label}
       </Text>
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
@@ -43,7 +43,7 @@ export function FieldFrame(props: FieldFrameProps) {
           role={error ? "alert" : undefined}
           variant="detail"
           color={error ? "danger" : "secondary"}
-          style={styles.message}
+          style={styles.inset}
         >
           {error || hint}
         </Text>
@@ -96,7 +96,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   focused: { borderColor: colors.action },
   invalid: { borderColor: colors.danger },
-  message: { paddingHorizontal: 2 },
+  inset: { paddingHorizontal: LABEL_INSET },
   value: {
     minHeight: FIELD_HEIGHT,
     flexDirection: "row",
@@ -104,6 +104,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     gap: SPACING.xs,
     paddingLeft: FIELD_PADDING,
     paddingRight: SPACING.sm,
+    paddingVertical: SPACING.sm,
   },
   row: { flexDirection: "row", gap: SPACING.md },
   stack: { gap: SPACING.md },

@@ -10,9 +10,10 @@ interface GateChipProps {
   gate: string;
   /** Adds an arrow and uses the large size. */
   direction?: "departure" | "arrival";
+  allowFontScaling?: boolean;
 }
 
-export function GateChip({ gate, direction }: GateChipProps) {
+export function GateChip({ gate, direction, allowFontScaling }: GateChipProps) {
   const styles = useStyles();
   return (
     <View
@@ -24,7 +25,12 @@ export function GateChip({ gate, direction }: GateChipProps) {
       {direction && (
         <Icon name={direction === "departure" ? "arrowUpRight" : "arrowDownRight"} color="onGate" />
       )}
-      <Text variant={direction ? "section" : "callout"} weight="bold" color="onGate">
+      <Text
+        variant={direction ? "section" : "callout"}
+        weight="bold"
+        color="onGate"
+        allowFontScaling={allowFontScaling}
+      >
         {gate}
       </Text>
     </View>

@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SPACING } from "@/libs/theme";
+import { LABEL_INSET, SPACING } from "@/libs/theme";
 
 import { Card } from "./card";
 import { Divider } from "./divider";
@@ -44,6 +44,6 @@ export function ListSection({ title, footer, children }: ListSectionProps) {
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
-  title: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm },
-  footer: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
+  title: { paddingHorizontal: LABEL_INSET, paddingTop: SPACING.sm },
+  footer: { paddingHorizontal: LABEL_INSET, paddingBottom: SPACING.xs },
 });

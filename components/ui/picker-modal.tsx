@@ -7,11 +7,11 @@ import { SPACING } from "@/libs/theme";
 import { Divider } from "./divider";
 import { EmptyState } from "./empty-state";
 import { RadioRow } from "./list-row";
-import { useContentPadding } from "./screen";
+import { useContentPadding } from "./screen-body";
 import { SearchField } from "./search-field";
 import { Sheet } from "./sheet";
 
-export interface PickerOption<Value extends string = string> {
+interface PickerOption<Value extends string = string> {
   value: Value;
   label: string;
   detail?: string;

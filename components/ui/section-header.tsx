@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useIsTextLarge } from "@/hooks/use-is-text-large";
-import { SPACING } from "@/libs/theme";
+import { LABEL_INSET, SPACING } from "@/libs/theme";
 
 import { Button } from "./button";
 import { Text } from "./text";
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.sm,
-    paddingHorizontal: 2,
+    paddingHorizontal: LABEL_INSET,
     paddingTop: SPACING.sm,
   },
   wrapping: { flexWrap: "wrap", rowGap: 0 },

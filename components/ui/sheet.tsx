@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { ActivityIndicator, Platform, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -8,7 +8,7 @@ import { MIN_TOUCH_SIZE, SHEET_THEMES, SPACING } from "@/libs/theme";
 import { ThemeContext } from "@/libs/theme/context";
 import { MAX_TITLE_FONT_SCALE } from "@/libs/theme/typography";
 
-import { ScreenBody } from "./screen";
+import { ScreenBody, type ScreenBodyProps } from "./screen-body";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -21,7 +21,7 @@ interface SheetAction {
   isDisabled?: boolean;
 }
 
-export interface SheetProps extends Omit<ComponentProps<typeof ScreenBody>, "floatingButton"> {
+export interface SheetProps extends Omit<ScreenBodyProps, "floatingButton"> {
   title: string;
   /** "Cancel" is at the leading edge of the header; the others are at the trailing edge. */
   closeLabel?: "Cancel" | "Close" | "Done";

@@ -11,10 +11,11 @@ interface TagProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  allowFontScaling?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Tag({ label, tone = "secondary", icon, style }: TagProps) {
+export function Tag({ label, tone = "secondary", icon, allowFontScaling, style }: TagProps) {
   const { tints, onTints } = useTheme();
   const backgroundStyle = { backgroundColor: tints[tone] };
   const labelStyle = { color: onTints[tone] };
@@ -24,7 +25,11 @@ export function Tag({ label, tone = "secondary", icon, style }: TagProps) {
     <View style={[styles.container, style]}>
       <View style={[styles.tag, backgroundStyle]}>
         {icon && <Icon name={icon} size={14} color={tone} />}
-        <Text variant="caption" style={[styles.label, labelStyle]}>
+        <Text
+          variant="caption"
+          allowFontScaling={allowFontScaling}
+          style={[styles.label, labelStyle]}
+        >
           {label}
         </Text>
       </View>

@@ -60,6 +60,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     minWidth: 0,
     minHeight: FIELD_HEIGHT,
     paddingHorizontal: FIELD_PADDING,
+    paddingVertical: SPACING.sm,
     fontSize: TYPOGRAPHY.body.fontSize,
     color: colors.text,
     // The frame draws the focus indicator.

@@ -1,5 +1,5 @@
 import { createContext } from "react";
 
-import { THEMES } from "./index";
+import { THEMES } from "./themes";
 
 export const ThemeContext = createContext(THEMES.light);

@@ -1,6 +1,5 @@
 import { render, screen } from "@testing-library/react-native";
 
-import { DetailRow } from "../detail-row";
 import { ListRow } from "../list-row";
 
 const EMAIL = "alexandra.konstantinopoulou@travel.example";
@@ -11,7 +10,6 @@ it.each([
     "a row's subtitle",
     <ListRow key="subtitle" title="Sam" subtitle={EMAIL} isSubtitleSingleLine />,
   ],
-  ["a detail's value", <DetailRow key="value" label="Email" value={EMAIL} isValueSingleLine />],
 ])("truncates %s in the middle", (_, row) => {
   render(row);
 

@@ -31,6 +31,14 @@ describe.each([
     expect(tones.filter((tone) => hasLowContrast(onTints[tone], tints[tone]))).toEqual([]);
   });
 
+  it("has sufficient contrast for the action of a banner", () => {
+    expect(tones.filter((tone) => hasLowContrast(colors.action, tints[tone]))).toEqual([]);
+  });
+
+  it("has tints that differ from the card", () => {
+    expect(tones.filter((tone) => tints[tone].toUpperCase() === colors.card)).toEqual([]);
+  });
+
   it("has sufficient contrast for text on primary buttons and gradients", () => {
     const backgrounds = [colors.actionFill, ...Object.values(GRADIENTS).flat()];
 
