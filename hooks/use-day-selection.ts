@@ -2,13 +2,13 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { useCallback, useEffect, useEffectEvent, useRef, useState, type RefObject } from "react";
 
 import { playHaptic } from "@/libs/haptics";
-import { findIndexAtOffset } from "@/libs/timeline/list-geometry";
+import { findIndexAtOffset, getScrollOffset } from "@/libs/timeline/list-geometry";
 import type { Timeline, TimelineItem } from "@/libs/timeline/types";
 
 // A header that is this close to the top already counts as the current day.
 const HEADER_THRESHOLD = 24;
 
-/** Keeps the day strip and the list in step. The list opens at today and follows midnight. */
+/** Synchronizes the day strip and the list. The list opens at today and follows midnight. */
 export function useDaySelection(
   listRef: RefObject<FlashListRef<TimelineItem> | null>,
   { items, days, headerIndices }: Timeline,
@@ -18,14 +18,14 @@ export function useDaySelection(
   const [requestedDay, setRequestedDay] = useState(today);
   const selectedDay = days.includes(requestedDay) ? requestedDay : (days[0] ?? today);
   // The last days cannot reach the top, so a chosen day stays selected while it is on screen.
-  const pinnedDayRef = useRef<string | undefined>(today);
+  const targetDayRef = useRef<string | undefined>(today);
   const isJumpingRef = useRef(false);
 
   const scrollToDay = useCallback(
     async (day: string) => {
       const index = headerIndices[days.indexOf(day)];
       if (index === undefined) return;
-      pinnedDayRef.current = day;
+      targetDayRef.current = day;
       isJumpingRef.current = true;
       setRequestedDay(day);
       await listRef.current?.scrollToIndex({ index });
@@ -42,16 +42,16 @@ export function useDaySelection(
     [scrollToDay],
   );
 
-  function handleScroll() {
+  function selectTopDay() {
     const list = listRef.current;
     if (!list || isJumpingRef.current) return;
-    const offset = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
+    const offset = getScrollOffset(list);
     const topDay = items[findIndexAtOffset(list, items.length, offset + HEADER_THRESHOLD)]?.day;
     const isAtEnd =
       offset + list.getWindowSize().height >= list.getChildContainerDimensions().height;
-    const pinnedDay = pinnedDayRef.current;
-    if (!topDay || (pinnedDay && isAtEnd && pinnedDay >= topDay)) return;
-    pinnedDayRef.current = undefined;
+    const targetDay = targetDayRef.current;
+    if (!topDay || (targetDay && isAtEnd && targetDay >= topDay)) return;
+    targetDayRef.current = undefined;
     setRequestedDay(topDay);
   }
 
@@ -64,5 +64,5 @@ export function useDaySelection(
   });
   useEffect(() => followMidnight(), [today]);
 
-  return { initialIndex, selectedDay, selectDay, handleScroll };
+  return { initialIndex, selectedDay, selectDay, selectTopDay };
 }

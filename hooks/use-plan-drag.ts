@@ -6,7 +6,7 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { playHaptic } from "@/libs/haptics";
 import { findDropTarget, getAutoScrollSpeed, type DropTarget } from "@/libs/timeline/drop-target";
-import { findIndexAtOffset } from "@/libs/timeline/list-geometry";
+import { findIndexAtOffset, getScrollOffset } from "@/libs/timeline/list-geometry";
 import type { PlanEvent, Timeline, TimelineItem } from "@/libs/timeline/types";
 
 export const HOLD_DURATION_MS = 350;
@@ -32,7 +32,7 @@ export interface PlanDrag {
 
 function locatePointer(list: List, { items }: Timeline, pointerY: number) {
   const visibleY = Math.max(0, Math.min(pointerY, list.getWindowSize().height));
-  const offset = visibleY + list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
+  const offset = visibleY + getScrollOffset(list);
   const index = findIndexAtOffset(list, items.length, offset);
   const { y, height } = list.getLayout(index) ?? { y: 0, height: 0 };
   return { index, height, offsetInRow: offset - y, isInLowerHalf: offset - y > height / 2 };

@@ -8,14 +8,12 @@ import { SPACING } from "@/libs/theme";
 interface DayHeaderProps {
   title: string;
   detail: string;
-  /** The pinned copy repeats a header of the list, so screen readers skip it. */
-  isPinned: boolean;
 }
 
-export const DayHeader = memo(function DayHeader({ title, detail, isPinned }: DayHeaderProps) {
+export const DayHeader = memo(function DayHeader({ title, detail }: DayHeaderProps) {
   const styles = useStyles();
   return (
-    <View aria-hidden={isPinned} style={styles.header}>
+    <View style={styles.header}>
       <SectionHeader title={title} detail={detail} isCompact />
     </View>
   );

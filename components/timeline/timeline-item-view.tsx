@@ -17,7 +17,6 @@ interface TimelineItemViewProps {
   tripId: string;
   today: string;
   context: RowContext;
-  isPinned: boolean;
 }
 
 function renderRow(item: RowItem, tripId: string, context: RowContext) {
@@ -38,16 +37,9 @@ function renderRow(item: RowItem, tripId: string, context: RowContext) {
 }
 
 /** Reduces `item` to plain values, so that the memoized row renders only when they change. */
-export function TimelineItemView({
-  item,
-  index,
-  tripId,
-  today,
-  context,
-  isPinned,
-}: TimelineItemViewProps) {
+export function TimelineItemView({ item, index, tripId, today, context }: TimelineItemViewProps) {
   const drag = use(DragContext);
-  if (item.kind === "day") return <DayHeader {...describeDay(item, today)} isPinned={isPinned} />;
+  if (item.kind === "day") return <DayHeader {...describeDay(item, today)} />;
   return (
     <RowSurface
       isFirst={item.isFirst}

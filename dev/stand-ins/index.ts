@@ -11,11 +11,13 @@ import { MapView } from "./map";
 import { Menu } from "./menu";
 import { notifications } from "./notifications";
 import { PdfViewer } from "./pdf-viewer";
+import { registerScrollLock } from "./scroll-lock";
 import { secureStore } from "./secure-store";
 import { Switch } from "./switch";
 import { systemAppearance } from "./system-appearance";
 import { TabNavigator } from "./tab-navigator";
 
+registerScrollLock();
 registerSystemFont();
 applyPresetFontScale();
 

@@ -6,13 +6,10 @@ const NETWORK_MESSAGES = [
   /WebSocket is closed before the connection is established/,
 ];
 
-/** FlashList's sticky headers always ask for the native driver, which only phones have. */
-const NATIVE_DRIVER_MESSAGE = /^Animated: `useNativeDriver` is not supported/;
-
 /** Collects the console errors, console warnings and uncaught exceptions of a test. */
 export class ConsoleGuard {
   private readonly messages: string[] = [];
-  private readonly allowedPatterns = [...NETWORK_MESSAGES, NATIVE_DRIVER_MESSAGE];
+  private readonly allowedPatterns = [...NETWORK_MESSAGES];
 
   watchContext(context: BrowserContext): void {
     context.on("console", (message) => {

@@ -2,7 +2,7 @@ import type { Locator, Page } from "@playwright/test";
 import moment from "moment-timezone";
 
 // Longer than the app's 350 ms hold.
-const HOLD_DURATION_MS = 700;
+export const HOLD_DURATION_MS = 700;
 
 export function formatLongDay(day: string): string {
   return moment(day).format("dddd, MMMM D");
@@ -16,7 +16,7 @@ export function getDayHeader(page: Page, day: string): Locator {
   return page.getByRole("heading", { name: formatLongDay(day), exact: true });
 }
 
-async function getCenter(locator: Locator) {
+export async function getCenter(locator: Locator) {
   const box = await locator.boundingBox();
   if (!box) throw new Error(`${locator} has no bounding box`);
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
