@@ -18,7 +18,7 @@ import type { TripWithPlans } from "@/libs/trips/trip-summary";
 
 import { PlanSummary } from "./plan-summary";
 
-const TITLE = "Move to another trip";
+const TITLE = "Move to trip";
 
 interface TargetChoiceProps {
   plan: PlanRecord;

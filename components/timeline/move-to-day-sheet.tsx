@@ -6,8 +6,9 @@ import { TripPlaceholder } from "@/components/trips/trip-placeholder";
 import { Card } from "@/components/ui/card";
 import { DateField } from "@/components/ui/date-time-field";
 import { RadioRow } from "@/components/ui/list-row";
-import { useContentPadding } from "@/components/ui/screen";
+import { useContentPadding } from "@/components/ui/screen-body";
 import { Sheet } from "@/components/ui/sheet";
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import { useMovePlan } from "@/hooks/use-move-plan";
 import { findPlan, useTrips } from "@/hooks/use-trips";
 import type { PlanRecord } from "@/libs/api/generated";
@@ -30,6 +31,7 @@ const MAX_LEADING_DAY_COUNT = 5;
 function DayChoice({ plan, source }: { plan: PlanRecord; source: TripWithPlans }) {
   const [selectedDay, setSelectedDay] = useState(plan.date);
   const [isMoving, setIsMoving] = useState(false);
+  const dayStyle = useIsTextLarge() ? "weekday" : "long";
   const { moveToDay } = useMovePlan(source);
   const { paddingBottom } = useContentPadding();
   const contentStyle = useMemo(() => ({ paddingBottom }), [paddingBottom]);
@@ -50,7 +52,7 @@ function DayChoice({ plan, source }: { plan: PlanRecord; source: TripWithPlans }
     return (
       <RowSurface isFirst={index === 0} isLast={index === days.length - 1}>
         <RadioRow
-          title={formatDay(day, "long")}
+          title={formatDay(day, dayStyle)}
           subtitle={day === plan.date ? "Current day" : summary}
           isSelected={day === selectedDay}
           onPress={() => setSelectedDay(day)}

@@ -3,6 +3,7 @@ import { memo } from "react";
 import { StyleSheet, useWindowDimensions, View, type AccessibilityActionEvent } from "react-native";
 
 import { ROW_PADDING } from "@/components/ui/divider";
+import { FactsText } from "@/components/ui/facts-text";
 import { GateChip } from "@/components/ui/gate-chip";
 import { Icon } from "@/components/ui/icon";
 import { IconCircle, PLAN_TYPE_ICONS } from "@/components/ui/icon-circle";
@@ -17,7 +18,7 @@ import type { PlanRowDescription } from "@/libs/timeline/describe-plan-row";
 import { TimeColumn } from "./time-column";
 
 const ACCESSIBILITY_ACTIONS = [{ name: "moveToDay", label: "Move to day" }];
-// Below this width, in units of the text size, the icon shrinks to leave room for the title.
+// Below this width, in units of the text size, the icon shrinks and the gate joins the tags.
 const MIN_REGULAR_WIDTH = 350;
 
 interface PlanRowProps {
@@ -26,33 +27,47 @@ interface PlanRowProps {
 
 function DetailLine({ row }: PlanRowProps) {
   const { detail, confirmationCode, hasOfflineDocument, isUnsent } = row;
+  const isStacked = useIsTextLarge();
   if (!detail && !confirmationCode && !hasOfflineDocument && !isUnsent) return null;
   return (
-    <View style={styles.detailLine}>
+    <View style={!isStacked && styles.detailLine}>
       {detail ? (
-        <Text variant="detail" color="secondary" numberOfLines={1} style={styles.shrink}>
-          {confirmationCode ? `${detail} ·` : detail}
-        </Text>
+        <FactsText
+          facts={confirmationCode && !isStacked ? `${detail} ·` : detail}
+          variant="detail"
+          color="secondary"
+          numberOfLines={isStacked ? 3 : 1}
+          style={styles.shrink}
+        />
       ) : null}
-      {confirmationCode && (
-        <Text variant="detail" color="secondary" isMonospace numberOfLines={1} style={styles.code}>
-          {confirmationCode}
-        </Text>
-      )}
-      {hasOfflineDocument && <Icon name="offlineDocument" size={15} color="secondary" />}
-      {isUnsent && <Icon name="sync" size={15} color="secondary" />}
-      {!detail && !confirmationCode && (
-        <Text variant="detail" color="secondary">
-          {isUnsent ? "Waiting to sync" : "Document saved"}
-        </Text>
-      )}
+      {/* Wraps as one unit, so that an icon is never alone on a line. */}
+      <View style={styles.codeGroup}>
+        {confirmationCode && (
+          <Text
+            variant="detail"
+            color="secondary"
+            isMonospace
+            numberOfLines={1}
+            style={styles.code}
+          >
+            {confirmationCode}
+          </Text>
+        )}
+        {hasOfflineDocument && <Icon name="offlineDocument" size={15} color="secondary" />}
+        {isUnsent && <Icon name="sync" size={15} color="secondary" />}
+        {!detail && !confirmationCode && (
+          <Text variant="detail" color="secondary">
+            {isUnsent ? "Waiting to sync" : "Document saved"}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }
 
 export function PlanRowContent({ row }: PlanRowProps) {
   const { width, fontScale } = useWindowDimensions();
-  const isTextLarge = useIsTextLarge();
+  const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
   const gateChip = row.gate ? <GateChip gate={row.gate} /> : null;
   const isLanding = row.type === "flight" && row.phase === "end";
   return (
@@ -61,7 +76,7 @@ export function PlanRowContent({ row }: PlanRowProps) {
       <IconCircle
         icon={isLanding ? "airplaneLanding" : PLAN_TYPE_ICONS[row.type]}
         tone={row.isCancelled ? "secondary" : row.type}
-        size={width / fontScale < MIN_REGULAR_WIDTH ? 28 : 36}
+        size={isCompact ? 28 : 36}
       />
       <View style={styles.text}>
         <Text
@@ -78,16 +93,16 @@ export function PlanRowContent({ row }: PlanRowProps) {
           </Text>
         )}
         <DetailLine row={row} />
-        {row.tags.length > 0 && (
+        {(row.tags.length > 0 || (isCompact && gateChip)) && (
           <View style={styles.tags}>
             {row.tags.map((tag) => (
               <Tag key={tag.label} {...tag} />
             ))}
+            {isCompact && gateChip}
           </View>
         )}
-        {isTextLarge && gateChip && <View style={styles.tags}>{gateChip}</View>}
       </View>
-      {!isTextLarge && gateChip}
+      {!isCompact && gateChip}
     </View>
   );
 }
@@ -134,7 +149,14 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: SPACING.xs,
   },
+  codeGroup: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: SPACING.xs },
   shrink: { flexShrink: 1 },
   code: { flexShrink: 1, fontSize: 12 },
-  tags: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs, marginTop: SPACING.xs },
+  tags: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: SPACING.xs,
+    marginTop: SPACING.xs,
+  },
 });

@@ -6,24 +6,23 @@ import { type Fact, joinFacts } from "@/libs/format/text";
 
 interface PlanSummaryProps {
   plan: PlanRecord;
-  /** Shown after the day and time. */
+  /** Shown on a second line, under the day and time. */
   extraFacts?: Fact[];
   onPress?: () => void;
 }
 
 /** A plan outside its timeline, where the day is not given by a header. */
 export function PlanSummary({ plan, extraFacts = [], onPress }: PlanSummaryProps) {
-  const subtitle = joinFacts([
+  const schedule = joinFacts([
     plan.status === "cancelled" && "Cancelled",
     formatDay(plan.date, "weekday"),
     plan.startTime && formatTime(plan.startTime),
-    ...extraFacts,
   ]);
   return (
     <ListRow
       leading={<PlanTypeIcon type={plan.type} />}
       title={plan.title}
-      subtitle={subtitle}
+      subtitle={joinFacts([schedule, joinFacts(extraFacts)], "\n")}
       onPress={onPress}
     />
   );

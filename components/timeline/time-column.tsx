@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "@/components/ui/text";
 import type { PlanRowDescription } from "@/libs/timeline/describe-plan-row";
 
-const COLUMN_WIDTH = 68;
+const COLUMN_WIDTH = 72;
 const MAX_FONT_SCALE = 1.4;
 
 /** Has the same width in every row, so that times align. */

@@ -15,11 +15,13 @@ export function TripDatesBanner({ trip, plans }: TripWithPlans) {
   const dates = suggestTripDates({ trip, plans });
   if (!dates || isDismissed || !isLoaded) return null;
 
+  // No-break spaces keep the dates on one line.
+  const dayRange = formatDayRange(dates.startDate, dates.endDate).replaceAll(" ", "\u00a0");
   return (
     <Banner
       icon="calendar"
       title="Shorten this trip?"
-      message={`Your plans cover ${formatDayRange(dates.startDate, dates.endDate)}.`}
+      message={`Your plans cover ${dayRange}.`}
       action={{ label: "Shorten", onPress: () => void updateRecord("trips", trip.id, dates) }}
       onDismiss={() => setIsDismissed(true)}
     />

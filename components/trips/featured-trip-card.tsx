@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { View } from "react-native";
 
+import { FactsText } from "@/components/ui/facts-text";
 import { GradientCard } from "@/components/ui/gradient-card";
 import { Icon } from "@/components/ui/icon";
 import { Tag } from "@/components/ui/tag";
@@ -61,9 +62,7 @@ export function FeaturedTripCard({ trip, plans, now, tag }: FeaturedTripCardProp
           {trip.name}
         </Text>
         <View style={styles.details}>
-          <Text variant="callout" color="onAccent" style={styles.dates}>
-            {summary}
-          </Text>
+          <FactsText facts={summary} variant="callout" color="onAccent" style={styles.dates} />
           {travelers && (
             <>
               <Icon name="people" size={18} color="onAccent" />

@@ -6,6 +6,7 @@ import { GateChip } from "@/components/ui/gate-chip";
 import { PlanTypeIcon } from "@/components/ui/icon-circle";
 import { Text } from "@/components/ui/text";
 import { useFlightStatuses } from "@/hooks/use-flight-statuses";
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import type { PlanRecord } from "@/libs/api/generated";
 import { joinFacts } from "@/libs/format/text";
 import { SPACING } from "@/libs/theme";
@@ -13,11 +14,13 @@ import { describeNextEvent, findNextEvent } from "@/libs/trips/next-plan";
 
 export function NextPlanCard({ plans, now }: { plans: PlanRecord[]; now: Date }) {
   const statuses = useFlightStatuses();
+  const isGateBelow = useIsTextLarge();
   const event = findNextEvent(plans, statuses, now);
   if (!event) return null;
 
   const { plan } = event;
   const { text, tone, gate } = describeNextEvent(event, statuses, now);
+  const gateChip = gate ? <GateChip gate={gate} /> : null;
   return (
     <Card
       aria-label={joinFacts([`Next: ${plan.title}`, text, gate && `gate ${gate}`], ", ")}
@@ -33,8 +36,9 @@ export function NextPlanCard({ plans, now }: { plans: PlanRecord[]; now: Date })
           {/* Beside a gate, the line would wrap in the middle of a duration. */}
           {gate ? text.replace(" · ", "\n") : text}
         </Text>
+        {isGateBelow && gateChip && <View style={styles.gateBelow}>{gateChip}</View>}
       </View>
-      {gate ? <GateChip gate={gate} /> : null}
+      {!isGateBelow && gateChip}
     </Card>
   );
 }
@@ -49,4 +53,5 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
   },
   text: { flex: 1 },
+  gateBelow: { flexDirection: "row", marginTop: SPACING.xs },
 });

@@ -25,10 +25,13 @@ export function TripChoice({ title, footer, trips, selectedId, onSelect }: TripC
           key={trip.id}
           leading={<TripTile trip={trip} plans={plans} today={today} />}
           title={trip.name}
-          subtitle={joinFacts([
-            formatTripSummary({ trip, plans }, today),
-            trip.members.length > 1 && formatCount(trip.members.length, "traveler"),
-          ])}
+          subtitle={joinFacts(
+            [
+              formatTripSummary({ trip, plans }, today),
+              trip.members.length > 1 && formatCount(trip.members.length, "traveler"),
+            ],
+            "\n",
+          )}
           isSelected={trip.id === selectedId}
           onPress={() => onSelect(trip.id)}
         />

@@ -7,7 +7,7 @@ import { InviteCards } from "@/components/sharing/invite-cards";
 import { ChipRow } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
 import { NO_SCROLL_ANCHOR } from "@/components/ui/list-options";
-import { useContentPadding } from "@/components/ui/screen";
+import { useContentPadding } from "@/components/ui/screen-body";
 import { SectionHeader } from "@/components/ui/section-header";
 import { useNow } from "@/hooks/use-now";
 import { useOpenSavings } from "@/hooks/use-open-savings";
@@ -34,8 +34,8 @@ type Filter = (typeof FILTERS)[number]["value"];
 
 function getSectionTitle(filter: Filter, trips: TripWithPlans[], index: number) {
   if (filter === "upcoming") return index === 1 ? "Later" : undefined;
-  const [year, previousYear] = [index, index - 1].map((at) =>
-    trips[at]?.trip.startDate.slice(0, 4),
+  const [year, previousYear] = [index, index - 1].map((tripIndex) =>
+    trips[tripIndex]?.trip.startDate.slice(0, 4),
   );
   return year === previousYear ? undefined : year;
 }

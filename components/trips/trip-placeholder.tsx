@@ -15,7 +15,8 @@ interface TripPlaceholderProps {
 export function TripPlaceholder({ status, onRetry, subject = "trip" }: TripPlaceholderProps) {
   if (status === "reading") return null;
   if (status === "syncing") return <SkeletonList rowCount={5} />;
-  if (status === "failed") return <ErrorState onRetry={onRetry} />;
+  if (status === "failed")
+    return <ErrorState title={`Couldn’t load this ${subject}`} onRetry={onRetry} />;
   return (
     <AfterPull>
       <EmptyState
@@ -23,7 +24,7 @@ export function TripPlaceholder({ status, onRetry, subject = "trip" }: TripPlace
         tone="secondary"
         title={`This ${subject} is no longer here`}
         message="It was deleted, or it’s no longer shared with you."
-        action={{ label: "Back to Trips", onPress: () => router.dismissTo("/") }}
+        action={{ label: "Go to Trips", onPress: () => router.dismissTo("/") }}
       />
     </AfterPull>
   );

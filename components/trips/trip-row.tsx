@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
+import { FactsText } from "@/components/ui/facts-text";
 import { Icon } from "@/components/ui/icon";
 import { Tag } from "@/components/ui/tag";
 import { Text } from "@/components/ui/text";
@@ -38,9 +39,7 @@ export function TripRow({ trip, plans, today, tag, onPress }: TripRowProps) {
         <Text variant="headline" numberOfLines={2}>
           {trip.name}
         </Text>
-        <Text variant="detail" color="secondary">
-          {summary}
-        </Text>
+        <FactsText facts={summary} variant="detail" color="secondary" />
         {tag && <Tag {...tag} style={styles.tag} />}
       </View>
       <Icon name="chevronRight" color="secondary" />

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
+import { FactsText } from "@/components/ui/facts-text";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { DetailScreen } from "@/components/ui/screen";
@@ -84,9 +85,11 @@ function TripSettings({ trip, plans, userId }: TripWithPlans & { userId: string 
         <TripTile trip={trip} plans={plans} today={today} />
         <View style={styles.text}>
           <Text variant="section">{trip.name}</Text>
-          <Text variant="detail" color="secondary">
-            {formatTripSummary({ trip, plans }, today)}
-          </Text>
+          <FactsText
+            facts={formatTripSummary({ trip, plans }, today)}
+            variant="detail"
+            color="secondary"
+          />
           {trip.source === "assistant" && <Tag {...ASSISTANT_TAG} />}
         </View>
       </Card>

@@ -1,6 +1,7 @@
 import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
 import { router } from "expo-router";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { DateField } from "@/components/ui/date-time-field";
 import { FieldRow } from "@/components/ui/field";
@@ -11,6 +12,7 @@ import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useRecordEditor } from "@/hooks/use-record-editor";
 import { findTrip, useTrips } from "@/hooks/use-trips";
+import { LABEL_INSET } from "@/libs/theme";
 import { getToday } from "@/libs/time/days";
 import { createTripSchema } from "@/libs/trips/trip-schema";
 import type { TripWithPlans } from "@/libs/trips/trip-summary";
@@ -74,7 +76,7 @@ function TripForm({ trip, plans = [] }: Partial<TripWithPlans>) {
           )}
         </form.Field>
       </FieldRow>
-      <Text variant="detail" color="secondary">
+      <Text variant="detail" color="secondary" style={styles.hint}>
         {plans.length > 0
           ? "Your plans stay on their own days when you change these dates."
           : "With no end date, the trip ends with its last plan."}
@@ -94,3 +96,7 @@ export function TripSheet({ tripId }: { tripId?: string }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: LABEL_INSET },
+});

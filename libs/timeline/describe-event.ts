@@ -5,6 +5,7 @@ import { formatDuration } from "@/libs/format/durations";
 import { type Fact, formatCount, joinFacts } from "@/libs/format/text";
 import { formatFlightCode } from "@/libs/plans/flight-code";
 import { PLAN_TYPES } from "@/libs/plans/plan-types";
+import { getAirport } from "@/libs/reference/airports";
 import { countDaysBetween } from "@/libs/time/days";
 
 import { getDestinationName, isLeg } from "./legs";
@@ -31,6 +32,13 @@ function formatPlanDuration(plan: PlanRecord): string | undefined {
   return formatDuration(Date.parse(plan.endsAt) - Date.parse(plan.startsAt));
 }
 
+function formatLiveDuration(plan: PlanRecord, status: FlightStatusRecord): string | undefined {
+  const departure = getDeparture(plan, status).expected;
+  const arrival = getArrival(plan, status).expected;
+  const durationMs = departure && arrival ? arrival.timestamp - departure.timestamp : 0;
+  return durationMs > 0 ? formatDuration(durationMs) : undefined;
+}
+
 export function countNights(plan: PlanRecord): number {
   return countDaysBetween(plan.date, plan.endDate ?? plan.date);
 }
@@ -44,7 +52,11 @@ function listEndFacts({ plan, earlierLeg }: PlanEvent, status?: FlightStatusReco
   // Across the date line, the arrival is listed above its own departure.
   const departure = countNights(plan) < 0 && `Departs ${formatDay(plan.date)}`;
   const terminal = status?.arrTerminal && `Terminal ${status.arrTerminal}`;
-  return [departure, terminal, formatPlanDuration(plan)];
+  return [
+    departure,
+    terminal,
+    status ? formatLiveDuration(plan, status) : formatPlanDuration(plan),
+  ];
 }
 
 function listStartFacts(plan: PlanRecord): Fact[] {
@@ -63,6 +75,19 @@ function listStartFacts(plan: PlanRecord): Fact[] {
     case "activity":
       return [seat || plan.address];
   }
+}
+
+/** The timeline names the booked destination's zone, so a diversion to another zone names its own. */
+export function describeDivertedArrival(
+  plan: PlanRecord,
+  status?: FlightStatusRecord,
+): string | undefined {
+  if (!status?.isDiverted) return undefined;
+  const { airportCode, expected } = getArrival(plan, status);
+  const airport = getAirport(airportCode);
+  const isSameZone = airport?.timezone === (plan.endTimezone ?? plan.timezone);
+  if (!airport || !expected || isSameZone) return undefined;
+  return `Arrival ${formatTime(expected.time)} ${airport.city} time`;
 }
 
 /** Returns where to board a train or pick up a car, unless the title already says so. */

@@ -9,7 +9,13 @@ import { formatDay, formatTime } from "@/libs/format/dates";
 import { joinFacts } from "@/libs/format/text";
 import { countDaysBetween } from "@/libs/time/days";
 
-import { getEventDetail, getEventLocation, getEventTitle, getPhaseLabel } from "./describe-event";
+import {
+  describeDivertedArrival,
+  getEventDetail,
+  getEventLocation,
+  getEventTitle,
+  getPhaseLabel,
+} from "./describe-event";
 import { getEndEvent } from "./events";
 import { isLeg } from "./legs";
 import {
@@ -147,7 +153,7 @@ export function describePlanRow(event: PlanEvent, context: RowContext): PlanRowD
     type: plan.type,
     phase,
     title: getEventTitle(event, status),
-    location: getEventLocation(event),
+    location: describeDivertedArrival(plan, status) ?? getEventLocation(event),
     detail: getEventDetail(event, status),
     confirmationCode: (isStart && plan.confirmationCode) || undefined,
     gate: showsGate ? flight?.gate : undefined,

@@ -15,7 +15,7 @@ export interface DropTarget extends MoveTarget {
   gapIndex: number;
 }
 
-export interface PointerPosition {
+interface PointerPosition {
   /** The item under the pointer. */
   index: number;
   isInLowerHalf: boolean;

@@ -1,5 +1,5 @@
 import type { PlanRecord } from "@/libs/api/generated";
-import { formatDay, formatTime } from "@/libs/format/dates";
+import { formatDay } from "@/libs/format/dates";
 import { formatMoney } from "@/libs/format/money";
 import type { Tone } from "@/libs/theme";
 import type { IconName } from "@/libs/theme/icons";
@@ -40,7 +40,7 @@ export function getDeadlineTag(plan: PlanRecord, now: Date): TagContent | undefi
   const deadline = getOpenDeadline(plan, now);
   if (!deadline) return undefined;
   return {
-    label: `Cancel free until ${formatDay(deadline.date)}, ${formatTime(deadline.time)}`,
+    label: `Free cancellation ends ${formatDay(deadline.date)}`,
     tone: deadline.isUrgent ? "warning" : "secondary",
   };
 }

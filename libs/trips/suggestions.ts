@@ -12,7 +12,7 @@ import type { TripWithPlans } from "./trip-summary";
 const MAX_STOP_DAY_COUNT = 7;
 const MIN_EMPTY_DAY_COUNT = 3;
 
-export interface MergeSuggestion {
+interface MergeSuggestion {
   earlier: TripWithPlans;
   later: TripWithPlans;
 }

@@ -17,7 +17,7 @@ describe("Move to day", () => {
   it("moves a stay with all of its nights", async () => {
     const app = await renderSheet(buildHotel());
 
-    await pressControl(/Thursday, May 6/, "radio");
+    await pressControl(/Thu, May 6/, "radio");
     await pressControl("Move");
 
     expect(await app.listQueuedChanges()).toMatchObject([
