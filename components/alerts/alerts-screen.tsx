@@ -66,10 +66,15 @@ function buildReadEdit({ kind, id }: FeedItem): RecordEdit {
 function EmptyFeed({ filter }: { filter: FeedFilter }) {
   const isPro = useAccount()?.tier === "pro";
   const canWatchPrices = useCapabilities()?.priceWatch;
-  const upgradeAction = { label: "See Waylark Pro", onPress: () => router.push("/paywall") };
-  const shouldOfferUpgrade = filter === "savings" && !isPro && canWatchPrices;
+  if (filter !== "savings" || isPro || !canWatchPrices)
+    return <EmptyState {...EMPTY_STATES[filter]} />;
   return (
-    <EmptyState {...EMPTY_STATES[filter]} action={shouldOfferUpgrade ? upgradeAction : undefined} />
+    <EmptyState
+      icon="trendDown"
+      title="Get money back if a price drops"
+      message="Waylark Pro keeps checking your flights, hotels and cars after you book."
+      action={{ label: "See Waylark Pro", onPress: () => router.push("/paywall") }}
+    />
   );
 }
 

@@ -66,7 +66,10 @@ export function CreditsScreen() {
       actions={<IconButton icon="add" label="Add credit" onPress={openNewCredit} />}
     >
       {isError || firstSync === "failed" ? (
-        <ErrorState onRetry={() => void (isError ? refetch() : syncNow())} />
+        <ErrorState
+          title="Couldn’t load your credits"
+          onRetry={() => void (isError ? refetch() : syncNow())}
+        />
       ) : firstSync === "loading" ? (
         <SkeletonList />
       ) : (

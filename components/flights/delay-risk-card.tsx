@@ -7,6 +7,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { Tag } from "@/components/ui/tag";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/hooks/use-account";
+import { useCapabilities } from "@/hooks/use-capabilities";
 import { type FlightProps, useFlightDescription } from "@/hooks/use-flight-description";
 import { createStylesHook, useTheme } from "@/hooks/use-theme";
 import type { FlightState } from "@/libs/flights/describe-flight";
@@ -23,6 +24,7 @@ const LOW_RISK = { tone: "success", label: "Low" } as const;
 export function DelayRiskCard({ plan, status }: FlightProps) {
   const { state, gateDirection } = useFlightDescription({ plan, status });
   const isPro = useAccount()?.tier === "pro";
+  const canTrackFlights = useCapabilities()?.flightTracking ?? true;
   if (!PREDICTABLE_STATES.includes(state) || gateDirection === "arrival") return null;
 
   if (!isPro) {
@@ -31,7 +33,11 @@ export function DelayRiskCard({ plan, status }: FlightProps) {
         <ListRow
           leading={<IconCircle icon="chart" />}
           title="Delay prediction"
-          subtitle="With Pro, see how often US flights run late and get alerts from booking day."
+          subtitle={
+            canTrackFlights
+              ? "With Pro, see how often US flights run late and get alerts from booking day."
+              : "With Pro, see how often US flights run late."
+          }
           onPress={() => router.push("/paywall")}
         />
       </Card>
@@ -70,7 +76,7 @@ function DelayRate({ percent, reason }: { percent: number; reason?: string | nul
           {percent}%
         </Text>
         <Text variant="callout" style={styles.rateText}>
-          of similar flights landed late
+          of similar flights ran late
         </Text>
       </View>
       <View style={styles.track}>

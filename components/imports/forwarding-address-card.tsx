@@ -9,7 +9,7 @@ import { useAccount } from "@/hooks/use-account";
 import { copyToClipboard } from "@/libs/clipboard";
 import { MIN_TOUCH_SIZE, SPACING } from "@/libs/theme";
 
-// Below this width the address would break in the middle of a word.
+// Below this width a typical address does not fit on one line at the row-title size.
 const NARROW_WINDOW_WIDTH = 360;
 
 export function ForwardingAddressCard() {
@@ -23,7 +23,14 @@ export function ForwardingAddressCard() {
         <Text variant="label" color="secondary">
           Your forwarding address
         </Text>
-        <Text variant={isNarrow ? "detail" : "rowTitle"} weight="semibold" selectable>
+        <Text
+          variant={isNarrow ? "detail" : "rowTitle"}
+          weight="semibold"
+          isSingleLine
+          adjustsFontSizeToFit
+          minimumFontScale={0.5}
+          selectable
+        >
           {account.forwardingAddress}
         </Text>
       </View>

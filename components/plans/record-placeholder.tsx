@@ -14,9 +14,11 @@ interface RecordPlaceholderProps {
 export function RecordPlaceholder({ noun, queries }: RecordPlaceholderProps) {
   const { firstSync, syncNow } = useSyncStatus();
   const failedQuery = queries.find(({ isError }) => isError);
+  const errorTitle = `Couldn’t load this ${noun}`;
 
-  if (failedQuery) return <ErrorState message="Try again." onRetry={failedQuery.refetch} />;
-  if (firstSync === "failed") return <ErrorState onRetry={syncNow} />;
+  if (failedQuery)
+    return <ErrorState title={errorTitle} message="Try again." onRetry={failedQuery.refetch} />;
+  if (firstSync === "failed") return <ErrorState title={errorTitle} onRetry={syncNow} />;
   if (firstSync === "loading") return <SkeletonList />;
   if (queries.some(({ isPending }) => isPending)) return null;
   return (

@@ -121,7 +121,7 @@ export function ClaimScreen({ alertId }: { alertId: string }) {
         <EmptyState
           icon="trendDown"
           title="This alert isn’t here yet"
-          message="It will show up as soon as this phone has synced."
+          message="It will show up once this phone has synced."
           action={{ label: "Try again", onPress: () => void syncNow() }}
         />
       )}

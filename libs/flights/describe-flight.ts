@@ -113,7 +113,7 @@ function summarizeDiversion(flight: Flight): FlightSummary {
   return {
     state: "diverted",
     tone: "danger",
-    label: "Diverted",
+    label: code ? `Diverted to ${code}` : "Diverted",
     sentence: destination ? `Diverted to ${destination}` : "Flight diverted",
     detail: joinFacts([progressText, "Ask the airline what’s next"]),
   };

@@ -92,8 +92,7 @@ export function describeDeadline(plan: PlanRecord, now: Date) {
   if (remainingMs < 0) {
     return { tone: "secondary", text: `Free cancellation ended ${formatDay(date)}` } as const;
   }
-  const dayCount = countDaysBetween(toLocalTime(now, plan.timezone).date, date);
-  const dayText = ["today", "tomorrow"][dayCount] ?? formatDay(date);
+  const dayText = date === toLocalTime(now, plan.timezone).date ? "today" : formatDay(date);
   const zoneText = plan.type === "hotel" ? "hotel" : getTimezoneCity(plan.timezone);
   return {
     tone: remainingMs < DEADLINE_WARNING_MS ? "warning" : "success",

@@ -59,6 +59,14 @@ describe("Alerts", () => {
     expect(listTitles()).toEqual(["Get $50 as travel credit"]);
   });
 
+  it("tells a free member that price drops need Pro", async () => {
+    await renderApp({ url: "/alerts", records: { notices: records.notices } });
+
+    await pressControl("Savings", "radio");
+
+    expect(screen.getByText(/^Waylark Pro keeps checking/)).toBeOnTheScreen();
+  });
+
   it("marks everything as read", async () => {
     const app = await renderApp({ url: "/alerts", records });
 

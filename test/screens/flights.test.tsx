@@ -195,6 +195,12 @@ describe("delay prediction", () => {
     expect(screen.queryByText("34%")).toBeNull();
   });
 
+  it("promises no alerts when flight tracking is unavailable", async () => {
+    await renderFlight(null, { capabilities: { flightTracking: false } });
+
+    expect(screen.getByText("With Pro, see how often US flights run late.")).toBeOnTheScreen();
+  });
+
   it("takes a free member to the paywall", async () => {
     await renderFlight({});
 

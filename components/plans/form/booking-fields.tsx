@@ -10,6 +10,7 @@ import type { PlanRecord } from "@/libs/api/generated";
 import { findCurrencyOptions } from "@/libs/plans/picker-options";
 import { WATCHED_TYPES } from "@/libs/price-watch/watch-state";
 import { getTimezoneCity } from "@/libs/reference/timezones";
+import { LABEL_INSET } from "@/libs/theme";
 
 import {
   PlanDateField,
@@ -48,7 +49,7 @@ function PriceFields() {
         />
       </FieldRow>
       {isWatchable && pricePaid === "" && (
-        <Text variant="detail" color="secondary">
+        <Text variant="detail" color="secondary" style={styles.inset}>
           Add the price and we’ll watch it for drops.
         </Text>
       )}
@@ -63,7 +64,7 @@ function RefundFields() {
   return (
     <>
       <View style={styles.choice}>
-        <Text aria-hidden variant="label" color="secondary">
+        <Text aria-hidden variant="label" color="secondary" style={styles.inset}>
           Refundable
         </Text>
         <ChipRow
@@ -114,4 +115,5 @@ export function BookingFields({ pricedLeg }: { pricedLeg?: PlanRecord }) {
 const styles = StyleSheet.create({
   group: { gap: 6 },
   choice: { paddingTop: 2 },
+  inset: { paddingHorizontal: LABEL_INSET },
 });

@@ -9,6 +9,7 @@ import type { PlanFormValues } from "@/libs/plans/form-values";
 import { hasLegs, PLAN_TYPES } from "@/libs/plans/plan-types";
 import { getAirport } from "@/libs/reference/airports";
 import { getTimezoneCity } from "@/libs/reference/timezones";
+import { LABEL_INSET } from "@/libs/theme";
 import { addDays, countDaysBetween, isValidDay } from "@/libs/time/days";
 
 import {
@@ -123,5 +124,5 @@ export function TimezoneFields() {
 
 const styles = StyleSheet.create({
   group: { gap: 6 },
-  message: { paddingHorizontal: 2 },
+  message: { paddingHorizontal: LABEL_INSET },
 });

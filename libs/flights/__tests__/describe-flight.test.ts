@@ -26,7 +26,7 @@ it.each([
   [
     "diverted",
     { status: "diverted", isDiverted: true, arrAirport: "FAO" },
-    "Diverted",
+    "Diverted to FAO",
     "Diverted to Faro",
   ],
   ["stale", { staleAt: "2027-05-04T05:15:00Z" }, "Updated 3m ago", "Departs in 2h"],
