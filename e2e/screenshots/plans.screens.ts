@@ -8,6 +8,7 @@ import {
   getDay,
   getSeededAccount,
   goOffline,
+  goOnline,
   openApp,
   pullRecords,
   test,
@@ -41,9 +42,9 @@ test("plan detail", async ({ page }) => {
   for (const [name, title, options] of [
     ["flight", "Boston to Lisbon", { narrow: true, height: 1800 }],
     ["hotel", "Casa do Miradouro", { narrow: true, height: 1400 }],
-    ["car", "Sixt", {}],
+    ["car", "Sixt", { narrow: true }],
     ["train", "Tokyo to Kyoto", {}],
-    ["restaurant", "Dinner in Alfama", {}],
+    ["restaurant", "Dinner in Alfama", { narrow: true }],
     ["activity", "Pena Palace", {}],
     ["needs-review", "Rossio to Sintra", {}],
   ] as const) {
@@ -68,6 +69,27 @@ test("plan detail states", async ({ page, account }) => {
   await updateRecord(account, "plans", plan.id, { deletedAt: new Date().toISOString() });
   await expectHeading(page, "This plan is no longer here");
   await captureScreen(page, "plan-deleted");
+});
+
+test("plan edited offline, then deleted under its form", async ({ page, account }) => {
+  const plan = await createPlan(account, await createTrip(account));
+  await openApp(page, account, `/plans/${plan.id}`);
+  await expectHeading(page, plan.title);
+  await goOffline(page);
+  await page.goto(`/sheets/plan?planId=${plan.id}`);
+  await fillFields(page, { "Start time": "09:30" });
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(page.getByRole("button", { name: "Save" })).toBeHidden();
+  await page.goto(`/plans/${plan.id}`);
+  await expect(page.getByText("1 edit waiting to sync").last()).toBeVisible();
+  await captureScreen(page, "plan-offline");
+
+  await goOnline(page);
+  await page.goto(`/sheets/plan?planId=${plan.id}`);
+  await expectHeading(page, "Edit activity");
+  await updateRecord(account, "plans", plan.id, { deletedAt: new Date().toISOString() });
+  await expect(page.getByText("Changes can’t be saved.")).toBeVisible();
+  await captureScreen(page, "plan-form-deleted");
 });
 
 test("plan form", async ({ page }) => {
@@ -98,7 +120,7 @@ test("plan form", async ({ page }) => {
 
   await page.goto(`/sheets/plan?planId=${hotel.id}`);
   await expectHeading(page, "Edit hotel");
-  await captureScreen(page, "plan-form-edit", { narrow: true, height: 1760 });
+  await captureScreen(page, "plan-form-edit", { narrow: true, height: 1880 });
 
   await page.goto(`/sheets/plan?legOf=${findPlan("Boston to Chicago").id}`);
   await expectHeading(page, "New leg");
@@ -128,6 +150,8 @@ test("document states", async ({ page, account }) => {
   await captureScreen(page, "documents-empty");
 
   await page.getByRole("button", { name: "Add document" }).click();
+  await expectHeading(page, "Which plan is it for?");
+  await captureScreen(page, "document-choose-plan");
   await page.getByRole("button", { name: /^Ride tram 28/ }).click();
   await expectHeading(page, "Add document");
   await captureScreen(page, "document-add", { narrow: true });
@@ -157,4 +181,10 @@ test("document states", async ({ page, account }) => {
   await page.getByRole("menuitem", { name: "Edit" }).click();
   await expectHeading(page, "Edit document");
   await captureScreen(page, "document-edit");
+});
+
+test("deleted document", async ({ page, account }) => {
+  await openApp(page, account, "/documents/deleted");
+  await expectHeading(page, "This document is no longer here");
+  await captureScreen(page, "document-deleted");
 });

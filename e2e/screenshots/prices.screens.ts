@@ -16,11 +16,13 @@ import {
   openApp,
   pullRecords,
   quotePrice,
+  sendEmail,
   test,
   updateRecord,
   upgradeToPro,
 } from "../support";
 import { callTool } from "../support/assistants";
+import { overrideCapabilities } from "../support/capabilities";
 
 const LONG_TITLE =
   "Grand Hotel des Bains et du Casino de la Promenade des Anglais, Garden Pavilion";
@@ -77,6 +79,20 @@ test("empty alerts and credits", async ({ page, account }) => {
   await captureText(page, "Southwest", "credits-populated", { narrow: true });
   await page.getByRole("button", { name: /Delta/ }).click();
   await captureText(page, "Used so far", "credit-form");
+  await page.goto("/sheets/credit");
+  await page.getByRole("button", { name: "Save" }).click();
+  await captureText(page, "New credit", "credit-form-error", { narrow: true });
+  await page.goto("/sheets/credit?creditId=deleted");
+  await captureText(page, "This credit was deleted", "credit-deleted");
+  await page.goto("/claims/unsynced");
+  await captureText(page, "This alert isn’t here yet", "claim-not-synced");
+});
+
+test("savings filter on the free tier", async ({ page, account }) => {
+  await sendEmail({ from: "mia@work.example", to: account.forwardingAddress, text: "Unlisted." });
+  await openApp(page, account, "/alerts");
+  await page.getByRole("radio", { name: "Savings" }).click();
+  await captureText(page, "See Waylark Pro", "alerts-free");
 });
 
 test("claim states", async ({ page, account }) => {
@@ -87,7 +103,7 @@ test("claim states", async ({ page, account }) => {
   const [alert] = (await pullRecords(account)).priceAlerts;
 
   await openApp(page, account, `/claims/${alert?.id}`);
-  await captureText(page, "You may get back up to", "claim-estimate");
+  await captureText(page, "You may get back up to", "claim-estimate", { narrow: true });
   await quotePrice(account, hotel, "200");
   await captureText(page, "This saving has expired", "claim-expired");
   await quotePrice(account, hotel, "163.40");
@@ -156,10 +172,7 @@ test("price-watch card states", async ({ page, account }) => {
 });
 
 test("price watch unavailable", async ({ page, account }) => {
-  await page.route("**/capabilities", async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), priceWatch: false } });
-  });
+  await overrideCapabilities(page, { priceWatch: false });
   const hotel = await bookHotel(await upgradeToPro(account));
   await openApp(page, account, `/plans/${hotel.id}`);
   await captureText(page, "Price watch isn’t available", "price-watch-unavailable");

@@ -80,5 +80,5 @@ export async function createFlight(account: TestAccount, options: FlightOptions 
     });
   }
 
-  return { trip, designator, url: `/plans/${plan.id}`, arrival, sendMessage };
+  return { trip, designator, planId: plan.id, url: `/plans/${plan.id}`, arrival, sendMessage };
 }
