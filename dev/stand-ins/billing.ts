@@ -1,6 +1,6 @@
 import { getErrorStatus } from "@/libs/api/errors";
 import { client } from "@/libs/api/generated/client.gen";
-import type { Billing } from "@/libs/services/billing";
+import type { Billing, BillingProduct } from "@/libs/services/billing";
 
 const REFUSED_STATUS = 402;
 const CANCELLED_STATUS = 409;
@@ -17,10 +17,7 @@ async function callStore<Body extends object>(action: string, body?: object): Pr
 
 /** A store whose answers come from the dev server's control routes. */
 export const fakeBilling: Billing = {
-  products: async () => [
-    { id: "pro_yearly", period: "year", price: "39.99", currency: "USD" },
-    { id: "pro_monthly", period: "month", price: "4.99", currency: "USD" },
-  ],
+  products: () => callStore<BillingProduct[]>("products"),
 
   async purchase(productId) {
     try {

@@ -45,6 +45,20 @@ test("paywall after a purchase", async ({ page, account }) => {
   await captureScreen(page, "paywall-pro");
 });
 
+test("paywall while the store is slow", async ({ page, account }) => {
+  await page.route("**/dev/billing/products", () => {});
+  await openApp(page, account, "/paywall");
+  await expect(page.getByText("Waylark Pro")).toBeVisible();
+  await captureScreen(page, "paywall-loading");
+});
+
+test("paywall while the store fails", async ({ page, account }) => {
+  await page.route("**/dev/billing/products", (route) => route.abort("internetdisconnected"));
+  await openApp(page, account, "/paywall");
+  await expect(page.getByText(/Couldn’t load prices/)).toBeVisible();
+  await captureScreen(page, "paywall-error");
+});
+
 test("paywall without billing", async ({ page, account }) => {
   await overrideCapabilities(page, { billing: false });
   await openApp(page, account, "/paywall");
@@ -60,6 +74,10 @@ test("subscription", async ({ page, account }) => {
   await upgradeToPro(account);
   await expect(page.getByText(/Renews on/)).toBeVisible();
   await captureScreen(page, "subscription-pro", { narrow: true });
+
+  await callApi("POST /dev/billing/cancel-renewal", { account });
+  await expect(page.getByText(/Ends on/)).toBeVisible();
+  await captureScreen(page, "subscription-cancelled");
 
   await expireSubscription(account);
   await expect(page.getByText(/Pro has ended/)).toBeVisible();

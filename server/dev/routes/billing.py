@@ -16,6 +16,10 @@ from waylark.features.subscriptions.tasks import refresh_subscriptions
 router = APIRouter(prefix="/billing")
 
 FAILURE_STATUS_CODES = {"refused": 402, "cancelled": 409}
+PRODUCTS = [
+    {"id": "pro_yearly", "period": "year", "price": "39.99", "currency": "USD"},
+    {"id": "pro_monthly", "period": "month", "price": "4.99", "currency": "USD"},
+]
 
 
 class OutcomeRequest(ApiInput):
@@ -28,6 +32,11 @@ class PurchaseRequest(ApiInput):
 
 class ReceiptResponse(ApiModel):
     receipt: str | None
+
+
+@router.post("/products")
+def list_products() -> list[dict[str, str]]:
+    return PRODUCTS
 
 
 @router.post("/outcome", status_code=204)
