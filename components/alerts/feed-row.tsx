@@ -34,24 +34,41 @@ export function FeedRow({ icon, tone, title, body, time, isUnread, ...props }: F
   // "now" or "5m", which leaves the width of the row to the title.
   const shortAge = age.replace(/^just | ago$/, "");
   const label = [isUnread && "Unread", title, body, age].filter(Boolean).join(", ");
-  const content = (
+  const iconCircle = <IconCircle icon={icon} tone={tone} size={ICON_SIZE} />;
+  const ageLabel = (
+    <View style={styles.age}>
+      <Text variant="detail" color="secondary">
+        {shortAge}
+      </Text>
+      {isUnread && <View style={styles.unreadDot} />}
+    </View>
+  );
+  const bodyText = (
+    <Text variant="callout" color="secondary">
+      {body}
+    </Text>
+  );
+  // Large text gets the full width of the row, under the icon.
+  const content = isTextLarge ? (
+    <View style={styles.text}>
+      <View style={styles.iconLine}>
+        {iconCircle}
+        {ageLabel}
+      </View>
+      <Text variant="rowTitle">{title}</Text>
+      {bodyText}
+    </View>
+  ) : (
     <>
-      <IconCircle icon={icon} tone={tone} size={ICON_SIZE} />
+      {iconCircle}
       <View style={styles.text}>
-        <View style={!isTextLarge && styles.heading}>
-          <Text variant="rowTitle" style={!isTextLarge && styles.title}>
+        <View style={styles.heading}>
+          <Text variant="rowTitle" style={styles.title}>
             {title}
           </Text>
-          <View style={styles.age}>
-            <Text variant="detail" color="secondary">
-              {shortAge}
-            </Text>
-            {isUnread && <View style={styles.unreadDot} />}
-          </View>
+          {ageLabel}
         </View>
-        <Text variant="callout" color="secondary">
-          {body}
-        </Text>
+        {bodyText}
       </View>
     </>
   );
@@ -67,7 +84,11 @@ export function FeedRow({ icon, tone, title, body, time, isUnread, ...props }: F
           {content}
         </View>
       )}
-      {props.actions ? <View style={styles.actions}>{props.actions}</View> : null}
+      {props.actions ? (
+        <View style={[styles.actions, isTextLarge && styles.fullWidthActions]}>
+          {props.actions}
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -81,6 +102,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   text: { flex: 1, gap: 1 },
   heading: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.sm },
+  iconLine: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   title: { flex: 1 },
   age: { flexDirection: "row", alignItems: "center", gap: 6, paddingTop: 2 },
   unreadDot: { width: 8, height: 8, borderRadius: RADII.pill, backgroundColor: colors.action },
@@ -92,4 +114,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingLeft: ROW_PADDING + ICON_SIZE + SPACING.sm,
     paddingRight: ROW_PADDING,
   },
+  fullWidthActions: { paddingLeft: ROW_PADDING - SPACING.xs },
 }));

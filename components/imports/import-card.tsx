@@ -37,7 +37,7 @@ export function ImportCard({ email, plans, now }: ImportCardProps) {
       </View>
       <View style={styles.row}>
         <View style={styles.text}>
-          <Text variant="rowTitle" numberOfLines={2}>
+          <Text variant="rowTitle" numberOfLines={3}>
             {getImportTitle(email)}
           </Text>
           {email.fromAddress !== account?.email && (
@@ -54,7 +54,7 @@ export function ImportCard({ email, plans, now }: ImportCardProps) {
           <PlanTypeIcon type={plan.type} size={26} />
           <Text
             variant="callout"
-            numberOfLines={1}
+            numberOfLines={2}
             isStruckThrough={plan.status === "cancelled"}
             style={styles.text}
           >

@@ -5,6 +5,7 @@ import { Divider } from "@/components/ui/divider";
 import { Icon } from "@/components/ui/icon";
 import { Tag } from "@/components/ui/tag";
 import { Text } from "@/components/ui/text";
+import { useIsTextLarge } from "@/hooks/use-is-text-large";
 import { useNow } from "@/hooks/use-now";
 import type { PlanRecord } from "@/libs/api/generated";
 import { joinFacts } from "@/libs/format/text";
@@ -14,8 +15,9 @@ import { SPACING } from "@/libs/theme";
 
 function Column({ column, align }: { column: ScheduleColumn; align?: "right" }) {
   const detailText = joinFacts(column.details, "\n");
+  const isStacked = useIsTextLarge();
   return (
-    <View accessible style={styles.column}>
+    <View accessible style={[styles.column, !isStacked && styles.equalWidth]}>
       <Text variant="label" color="secondary" align={align}>
         {column.label}
       </Text>
@@ -43,17 +45,18 @@ export function DeadlineTag({ plan }: { plan: PlanRecord }) {
 
 export function ScheduleCard({ plan }: { plan: PlanRecord }) {
   const { columns, hasEnd, note } = describeSchedule(plan);
+  const isStacked = useIsTextLarge();
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
+      <View style={isStacked ? styles.stack : styles.row}>
         <Column column={columns[0]} />
-        {hasEnd && (
+        {hasEnd && !isStacked && (
           <View style={styles.arrow}>
             <Icon name="arrowRight" color="secondary" />
           </View>
         )}
-        <Column column={columns[1]} align="right" />
+        <Column column={columns[1]} align={isStacked ? undefined : "right"} />
       </View>
       {note ? (
         <>
@@ -71,6 +74,8 @@ export function ScheduleCard({ plan }: { plan: PlanRecord }) {
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   row: { flexDirection: "row", gap: SPACING.xs },
-  column: { flex: 1, gap: 2 },
+  stack: { gap: SPACING.md },
+  column: { gap: 2 },
+  equalWidth: { flex: 1 },
   arrow: { paddingTop: 21 },
 });

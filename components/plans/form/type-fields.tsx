@@ -52,7 +52,7 @@ function FlightFields() {
       <PlanTextField
         name="flightCode"
         label="Flight number"
-        placeholder="Airline code and number"
+        placeholder="Like TP 217"
         autoCapitalize="characters"
         hint={getAirline(parseFlightCode(flightCode)?.carrierCode)?.name}
       />
@@ -134,7 +134,7 @@ function ActivityFields() {
       <PlanTextField
         name="title"
         label="Name"
-        placeholder="A tour, a show, a day at the beach"
+        placeholder="A tour or a show"
         autoCapitalize="sentences"
         autoCorrect
       />
