@@ -1,6 +1,15 @@
 import type { Page } from "@playwright/test";
 
-import { captureScreen, expect, getSeededAccount, openApp, pullRecords, test } from "../support";
+import {
+  captureScreen,
+  createPlan,
+  createTrip,
+  expect,
+  getSeededAccount,
+  openApp,
+  pullRecords,
+  test,
+} from "../support";
 
 const TALL_HEIGHT = 1700;
 
@@ -34,6 +43,17 @@ test("trips and plans at 200% text size", async ({ page }) => {
   await captureRoute(page, "plan-form", `/sheets/plan?tripId=${flight?.tripId}`, TALL_HEIGHT);
   await captureRoute(page, "share-trip", `/sheets/share-trip?tripId=${flight?.tripId}`);
   await captureRoute(page, "documents", `/trips/${flight?.tripId}/documents`);
+});
+
+test("trip settings and banners at 200% text size", async ({ page, account }) => {
+  const trip = await createTrip(account);
+  const plan = await createPlan(account, trip);
+  await openApp(page, account);
+
+  await captureRoute(page, "banner", "/");
+  await captureRoute(page, "trip-settings", `/trips/${trip.id}/settings`);
+  await captureRoute(page, "trip-form", `/sheets/trip?tripId=${trip.id}`);
+  await captureRoute(page, "move-to-day", `/sheets/move-to-day?planId=${plan.id}`);
 });
 
 test("alerts and settings at 200% text size", async ({ page }) => {

@@ -72,7 +72,7 @@ test("retried and rejected edit", async ({ page, account, consoleGuard }) => {
 });
 
 test("screen that throws", async ({ page, account, consoleGuard }) => {
-  consoleGuard.allowMessage(/TypeError/);
+  consoleGuard.allowMessage(/^TypeError.*\n.*getImportTitle/);
   await forwardEmail(account, buildHotelEmail());
   // A null subject violates the API's schema, so the inbox throws while it renders.
   await overrideInboundEmails(page, { subject: null });

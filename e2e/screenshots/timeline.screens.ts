@@ -1,3 +1,5 @@
+import { LONDON_TO_PARIS_EMAIL, PARIS_TO_ZURICH_EMAIL } from "../journeys/emails/rail";
+import { importEmails } from "../journeys/steps";
 import {
   addCompanion,
   captureScreen,
@@ -9,6 +11,7 @@ import {
   getSeededAccount,
   goOffline,
   openApp,
+  pullRecords,
   test,
   updateRecord,
 } from "../support";
@@ -27,21 +30,27 @@ test("trips and timelines", async ({ page }) => {
   await expect(getPlanRow(page, "Boston to Lisbon")).toBeVisible();
   await captureScreen(page, "timeline", { narrow: true });
   await page.getByRole("button", { name: "Trip settings" }).click();
-  await captureScreen(page, "trip-settings");
+  await captureScreen(page, "trip-settings", { narrow: true });
   await page.getByRole("button", { name: "Merge with another trip" }).click();
   await page.getByRole("radio", { name: /Chicago/ }).click();
-  await captureScreen(page, "trip-merge");
+  await captureScreen(page, "trip-merge", { narrow: true });
 
   await page.goto("/");
   await page.getByRole("button", { name: /^Tokyo and Kyoto, / }).click();
   await captureScreen(page, "timeline-connections", { height: 1500 });
+  await page.mouse.move(195, 500);
+  await page.mouse.wheel(0, 320);
+  await captureScreen(page, "timeline-scrolled", { narrow: true });
 
   await page.goto("/");
   await page.getByRole("radio", { name: "Past" }).click();
   await captureScreen(page, "trips-past");
   await page.getByRole("button", { name: "Search" }).click();
+  await captureScreen(page, "search-empty");
   await page.getByRole("searchbox").fill("lisbon");
-  await captureScreen(page, "search");
+  await captureScreen(page, "search", { narrow: true });
+  await page.getByRole("searchbox").fill("reykjavik");
+  await captureScreen(page, "search-no-matches");
 });
 
 test("first trip", async ({ page }) => {
@@ -50,24 +59,26 @@ test("first trip", async ({ page }) => {
   await captureScreen(page, "trips-empty", { narrow: true });
   await page.getByRole("button", { name: "Add trip manually" }).click();
   await page.getByRole("button", { name: "Save" }).click();
-  await captureScreen(page, "trip-form");
+  await captureScreen(page, "trip-form", { narrow: true });
 });
 
-for (const [tab, url] of Object.entries({ trips: "/", alerts: "/alerts" })) {
-  test(`first sync of ${tab}`, async ({ page, account, consoleGuard }) => {
+const FIRST_SYNC_URLS = { trips: "/", alerts: "/alerts", timeline: "/trips/unknown" };
+
+for (const [name, url] of Object.entries(FIRST_SYNC_URLS)) {
+  test(`first sync of ${name}`, async ({ page, account, consoleGuard }) => {
     consoleGuard.allowStatus(503);
-    let release = () => {};
-    const released = new Promise<void>((resolve) => (release = resolve));
+    let releaseResponse = () => {};
+    const responseReleased = new Promise<void>((resolve) => (releaseResponse = resolve));
     await page.route("**/sync/pull", async (route) => {
-      await released;
+      await responseReleased;
       await route.fulfill({ status: 503, json: {} });
     });
     await openApp(page, account, url);
     await expect(page.getByRole("progressbar")).toBeVisible();
-    await captureScreen(page, `${tab}-loading`);
-    release();
-    await expect(page.getByText(`Couldn’t load your ${tab}`)).toBeVisible();
-    await captureScreen(page, `${tab}-error`);
+    await captureScreen(page, `${name}-loading`);
+    releaseResponse();
+    await expect(page.getByRole("heading", { name: /^Couldn’t load/ })).toBeVisible();
+    await captureScreen(page, `${name}-error`);
   });
 }
 
@@ -91,20 +102,43 @@ test("moving plans", async ({ page }) => {
 
   await page.goto(`/sheets/move-to-day?planId=${plan.id}`);
   await page.getByRole("radio").nth(2).click();
-  await captureScreen(page, "move-to-day");
+  await captureScreen(page, "move-to-day", { narrow: true });
   await page.goto(`/sheets/move-plan?planId=${plan.id}`);
   await page.getByRole("radio", { name: /Porto/ }).click();
-  await captureScreen(page, "move-to-trip");
+  await captureScreen(page, "move-to-trip", { narrow: true });
 
   await page.goto(`/trips/${trip.id}`);
   await expect(getDayHeader(page, getDay(30))).toBeVisible();
   await goOffline(page);
   await expect(page.getByRole("status").getByText("Offline")).toBeVisible();
-  await dragRow(page, getPlanRow(page, "Ride tram 28"), getPlanRow(page, "Dinner at Ramiro"));
+  await dragRow(page, getPlanRow(page, "Ride tram 28"), getDayHeader(page, getDay(31)));
   await captureScreen(page, "timeline-drag");
   await page.mouse.up();
   await expect(page.getByRole("button", { name: "Undo" })).toBeVisible();
   await captureScreen(page, "timeline-offline", { narrow: true });
+});
+
+test("suggestion to merge two trips", async ({ page, account }) => {
+  await importEmails(account, LONDON_TO_PARIS_EMAIL, PARIS_TO_ZURICH_EMAIL);
+  await openApp(page, account);
+  await expect(page.getByText("Is this one trip?")).toBeVisible();
+  await captureScreen(page, "trips-merge-banner", { narrow: true });
+});
+
+test("suggestion to shorten a trip", async ({ page, account }) => {
+  await importEmails(account, LONDON_TO_PARIS_EMAIL);
+  const [trip] = (await pullRecords(account)).trips;
+  await updateRecord(account, "trips", trip.id, { startDate: getDay(36), endDate: trip.endDate });
+  await openApp(page, account, `/trips/${trip.id}`);
+  await expect(page.getByText("Shorten this trip?")).toBeVisible();
+  await captureScreen(page, "timeline-shorten-banner", { narrow: true });
+});
+
+test("a companion's trip settings", async ({ page, account }) => {
+  const trip = await createTrip(account, { name: LONG_TITLE });
+  await openApp(page, await addCompanion(account, trip), `/trips/${trip.id}/settings`);
+  await expect(page.getByRole("button", { name: "Leave trip" })).toBeVisible();
+  await captureScreen(page, "trip-settings-companion", { narrow: true });
 });
 
 test("deleted trip", async ({ page, account }) => {
