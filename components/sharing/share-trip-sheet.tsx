@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
+import { TripPlaceholder } from "@/components/trips/trip-placeholder";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { EmptyState, ErrorState } from "@/components/ui/empty-state";
 import { MenuButton } from "@/components/ui/icon-button";
 import { IconCircle } from "@/components/ui/icon-circle";
 import { ListRow } from "@/components/ui/list-row";
@@ -10,9 +10,9 @@ import { ListSection } from "@/components/ui/list-section";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/hooks/use-account";
-import { useRecord } from "@/hooks/use-records";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 import { useTripSharing } from "@/hooks/use-trip-sharing";
+import { findTrip, useTrips } from "@/hooks/use-trips";
 import type { TripRecord } from "@/libs/api/generated";
 import { formatDayRange } from "@/libs/format/dates";
 import { SPACING } from "@/libs/theme";
@@ -107,19 +107,15 @@ function TripSharing({ trip, userId }: { trip: TripRecord; userId: string }) {
 
 export function ShareTripSheet({ tripId }: { tripId: string }) {
   const account = useAccount();
-  const { data: trip, error, refetch } = useRecord("trips", tripId);
+  const { trips, status, retry } = useTrips();
+  const trip = findTrip(trips, tripId)?.trip;
   return (
     <Sheet title="Share trip" closeLabel="Done">
-      {error && <ErrorState onRetry={refetch} />}
-      {trip === null && (
-        <EmptyState
-          icon="people"
-          tone="secondary"
-          title="This trip is no longer here"
-          message="It was deleted, or it’s no longer shared with you."
-        />
+      {trip && account ? (
+        <TripSharing trip={trip} userId={account.id} />
+      ) : (
+        <TripPlaceholder status={status} onRetry={retry} />
       )}
-      {trip && account && <TripSharing trip={trip} userId={account.id} />}
     </Sheet>
   );
 }

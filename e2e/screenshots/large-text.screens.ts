@@ -41,7 +41,9 @@ test("trips and plans at 200% text size", async ({ page }) => {
   await captureRoute(page, "flight", `/plans/${flight?.id}`, TALL_HEIGHT);
   await captureRoute(page, "hotel", `/plans/${hotel?.id}`, TALL_HEIGHT);
   await captureRoute(page, "plan-form", `/sheets/plan?tripId=${flight?.tripId}`, TALL_HEIGHT);
-  await captureRoute(page, "share-trip", `/sheets/share-trip?tripId=${flight?.tripId}`);
+  await page.goto(`/sheets/share-trip?tripId=${flight?.tripId}`);
+  await expect(page.getByLabel("Invite by email")).toBeVisible();
+  await captureScreen(page, "large-text-share-trip");
   await captureRoute(page, "documents", `/trips/${flight?.tripId}/documents`);
 });
 

@@ -94,6 +94,14 @@ describe("Share Trip", () => {
     expect(screen.getByRole("button", { name: "Send invite" })).toBeDisabled();
   });
 
+  it("waits for the first sync before it calls a trip missing", async () => {
+    const api = { "POST /sync/pull": () => new Promise(() => {}) };
+
+    await renderShareSheet(SHARED_TRIP, { records: null, api });
+
+    expect(screen.getByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
+  });
+
   it("says so when the trip is removed while it is open", async () => {
     const app = await renderShareSheet();
 
@@ -122,6 +130,13 @@ describe("invites on Trips", () => {
     await pressControl("Join Lisbon");
 
     expect(screen).toHavePathname(`/trips/${TRIP_ID}`);
+  });
+
+  it("keeps the forwarding address under an invite, without the empty state", async () => {
+    await renderApp({ records: { invites } });
+
+    expect(screen.getByRole("button", { name: "Copy address" })).toBeOnTheScreen();
+    expect(screen.queryByText("Your first trip is one email away")).toBeNull();
   });
 
   it("declines an invite", async () => {
