@@ -13,10 +13,10 @@ export function findAirportOptions(query: string, suggestedCodes: string[]) {
   const airports = query
     ? searchAirports(query)
     : suggestedCodes.flatMap((code) => getAirport(code) ?? []);
-  const options = airports.map(({ code, name }) => ({
+  const options = airports.map(({ code, name, country }) => ({
     value: code,
     label: formatAirport(code),
-    detail: name,
+    detail: `${name}, ${country}`,
   }));
   const code = query.toUpperCase();
   const isUnlistedCode = /^[A-Z]{3}$/.test(code) && !getAirport(code);
