@@ -47,7 +47,8 @@ function Connections() {
       />
     );
   }
-  return isError ? <ErrorState onRetry={() => void refetch()} /> : <SkeletonList rowCount={2} />;
+  if (!isError) return <SkeletonList rowCount={2} />;
+  return <ErrorState title="Couldn’t load your connections" onRetry={() => void refetch()} />;
 }
 
 function SetupSteps() {

@@ -43,7 +43,7 @@ export function ImportDetailScreen({ emailId }: { emailId: string }) {
   return (
     <DetailScreen title="Import">
       {firstSync === "failed" ? (
-        <ErrorState onRetry={syncNow} />
+        <ErrorState title="Couldn’t load this email" onRetry={syncNow} />
       ) : email === null && firstSync === "done" ? (
         <AfterPull>
           <EmptyState

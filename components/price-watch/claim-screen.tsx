@@ -113,7 +113,7 @@ export function ClaimScreen({ alertId }: { alertId: string }) {
   return (
     <DetailScreen title="Price drop">
       {isError ? (
-        <ErrorState onRetry={() => void refetch()} />
+        <ErrorState title="Couldn’t load this alert" onRetry={() => void refetch()} />
       ) : isPending || firstSync === "loading" ? (
         <SkeletonList />
       ) : (

@@ -39,13 +39,13 @@ export function EmptyState({ icon, tone, title, message, action, children }: Emp
 }
 
 interface ErrorStateProps {
-  title?: string;
+  title: string;
   message?: string;
   onRetry: () => void;
 }
 
 export function ErrorState({
-  title = "Couldn’t load this",
+  title,
   message = "Check your connection and try again.",
   onRetry,
 }: ErrorStateProps) {

@@ -40,7 +40,14 @@ export function PdfViewer({ uri, accessibilityLabel }: PdfViewerProps) {
     gcTime: 0,
   });
 
-  if (isError) return <ErrorState message="The preview can’t draw this PDF." onRetry={refetch} />;
+  if (isError)
+    return (
+      <ErrorState
+        title="Couldn’t open this file"
+        message="The preview can’t draw this PDF."
+        onRetry={refetch}
+      />
+    );
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.pages}>
       {data?.map((pageUrl, index) => (

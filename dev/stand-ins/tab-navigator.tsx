@@ -87,7 +87,7 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     padding: 4,
     borderRadius: RADII.pill,
     backgroundColor: colors.card,
-    boxShadow: shadows.floating,
+    boxShadow: `0 0 0 1px ${colors.divider}, ${shadows.floating}`,
   },
   tab: { width: 94, alignItems: "center", justifyContent: "center", borderRadius: RADII.pill },
   selectedTab: { backgroundColor: colors.fill },

@@ -155,7 +155,7 @@ test("AI connections that fail to load", async ({ page, account }) => {
   await captureScreen(page, "assistants-loading");
 
   failRequests();
-  await expect(page.getByText("Couldn’t load this")).toBeVisible();
+  await expect(page.getByText("Couldn’t load your connections")).toBeVisible();
   await captureScreen(page, "assistants-error");
 });
 
