@@ -1,6 +1,8 @@
 import { captureScreen, expect, openApp, test } from "../support";
 
 for (const [name, url] of [
+  ["trips", "/"],
+  ["timeline", "/trips/unsynced"],
   ["plan", "/plans/unsynced"],
   ["documents", "/trips/unsynced/documents"],
   ["alerts", "/alerts"],
