@@ -1,4 +1,5 @@
 import type { Page, Request } from "@playwright/test";
+import moment from "moment-timezone";
 
 import {
   createPlan,
@@ -72,7 +73,10 @@ test.describe("dragging a plan", () => {
 
     await liftRow(page, getPlanRow(page, "Dinner"));
     await page.mouse.move(195, 835, { steps: 12 });
-    await expect(getDayHeader(page, getDay(60))).toBeInViewport();
+    // The day's header enters the screen before the day reaches the pointer.
+    await expect(
+      page.getByText(`Move to ${moment(getDay(60)).format("ddd, MMM D")}`),
+    ).toBeVisible();
     await page.mouse.up();
 
     await expect
