@@ -7,7 +7,7 @@ from waylark.features.plans.service import update_plan
 from waylark.features.sync.conflicts import Edit
 
 
-def send_edit_behind_lock(runtime, traveler, plan_id, *, first_changes, second_fields):
+def send_edit_while_locked(runtime, traveler, plan_id, *, first_changes, second_fields):
     """Send `second_fields` while the transaction of `first_changes` holds the trip's lock."""
     with ThreadPoolExecutor(1) as executor, runtime.begin_transaction() as transaction:
         update_plan(transaction, Edit(traveler.id, transaction.now), UUID(plan_id), first_changes)
@@ -19,7 +19,7 @@ def send_edit_behind_lock(runtime, traveler, plan_id, *, first_changes, second_f
 def test_edit_that_waited_for_the_lock_builds_on_the_earlier_edit(runtime, traveler, trip_id):
     plan_id = traveler.create_plan(trip_id, date="2027-05-14", startTime="09:00")
 
-    send_edit_behind_lock(
+    send_edit_while_locked(
         runtime,
         traveler,
         plan_id,
@@ -38,7 +38,7 @@ def test_edit_that_waited_for_the_lock_follows_a_moved_plan(runtime, traveler, t
         traveler.create_plan(other_trip_id)
     known_state = traveler.pull_changes()
 
-    send_edit_behind_lock(
+    send_edit_while_locked(
         runtime,
         traveler,
         plan_id,

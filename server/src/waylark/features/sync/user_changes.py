@@ -6,7 +6,7 @@ from itertools import compress
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Integer, bindparam, select
+from sqlalchemy import ColumnElement, Integer, Select, bindparam, select
 from sqlmodel import col
 
 from waylark.features.accounts.schemas import Account
@@ -15,12 +15,20 @@ from waylark.features.common.runtime import Runtime
 from waylark.features.sync.schemas import RemovedRecord
 from waylark.features.sync.user_collections import USER_COLLECTION_TABLES
 from waylark.features.sync.versions import SNAPSHOT, choose_base_version
+from waylark.models.base import UserRecord
 from waylark.models.sync import Collection, UserVersion
 
-RECORD_QUERIES = {
-    collection: select(table).where(
-        col(table.user_id) == bindparam("user_id"), col(table.version) > bindparam("base_version")
+
+def _select_changed_records(
+    table: type[UserRecord], base_version: ColumnElement[int]
+) -> Select[UserRecord]:
+    return select(table).where(
+        col(table.user_id) == bindparam("user_id"), col(table.version) > base_version
     )
+
+
+RECORD_QUERIES = {
+    collection: _select_changed_records(table, bindparam("base_version"))
     for collection, table in USER_COLLECTION_TABLES.items()
 }
 _base_version = choose_base_version(bindparam("known_version", type_=Integer), UserVersion)
@@ -29,9 +37,7 @@ VERSIONS_AND_FLAGS_QUERY = select(
     col(UserVersion.version),
     _base_version,
     *(
-        select(table)
-        .where(col(table.user_id) == UserVersion.user_id, col(table.version) > _base_version)
-        .exists()
+        _select_changed_records(table, _base_version).exists()
         for table in USER_COLLECTION_TABLES.values()
     ),
 ).where(col(UserVersion.user_id) == bindparam("user_id"))
