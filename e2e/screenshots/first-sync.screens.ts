@@ -7,6 +7,7 @@ for (const [name, url] of [
   ["documents", "/trips/unsynced/documents"],
   ["alerts", "/alerts"],
   ["claim", "/claims/unsynced"],
+  ["import", "/imports/unsynced"],
   ["credits", "/credits"],
 ]) {
   test(`${name} during the first sync`, async ({ page, account, consoleGuard }) => {
